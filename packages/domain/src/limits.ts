@@ -1,0 +1,17 @@
+export const LIMITS = {
+  companyName: 80,
+  displayName: 80,
+  nickname: 40,
+  projectName: 60,
+  title: 200,
+  notes: 5000,
+  question: 500,
+  answer: 2000,
+  comment: 2000,
+  sentence: 1000,
+  estimateMinutes: 60_000,
+  planItems: 2000,
+  members: 1000,
+  attachmentBytes: 25 * 1024 * 1024,
+  jsonBodyBytes: 1024 * 1024,
+} as const;

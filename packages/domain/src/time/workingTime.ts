@@ -1,0 +1,1 @@
+export const WORKING_DAY_MINUTES = 8 * 60;
