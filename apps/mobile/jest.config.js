@@ -1,0 +1,37 @@
+const path = require('node:path');
+
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'make-plural',
+  '@shopify/flash-list',
+  '@tabler',
+  'uuid',
+];
+
+const projectFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  rootDir: path.dirname(require.resolve('./package.json')),
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['<rootDir>/jest.setup.js'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    // Jest has no XMLHttpRequest, so the app reaches the server through axios's Node build.
+    '^axios$': require.resolve('axios'),
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 240_000 };

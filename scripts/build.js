@@ -1,0 +1,5 @@
+import { installIfNeeded } from './lib/install.js';
+import { buildWebIfStale } from './lib/webBuild.js';
+
+await installIfNeeded();
+await buildWebIfStale();

@@ -1,0 +1,83 @@
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+
+import { withLock } from './lock.js';
+import { APP_DIR, readIfPresent, ROOT, runExpo } from './project.js';
+
+const DIST = path.join(APP_DIR, 'dist');
+const WORK_DIR = path.join(APP_DIR, '.expo/web-build');
+const STAMP = '.build.json';
+const SOURCES = [
+  'package-lock.json',
+  'packages/domain/src',
+  'apps/mobile/src',
+  'apps/mobile/assets',
+  'apps/mobile/public',
+  'apps/mobile/app.config.ts',
+];
+
+function filesUnder(entry) {
+  if (!statSync(entry).isDirectory()) return [entry];
+  return readdirSync(entry)
+    .sort()
+    .flatMap((name) => filesUnder(path.join(entry, name)));
+}
+
+function fingerprintSources() {
+  const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+  for (const file of SOURCES.flatMap((source) => filesUnder(path.join(ROOT, source)))) {
+    if (!/\.test\.tsx?$/.test(file))
+      hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/** A build that began after we asked is new enough, even if files have changed again since. */
+function isFresh(askedAt) {
+  const stamp = JSON.parse(readIfPresent(path.join(DIST, STAMP)) ?? '{}');
+  return stamp.startedAt >= askedAt || stamp.fingerprint === fingerprintSources();
+}
+
+/** Tells the service worker which files make up this build. */
+function fillInServiceWorker(exportDir, version) {
+  const files = filesUnder(exportDir)
+    .map((file) => `/${path.relative(exportDir, file).replaceAll(path.sep, '/')}`)
+    .filter(
+      (file) => /\.(js|css|ttf|png|ico|webmanifest)$/.test(file) && file !== '/service-worker.js',
+    );
+  const worker = path.join(exportDir, 'service-worker.js');
+  const build = `self.BUILD = ${JSON.stringify({ version, files })};\n`;
+  writeFileSync(worker, build + readFileSync(worker, 'utf8'));
+}
+
+async function exportAndSwap() {
+  const stamp = { startedAt: Date.now(), fingerprint: fingerprintSources() };
+  const next = path.join(WORK_DIR, 'next');
+  const previous = path.join(WORK_DIR, 'previous');
+  console.log('Building the web app. The first time takes about a minute.');
+  await runExpo(['export', '--platform', 'web', '--output-dir', next]);
+  fillInServiceWorker(next, stamp.fingerprint);
+  writeFileSync(path.join(next, STAMP), JSON.stringify(stamp));
+
+  // Two renames, so that a running server never serves half a build.
+  rmSync(previous, { recursive: true, force: true });
+  if (existsSync(DIST)) renameSync(DIST, previous);
+  renameSync(next, DIST);
+}
+
+export async function buildWebIfStale() {
+  const askedAt = Date.now();
+  if (isFresh(askedAt)) return;
+  await withLock(path.join(WORK_DIR, 'lock'), async () => {
+    if (!isFresh(askedAt)) await exportAndSwap();
+  });
+}
