@@ -1,0 +1,52 @@
+import { ERROR_STATUS, type ErrorCode, type Task } from '@baton/domain';
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
+
+import { connectionChanged } from './device/deviceSlice';
+import { sessionEnded } from './session/sessionSlice';
+import { type AppThunk } from './state';
+
+const TIMEOUT_MS = 10_000;
+
+export type FailureCode = ErrorCode | 'offline';
+
+export interface Failure {
+  code: FailureCode;
+  /** The stored task, when an edit met a newer one. */
+  task?: Task;
+}
+
+function toFailure(error: unknown): Failure {
+  if (!isAxiosError<Failure | undefined>(error)) throw error;
+  const body = error.response?.data;
+  // An answer without one of our codes came from a proxy or a captive portal, not the server.
+  return body?.code && body.code in ERROR_STATUS ? body : { code: 'offline' };
+}
+
+export function failureCodeOf(error: unknown): FailureCode {
+  return (error as Partial<Failure> | null)?.code ?? 'server_error';
+}
+
+/** Calls the server as the signed-in person, and rejects with a `Failure`. */
+export function callServer<Answer>(
+  request: AxiosRequestConfig,
+): AppThunk<Promise<AxiosResponse<Answer>>> {
+  return async (dispatch, getState, { serverUrl }) => {
+    const token = getState().session.current?.token;
+    try {
+      const response = await axios.request<Answer>({
+        baseURL: serverUrl,
+        timeout: TIMEOUT_MS,
+        ...request,
+        headers: { ...(token && { authorization: `Bearer ${token}` }), ...request.headers },
+      });
+      dispatch(connectionChanged(true));
+      return response;
+    } catch (error) {
+      const failure = toFailure(error);
+      if (!request.signal?.aborted) dispatch(connectionChanged(failure.code !== 'offline'));
+      const isCurrentToken = token && token === getState().session.current?.token;
+      if (failure.code === 'unauthenticated' && isCurrentToken) dispatch(sessionEnded());
+      throw failure;
+    }
+  };
+}

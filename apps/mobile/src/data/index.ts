@@ -1,0 +1,18 @@
+export { api } from './api';
+export { recordsFetched } from './cache/cacheReducer';
+export { refresh } from './device/device';
+export { captureRequested } from './device/deviceSlice';
+export * from './hooks';
+export { callServer, type Failure, type FailureCode, failureCodeOf } from './http';
+export { newId } from './ids';
+export { discardEntry, queueWrite, retryEntries } from './outbox/outbox';
+export { updatedElsewhere } from './outbox/outboxSlice';
+export * from './outbox/selectors';
+export { type OutboxEntry, taskIdOf, type Write } from './outbox/writes';
+export * from './selectors';
+export { type DeviceServices } from './services';
+export { linkDevice, refreshAccount, signIn, signOut } from './session/session';
+export { enterCompany } from './session/sessionSlice';
+export { type AppState, type AppThunk } from './state';
+export { type AppDispatch, type AppStore, createAppStore } from './store';
+export { startSync } from './sync/startSync';

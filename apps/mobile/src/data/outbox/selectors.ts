@@ -1,0 +1,32 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { type AppState } from '../state';
+import { type OutboxEntry, setAsideAmong, taskIdOf } from './writes';
+
+const selectEntries = (state: AppState): OutboxEntry[] => state.outbox.entries;
+
+export const selectSetAsideEntries = createSelector([selectEntries], setAsideAmong);
+
+/** Entries that the screens show as done, whether or not the server has them yet. */
+export const selectLiveEntries = createSelector(
+  [selectEntries, selectSetAsideEntries],
+  (entries, setAside) => entries.filter((entry) => !setAside.includes(entry)),
+);
+
+export const selectWaitingEntries = createSelector([selectLiveEntries], (entries) =>
+  entries.filter((entry) => entry.storedInRevision === undefined),
+);
+
+export const selectUnsentTaskIds = createSelector(
+  [selectWaitingEntries],
+  (entries): ReadonlySet<string> =>
+    new Set(entries.flatMap(({ write }) => (write.type !== 'task.see' && taskIdOf(write)) || [])),
+);
+
+export function selectUnsentCount(state: AppState): number {
+  return selectWaitingEntries(state).length + selectSetAsideEntries(state).length;
+}
+
+export function selectUpdatedElsewhereTitle(state: AppState): string | null {
+  return state.outbox.updatedElsewhereTitle;
+}

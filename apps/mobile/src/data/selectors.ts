@@ -1,0 +1,121 @@
+import {
+  type Company,
+  type Day,
+  dayAt,
+  isSubscriptionExpired,
+  type Language,
+  type Member,
+  pickLanguage,
+  type RecordKind,
+  type User,
+} from '@baton/domain';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { EMPTY_TABLES, type Tables, withChanges } from './cache/tables';
+import { expectedChanges } from './outbox/expectedChanges';
+import { selectLiveEntries } from './outbox/selectors';
+import { type Account } from './session/sessionSlice';
+import { type AppState } from './state';
+
+const NO_COMPANIES: Company[] = [];
+
+const selectAccount = (state: AppState): Account | null => state.session.current;
+
+export const selectIsSessionRestored = (state: AppState): boolean => state.session.isRestored;
+export const selectCompanies = (state: AppState): Company[] =>
+  selectAccount(state)?.companies ?? NO_COMPANIES;
+export const selectCompanyId = (state: AppState): string | null =>
+  selectAccount(state)?.companyId ?? null;
+export const selectDeviceId = (state: AppState): string | null =>
+  selectAccount(state)?.deviceId ?? null;
+export const selectNow = (state: AppState): number => state.device.now;
+export const selectTimeZone = (state: AppState): string => state.device.timeZone;
+export const selectIsOnline = (state: AppState): boolean => state.device.isOnline;
+export const selectCaptureRequests = (state: AppState): number => state.device.captureRequests;
+export const selectToday = createSelector([selectNow, selectTimeZone], (now, zone): Day =>
+  dayAt(now, zone),
+);
+
+export const selectUser = createSelector(
+  [(state: AppState) => selectAccount(state)?.user ?? null, selectLiveEntries],
+  (stored, entries): User | null =>
+    stored &&
+    entries.reduce(
+      (user, { write }) => (write.type === 'profile.edit' ? { ...user, ...write.changes } : user),
+      stored,
+    ),
+);
+
+export function selectLanguage(state: AppState): Language {
+  return pickLanguage(...state.device.languageTags, state.cache?.company.defaultLanguage);
+}
+
+/** The confirmed records with the outbox applied on top, so a refetch never undoes an edit. */
+const selectTables = createSelector(
+  [(state: AppState) => state.cache, selectLiveEntries, selectAccount, selectTimeZone],
+  (cache, entries, account, timeZone): Tables => {
+    if (!cache || !account) return EMPTY_TABLES;
+    const companyId = cache.company.id;
+    const person = { userId: account.user.id, deviceId: account.deviceId, timeZone };
+    const steps = entries
+      .filter((entry) => (entry.companyId ?? companyId) === companyId)
+      .filter((entry) => (entry.storedInRevision ?? Infinity) > cache.revision)
+      .map(
+        ({ write, madeAt }) =>
+          (tables: Tables) =>
+            expectedChanges(write, companyId, tables, { ...person, madeAt, storedAt: madeAt }),
+      );
+    return withChanges(cache.tables, steps);
+  },
+);
+
+function tableSelector<Kind extends RecordKind>(kind: Kind): (state: AppState) => Tables[Kind] {
+  return (state) => selectTables(state)[kind];
+}
+
+export const selectTasks = tableSelector('tasks');
+export const selectProjects = tableSelector('projects');
+export const selectInputRequests = tableSelector('inputRequests');
+export const selectComments = tableSelector('comments');
+export const selectTimeEntries = tableSelector('timeEntries');
+export const selectDayPlans = tableSelector('dayPlans');
+export const selectNotifications = tableSelector('notifications');
+export const selectInvites = tableSelector('invites');
+
+/** Keyed by user id. */
+export const selectMembers = createSelector(
+  [tableSelector('members')],
+  (members): ReadonlyMap<string, Member> =>
+    new Map([...members.values()].map((member) => [member.userId, member])),
+);
+
+function findMe(state: AppState): Member | undefined {
+  return selectMembers(state).get(selectAccount(state)?.user.id ?? '');
+}
+
+export function selectIsCompanyLoaded(state: AppState): boolean {
+  return state.cache?.company.id === selectCompanyId(state) && findMe(state) !== undefined;
+}
+
+function loaded<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new Error('Read outside the screens of a loaded company');
+  return value;
+}
+
+/** Only for screens under the (app) layout, which waits for the company. */
+export const selectMe = (state: AppState): Member => loaded(findMe(state));
+export const selectCompany = (state: AppState): Company => loaded(state.cache?.company);
+
+export function selectIsExpired(state: AppState): boolean {
+  return state.cache !== null && isSubscriptionExpired(state.cache.company, selectNow(state));
+}
+
+export const selectRunningEntry = createSelector(
+  [selectTimeEntries, (state: AppState) => selectAccount(state)?.user.id],
+  (entries, me) => [...entries.values()].find(({ userId, endedAt }) => userId === me && !endedAt),
+);
+
+export const selectUnreadCount = createSelector(
+  [selectNotifications],
+  (notifications) => [...notifications.values()].filter(({ read }) => !read).length,
+);

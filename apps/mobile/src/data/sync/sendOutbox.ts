@@ -1,0 +1,75 @@
+import { HEADERS, type Task, type User } from '@baton/domain';
+import { type AxiosResponse } from 'axios';
+
+import { callServer, type Failure, type FailureCode } from '../http';
+import { amendEntries, removeEntries } from '../outbox/outbox';
+import { updatedElsewhere } from '../outbox/outboxSlice';
+import { requestFor } from '../outbox/requests';
+import { selectWaitingEntries } from '../outbox/selectors';
+import { type OutboxEntry, taskIdOf, type Write } from '../outbox/writes';
+import { selectCompanyId, selectDeviceId } from '../selectors';
+import { userReceived } from '../session/sessionSlice';
+import { type AppThunk } from '../state';
+
+const PASSING_FAILURES: FailureCode[] = [
+  'offline',
+  'rate_limited',
+  'server_error',
+  'storage_full',
+  'unauthenticated',
+];
+const BOOKKEEPING: Write['type'][] = ['task.see', 'notification.read'];
+const REMOVALS: Write['type'][] = ['task.delete', 'request.withdraw', 'member.remove'];
+
+function recordSuccess(entry: OutboxEntry, response: AxiosResponse): AppThunk {
+  return (dispatch, getState) => {
+    const { write } = entry;
+    if (write.type === 'profile.edit') dispatch(userReceived(response.data as User));
+    if (['task.create', 'task.capture', 'task.edit'].includes(write.type)) {
+      const { id, updatedAt } = response.data as Task;
+      const edits = selectWaitingEntries(getState()).filter(
+        (other) => taskIdOf(other.write) === id,
+      );
+      dispatch(amendEntries(edits, { baseUpdatedAt: updatedAt }));
+    }
+    const storedInRevision = Number(response.headers[HEADERS.revision]);
+    const isOnScreen = entry.companyId === selectCompanyId(getState());
+    const awaitsCache = isOnScreen && storedInRevision > (getState().cache?.revision ?? 0);
+    dispatch(awaitsCache ? amendEntries([entry], { storedInRevision }) : removeEntries([entry]));
+  };
+}
+
+function recordRefusal(entry: OutboxEntry, { code, task }: Failure): AppThunk {
+  return (dispatch, getState) => {
+    const { type } = entry.write;
+    if (code === 'task_changed' && task) {
+      if (task.updatedByDeviceId !== selectDeviceId(getState()))
+        dispatch(updatedElsewhere(task.title));
+      dispatch(amendEntries([entry], { baseUpdatedAt: task.updatedAt }));
+    } else if (BOOKKEEPING.includes(type) || (code === 'not_found' && REMOVALS.includes(type))) {
+      dispatch(removeEntries([entry]));
+    } else {
+      dispatch(amendEntries([entry], { refusal: code }));
+    }
+  };
+}
+
+/** Sends waiting writes one at a time, in order. Rejects on a failure that is worth a retry. */
+export function sendOutbox(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    while (!signal.aborted) {
+      const [entry, ...later] = selectWaitingEntries(getState());
+      if (!entry) return;
+      const [method, url, data] = requestFor(entry, later);
+      const headers = { [HEADERS.idempotencyKey]: entry.id, [HEADERS.madeAt]: entry.madeAt };
+      const outcome = await dispatch(callServer({ method, url, data, headers, signal })).then(
+        (response) => recordSuccess(entry, response),
+        (failure: Failure) => {
+          if (!failure.code || PASSING_FAILURES.includes(failure.code)) throw failure;
+          return recordRefusal(entry, failure);
+        },
+      );
+      if (!signal.aborted) dispatch(outcome);
+    }
+  };
+}

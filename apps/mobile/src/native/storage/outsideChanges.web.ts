@@ -1,0 +1,5 @@
+export function onOutsideChange(storageId: string, listener: () => void): void {
+  window.addEventListener('storage', ({ key }) => {
+    if (key?.startsWith(storageId)) listener();
+  });
+}

@@ -1,0 +1,9 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import { type SecretStorage } from '@/lib/storage';
+
+export const secrets: SecretStorage = {
+  get: getItemAsync,
+  set: setItemAsync,
+  remove: deleteItemAsync,
+};
