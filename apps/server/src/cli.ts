@@ -1,0 +1,53 @@
+import { type AddressInfo } from 'node:net';
+
+import closeWithGrace from 'close-with-grace';
+import { Command } from 'commander';
+
+import { addressOf, readConfig } from './config';
+import { openContext, type ServerContext } from './context';
+import { issueDeviceLink } from './features/identity/accessCodes';
+import { buildServer } from './server';
+
+/** Operator commands open the database themselves, so they work beside a running server. */
+async function withContext(command: (context: ServerContext) => Promise<void>): Promise<void> {
+  const context = await openContext(readConfig(process.env));
+  try {
+    await command(context);
+  } finally {
+    await context.db.destroy();
+  }
+}
+
+const program = new Command('baton');
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(async () => {
+    const config = readConfig(process.env);
+    const { app } = await buildServer({ config });
+    closeWithGrace({ delay: 10_000 }, async ({ err }) => {
+      if (err) app.log.error({ stack: err.stack });
+      await app.close();
+    });
+    await app.listen({ host: config.host, port: config.port });
+    const { port } = app.server.address() as AddressInfo;
+    console.log(`Baton is running at ${addressOf({ ...config, port })}`);
+  });
+
+program
+  .command('device-link <userId>')
+  .description("print a single-use link that signs a device in to a person's account")
+  .action((userId: string) =>
+    withContext(async ({ commit, config }) => {
+      const link = await commit((transaction) =>
+        issueDeviceLink(transaction, userId, addressOf(config)),
+      );
+      console.log(link.url);
+    }),
+  );
+
+program.parseAsync().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

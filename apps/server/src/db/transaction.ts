@@ -1,0 +1,69 @@
+import { type Author, type ChangeSet, RECORD_KINDS } from '@baton/domain';
+
+import { type Database } from './database';
+import { upsertRecord } from './records';
+
+/** Everything one write changed in one company. */
+export interface Revision {
+  companyId: string;
+  revision: number;
+  changes: ChangeSet;
+}
+
+export interface Transaction {
+  db: Database;
+  now: number;
+  /** The only way a synced record changes: stores, raises the revision, and publishes later. */
+  save: (companyId: string, changes: ChangeSet) => Promise<void>;
+  /** One for each company saved to so far, in that order. */
+  revisions: Revision[];
+}
+
+/** A transaction that a signed-in person asked for. */
+export interface Write extends Transaction {
+  author: Author;
+}
+
+function mergeInto(all: ChangeSet, changes: ChangeSet): void {
+  if (changes.company) all.company = changes.company;
+  for (const list of [...RECORD_KINDS, 'deleted'] as const) {
+    if (!changes[list]?.length) continue;
+    const records = [...(all[list] ?? []), ...changes[list]];
+    const latest = new Map(records.map((record) => [record.id, record]));
+    Object.assign(all, { [list]: [...latest.values()] });
+  }
+}
+
+export function startTransaction(db: Database, now: number): Transaction {
+  const revisions: Revision[] = [];
+
+  async function raiseRevision(companyId: string): Promise<Revision> {
+    const { revision } = await db
+      .updateTable('companies')
+      .set((column) => ({ revision: column('revision', '+', 1) }))
+      .where('id', '=', companyId)
+      .returning('revision')
+      .executeTakeFirstOrThrow();
+    const raised = { companyId, revision, changes: {} };
+    revisions.push(raised);
+    return raised;
+  }
+
+  async function save(companyId: string, changes: ChangeSet): Promise<void> {
+    if (changes.company) await upsertRecord(db, 'companies', changes.company);
+    const { revision, changes: saved } =
+      revisions.find((raised) => raised.companyId === companyId) ??
+      (await raiseRevision(companyId));
+    for (const kind of RECORD_KINDS) {
+      for (const record of changes[kind] ?? [])
+        await upsertRecord(db, kind, { ...record, revision });
+    }
+    for (const { kind, id } of changes.deleted ?? []) {
+      await db.deleteFrom(kind).where('id', '=', id).execute();
+      await db.insertInto('deletions').values({ companyId, kind, id, revision }).execute();
+    }
+    mergeInto(saved, changes);
+  }
+
+  return { db, now, save, revisions };
+}

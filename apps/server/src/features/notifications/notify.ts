@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  derivedId,
+  isClosed,
+  isDueByEndOfToday,
+  isPastDue,
+  type NotificationTopic,
+  type NotificationType,
+  type Task,
+  toInstant,
+} from '@baton/domain';
+
+import { findMember } from '../../db/access';
+import { findRecord, requireUser } from '../../db/records';
+import { type Transaction, type Write } from '../../db/transaction';
+
+export interface Notice {
+  companyId: string;
+  type: NotificationType;
+  topic?: NotificationTopic;
+  task?: Task;
+  actorId?: string;
+  /** Notices that share a key reach each person only once. */
+  onceKey?: string;
+}
+
+function isTimeSensitive({ type, task }: Notice, now: number, timeZone: string): boolean {
+  if (!task || isClosed(task)) return false;
+  if (type === 'input_requested') return isDueByEndOfToday(task, now, timeZone);
+  return type === 'overdue' && task.priority === 'urgent' && isPastDue(task, now);
+}
+
+/** Skips the actor, anyone who has left the company, and anyone who muted the type. */
+export async function notify(
+  { db, now, save }: Transaction,
+  userIds: string[],
+  notice: Notice,
+): Promise<void> {
+  const { companyId, type, topic, task, actorId, onceKey } = notice;
+  for (const userId of new Set(userIds)) {
+    if (userId === actorId || !(await findMember(db, companyId, userId))) continue;
+    const user = await requireUser(db, userId);
+    if (user.mutedNotificationTypes.includes(type)) continue;
+    const id = onceKey ? derivedId('notification', companyId, userId, type, onceKey) : randomUUID();
+    if (onceKey && (await findRecord(db, 'notifications', id))) continue;
+    const notification = {
+      id,
+      companyId,
+      userId,
+      type,
+      topic: topic ?? null,
+      taskId: task?.id ?? null,
+      taskTitle: task?.title ?? null,
+      actorId: actorId ?? null,
+      timeSensitive: isTimeSensitive(notice, now, user.timeZone),
+      read: false,
+      createdAt: toInstant(now),
+    };
+    await save(companyId, { notifications: [notification] });
+  }
+}
+
+/** Tells people what the write's author did to a task. */
+export function notifyAboutTask(
+  write: Write,
+  task: Task,
+  userIds: string[],
+  type: NotificationType,
+  topic?: NotificationTopic,
+): Promise<void> {
+  return notify(write, userIds, {
+    companyId: task.companyId,
+    type,
+    topic,
+    task,
+    actorId: write.author.userId,
+  });
+}

@@ -1,0 +1,107 @@
+import {
+  type ChangeSet,
+  type ChangesPage,
+  CLOSED_STATUSES,
+  DAY_MS,
+  type Deletion,
+  type Member,
+  RECORD_KINDS,
+  type RecordKind,
+  toInstant,
+} from '@baton/domain';
+import { type SelectQueryBuilder } from 'kysely';
+
+import { type Database } from '../../db/database';
+import { untyped } from '../../db/records';
+import { toRecord } from '../../db/rows';
+import { changesFor } from './visibility';
+
+/** Records of one kind per page. A revision is never split, so a page can hold more. */
+export const PAGE_SIZE = 2000;
+const HISTORY_DAYS = 30;
+const FIRST_SYNC_CURSOR = 'first-sync';
+
+interface FeedRequest {
+  reader: Member;
+  since: number;
+  cursor?: string;
+  now: number;
+}
+type Source = RecordKind | 'deletions';
+type Query = SelectQueryBuilder<Record<string, Record<string, unknown>>, string, object>;
+
+/** A first sync leaves out old history, and comments, which load with their task. */
+function withoutHistory(query: Query, source: Source, now: number): Query {
+  const horizon = toInstant(now - HISTORY_DAYS * DAY_MS);
+  switch (source) {
+    case 'tasks':
+      return query.where((where) =>
+        where('status', 'not in', CLOSED_STATUSES).or('statusChangedAt', '>=', horizon),
+      );
+    case 'notifications':
+      return query.where((where) => where('read', '=', 0).or('createdAt', '>=', horizon));
+    case 'comments':
+      return query.where((where) => where.lit(false));
+    default:
+      return query;
+  }
+}
+
+export async function readChanges(
+  db: Database,
+  { reader, since, cursor, now }: FeedRequest,
+): Promise<Omit<ChangesPage, 'epoch'>> {
+  const isFirstSync = since === 0 || cursor === FIRST_SYNC_CURSOR;
+  const company = await db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', reader.companyId)
+    .executeTakeFirstOrThrow();
+
+  function changed(source: Source): Query {
+    let query: Query = untyped(db)
+      .selectFrom(source as string)
+      .where('companyId', '=', company.id)
+      .where('revision', '>', since);
+    if (source === 'notifications' || source === 'dayPlans')
+      query = query.where('userId', '=', reader.userId);
+    return (isFirstSync ? withoutHistory(query, source, now) : query).orderBy('revision');
+  }
+
+  // A client that holds nothing yet has nothing to delete.
+  const sources: Source[] = since === 0 ? [...RECORD_KINDS] : [...RECORD_KINDS, 'deletions'];
+  let revision = company.revision;
+  for (const source of sources) {
+    const last = await changed(source)
+      .select('revision')
+      .limit(1)
+      .offset(PAGE_SIZE - 1)
+      .executeTakeFirst();
+    if (last) revision = Math.min(revision, Number(last.revision));
+  }
+  const rowsOf = (source: Source): Promise<object[]> =>
+    changed(source).selectAll().where('revision', '<=', revision).execute();
+
+  const records: ChangeSet = {};
+  for (const kind of RECORD_KINDS) {
+    Object.assign(records, { [kind]: (await rowsOf(kind)).map((row) => toRecord(kind, row)) });
+  }
+  // A recurring task's successor can be deleted and made again under the same id.
+  const living = new Set(
+    RECORD_KINDS.flatMap((kind) => records[kind]?.map(({ id }) => `${kind}/${id}`) ?? []),
+  );
+  const deletions = sources.includes('deletions')
+    ? ((await rowsOf('deletions')) as Deletion[])
+    : [];
+  const more = revision < company.revision;
+  return {
+    ...changesFor(reader, records as Required<ChangeSet>),
+    company: toRecord('companies', company),
+    deleted: deletions
+      .filter(({ kind, id }) => !living.has(`${kind}/${id}`))
+      .map(({ kind, id }) => ({ kind, id })),
+    revision,
+    more,
+    cursor: more && isFirstSync ? FIRST_SYNC_CURSOR : undefined,
+  };
+}

@@ -1,0 +1,48 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { type ServerContext } from '../context';
+import { buildServer } from '../server';
+
+export interface TestServer {
+  url: string;
+  context: ServerContext;
+  /** Stops the server's clock at that moment. */
+  setNow: (now: number | string) => void;
+  close: () => Promise<void>;
+}
+
+/** The real server on a free port and a scratch database. Without `now` its clock runs. */
+export async function startTestServer(
+  options: { now?: number | string; webDir?: string; rateLimit?: boolean } = {},
+): Promise<TestServer> {
+  let now = options.now;
+  const dataDir = await mkdtemp(join(tmpdir(), 'baton-test-'));
+  const host = '127.0.0.1';
+  const { app, context } = await buildServer({
+    clock: () => (now === undefined ? Date.now() : new Date(now).getTime()),
+    config: {
+      host,
+      port: 0,
+      dataDir,
+      publicUrl: null,
+      webDir: options.webDir ? resolve(options.webDir) : null,
+      rateLimit: options.rateLimit ?? false,
+      logLevel: 'error',
+    },
+  });
+  return {
+    url: await app.listen({ host, port: 0 }),
+    context,
+    setNow(moment) {
+      now = moment;
+    },
+    async close() {
+      const closed = app.close();
+      app.server.closeAllConnections();
+      await closed;
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
