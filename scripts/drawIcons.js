@@ -8,9 +8,10 @@ import { APP_DIR } from './lib/project.js';
 
 const baton = (scale) => `
   <g transform="translate(512 512) scale(${scale}) rotate(-45)">
-    <path d="M-270 -90H110V90H-270a90 90 0 0 1 0 -180Z" fill="#FFFFFF"/>
-    <path d="M142 -90H270a90 90 0 0 1 0 180H142Z" fill="#4C9AFF"/>
-    <path d="M-250 -170H-40M-190 170H90" stroke="#FFFFFF" stroke-opacity=".4" stroke-width="36" stroke-linecap="round"/>
+    <path d="M-330 -70H330V70H-330a32 70 0 0 1 0 -140Z" fill="#FFFFFF"/>
+    <path d="M-200 0H-130M-90 0H-20" transform="skewX(-25)" stroke="#4C9AFF" stroke-width="140"/>
+    <ellipse cx="330" rx="32" ry="62" fill="#111114" stroke="#FFFFFF" stroke-width="16"/>
+    <path d="M-250 -150H-20M-130 150H170" stroke="#4C9AFF" stroke-width="30" stroke-linecap="round"/>
   </g>`;
 
 const ICONS = {

@@ -1,0 +1,3 @@
+export * from './accessibility';
+export * from './fixtures';
+export { expect } from '@playwright/test';
