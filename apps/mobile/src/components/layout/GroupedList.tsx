@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode } from 'react';
+
+import { GroupCell } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import { useBottomInset } from './insets';
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderRow: (item: Item) => ReactNode;
+  empty?: ReactElement;
+  footer?: ReactElement;
+  tab?: boolean;
+}
+
+/** A Group of any length, for a Screen in list mode. */
+export function GroupedList<Item extends { id: string }>({
+  items,
+  renderRow,
+  empty,
+  footer,
+  tab = false,
+}: Props<Item>): ReactNode {
+  const paddingBottom = useBottomInset(tab);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <GroupCell index={index} count={items.length}>
+          {renderRow(item)}
+        </GroupCell>
+      )}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.sm,
+        paddingBottom,
+      }}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export * from './Dock';
+export * from './GroupedList';
+export * from './insets';
+export * from './Screen';

@@ -1,0 +1,98 @@
+import { foldText } from '@baton/domain';
+import { FlashList } from '@shopify/flash-list';
+import { type Icon } from '@tabler/icons-react-native';
+import { type ReactNode, useState } from 'react';
+
+import { useT } from '@/i18n';
+import { haptics } from '@/native/haptics';
+
+import { Group, GroupCell } from './Group';
+import { ListRow } from './ListRow';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+const SEARCH_FROM = 9;
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  subtitle?: string;
+  icon?: Icon;
+  leading?: ReactNode;
+}
+
+interface Props<Value> extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
+  options: readonly Choice<Value>[];
+  /** The ticked option. Without it the options are plain actions. */
+  value?: Value | null;
+  /** The sheet closes itself first. */
+  onSelect: (value: Value) => void;
+  /** Shows a search field when the list is long. */
+  searchable?: boolean;
+}
+
+export function ChoiceSheet<Value>({ visible = true, ...rest }: Props<Value>): ReactNode {
+  return visible && <OpenChoiceSheet {...rest} />;
+}
+
+function OpenChoiceSheet<Value>({
+  options,
+  value,
+  onSelect,
+  searchable,
+  title,
+  onClose,
+}: Props<Value>): ReactNode {
+  const t = useT();
+  const [query, setQuery] = useState('');
+  const rowFor = ({ value: option, ...row }: Choice<Value>): ReactNode => (
+    <ListRow
+      key={String(option)}
+      {...row}
+      selected={value === undefined ? undefined : option === value}
+      onPress={() => {
+        haptics.select();
+        onClose();
+        onSelect(option);
+      }}
+    />
+  );
+
+  if (!searchable || options.length < SEARCH_FROM) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <Group>{options.map(rowFor)}</Group>
+      </Sheet>
+    );
+  }
+  const wanted = foldText(query.trim());
+  const matches = options.filter((option) => foldText(option.label).includes(wanted));
+  return (
+    <Sheet title={title} onClose={onClose} scroll={false}>
+      <TextField
+        label={t('common.search')}
+        hideLabel
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+      />
+      <FlashList
+        data={matches}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item, index }) => (
+          <GroupCell index={index} count={matches.length}>
+            {rowFor(item)}
+          </GroupCell>
+        )}
+        ListEmptyComponent={
+          <Text color="textMuted" centered>
+            {t('common.noMatches')}
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { type Icon } from '@tabler/icons-react-native';
+import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
+import IconX from '@tabler/icons-react-native/IconX';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useT } from '@/i18n';
+import { radii, sizes, spacing, type Tone, useTheme } from '@/theme';
+
+import { type Action } from './action';
+import { Button } from './Button';
+import { Glyph } from './Glyph';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: Icon;
+  action?: Action;
+  onDismiss?: () => void;
+  testID?: string;
+}
+
+export function Notice({
+  message,
+  tone,
+  icon = IconInfoCircle,
+  action,
+  onDismiss,
+  testID,
+}: Props): ReactNode {
+  const t = useT();
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      testID={testID}
+      style={[styles.notice, { backgroundColor: colors[tone ? (`${tone}Soft` as const) : 'fill'] }]}
+    >
+      <Glyph icon={icon} color={tone} />
+      <Text variant="detail" color={tone} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="plain" compact />}
+      {onDismiss && <IconButton icon={IconX} label={t('common.close')} onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderRadius: radii.list,
+  },
+  message: { flex: 1, padding: spacing.sm },
+});

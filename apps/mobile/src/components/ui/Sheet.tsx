@@ -1,0 +1,110 @@
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconX from '@tabler/icons-react-native/IconX';
+import { type ReactNode, useId } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useT } from '@/i18n';
+import { radii, sizes, spacing, useTheme } from '@/theme';
+
+import { type Action } from './action';
+import { FeedbackOutlet } from './feedback/FeedbackOutlet';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  /** Leave it out to open the sheet by mounting it. */
+  visible?: boolean;
+  title: string;
+  onClose: () => void;
+  /** The round tick in the header. */
+  submit?: Action & { disabled?: boolean };
+  /** False when the content is a list that scrolls itself; the sheet is then full height. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({
+  visible = true,
+  title,
+  onClose,
+  submit,
+  scroll = true,
+  children,
+}: SheetProps): ReactNode {
+  const t = useT();
+  const layer = useId();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  const body = [styles.body, { paddingBottom: insets.bottom + spacing.lg }];
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.stage,
+          { backgroundColor: colors.backdrop, paddingTop: insets.top + spacing.xl },
+        ]}
+      >
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            !scroll && styles.tall,
+            { backgroundColor: colors.page, borderColor: colors.separator },
+          ]}
+        >
+          <View style={styles.header}>
+            <IconButton icon={IconX} label={t('common.close')} variant="card" onPress={onClose} />
+            <Text role="heading" variant="heading" centered numberOfLines={2} style={styles.tall}>
+              {title}
+            </Text>
+            {submit ? (
+              <IconButton icon={IconCheck} variant="accent" {...submit} />
+            ) : (
+              <View style={styles.spacer} />
+            )}
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={body}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[body, styles.tall]}>{children}</View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+      <FeedbackOutlet layer={layer} />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  tall: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  spacer: { width: sizes.touch },
+  body: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,84 @@
+import { type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { radii, sizes, spacing, typography, useTheme } from '@/theme';
+
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  /** Leaves the label to screen readers and the placeholder. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | null;
+  /** Use "fill" on a card. */
+  ground?: 'card' | 'fill';
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  ground = 'card',
+  trailing,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const { colors, scheme } = useTheme();
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text aria-hidden variant="section" color="textMuted" style={styles.aside}>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colors[ground], borderColor: error ? colors.danger : 'transparent' },
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={hideLabel ? label : undefined}
+          placeholderTextColor={colors.textMuted}
+          keyboardAppearance={scheme}
+          {...rest}
+          style={[styles.input, rest.multiline && styles.multiline, { color: colors.text }, style]}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <Text role="alert" variant="detail" color="danger" style={styles.aside}>
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="detail" color="textMuted" style={styles.aside}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  aside: { paddingHorizontal: spacing.xs },
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radii.list },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.list,
+  },
+  // A phone's field grows with its text; a browser's has to be told to.
+  multiline: { textAlignVertical: 'top', ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
+});

@@ -1,0 +1,102 @@
+import { isAdmin, isClosed, type Task, TASK_STATUSES, type TaskStatus } from '@baton/domain';
+import IconArchive from '@tabler/icons-react-native/IconArchive';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { GroupedList, Screen } from '@/components/layout';
+import { compareListedTasks, TaskListRow } from '@/components/task';
+import { Chip, EmptyState, IconButton, Notice, Text } from '@/components/ui';
+import { selectMe, selectProjects, selectTasks, useAppSelector } from '@/data';
+import { useT } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { ProjectEditor } from './ProjectEditor';
+
+/** Null stands for every status that is not closed. */
+type Filter = TaskStatus | null;
+
+function withStatus(tasks: Task[], filter: Filter): Task[] {
+  return tasks.filter((task) => (filter ? task.status === filter : !isClosed(task)));
+}
+
+export function ProjectScreen(): ReactNode {
+  const t = useT();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const canManage = isAdmin(useAppSelector(selectMe));
+  const project = useAppSelector((state) => selectProjects(state).get(id));
+  const tasks = [...useAppSelector(selectTasks).values()].filter((task) => task.projectId === id);
+  const [filter, setFilter] = useState<Filter>(null);
+  const [isEditing, setIsEditing] = useState(false);
+
+  if (!project)
+    return (
+      <Screen back>
+        <EmptyState title={t('projects.missing')} />
+      </Screen>
+    );
+  return (
+    <Screen
+      title={project.name}
+      back
+      mode="list"
+      actions={
+        canManage && (
+          <IconButton
+            icon={IconPencil}
+            label={t('projects.edit')}
+            variant="fill"
+            onPress={() => setIsEditing(true)}
+          />
+        )
+      }
+    >
+      {project.archived && (
+        <View style={styles.gutter}>
+          <Notice icon={IconArchive} message={t('projects.archivedNotice')} />
+        </View>
+      )}
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.gutter}
+        >
+          {[null, ...TASK_STATUSES].map((status) => (
+            <Chip
+              key={status ?? 'all'}
+              label={`${t(status ? `taskFields.statuses.${status}` : 'projects.allOpen')} ${withStatus(tasks, status).length}`}
+              selected={status === filter}
+              onPress={() => setFilter(status)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <GroupedList
+        key={filter}
+        items={withStatus(tasks, filter).sort(compareListedTasks)}
+        renderRow={(task) => <TaskListRow task={task} />}
+        empty={
+          <EmptyState
+            title={t('projects.empty')}
+            message={t('projects.emptyHint', { name: project.name })}
+          />
+        }
+        footer={
+          filter && isClosed({ status: filter }) ? (
+            <Text variant="detail" color="textMuted" centered style={styles.note}>
+              {t('projects.recentlyClosed')}
+            </Text>
+          ) : undefined
+        }
+      />
+      {isEditing && <ProjectEditor project={project} onClose={() => setIsEditing(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  note: { padding: spacing.lg },
+});

@@ -1,0 +1,68 @@
+import IconSearch from '@tabler/icons-react-native/IconSearch';
+import IconX from '@tabler/icons-react-native/IconX';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupedList, Screen } from '@/components/layout';
+import { compareListedTasks, TaskListRow } from '@/components/task';
+import { EmptyState, IconButton, TextField } from '@/components/ui';
+import { selectMembers, selectProjects, selectTasks, useAppSelector } from '@/data';
+import { useT } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { findTasks } from './findTasks';
+
+export function SearchScreen(): ReactNode {
+  const t = useT();
+  const [query, setQuery] = useState('');
+  return (
+    <Screen title={t('common.search')} mode="list">
+      <View style={styles.field}>
+        <TextField
+          label={t('search.field')}
+          hideLabel
+          autoFocus
+          autoCorrect={false}
+          enterKeyHint="search"
+          value={query}
+          onChangeText={setQuery}
+          trailing={
+            query !== '' && (
+              <IconButton icon={IconX} label={t('search.clear')} onPress={() => setQuery('')} />
+            )
+          }
+        />
+      </View>
+      <Results query={useDeferredValue(query.trim())} />
+    </Screen>
+  );
+}
+
+function Results({ query }: { query: string }): ReactNode {
+  const t = useT();
+  const tasks = useAppSelector(selectTasks);
+  const members = useAppSelector(selectMembers);
+  const projects = useAppSelector(selectProjects);
+  const namesById = new Map([
+    ...[...members.values()].map(({ userId, displayName }) => [userId, displayName] as const),
+    ...[...projects.values()].map(({ id, name }) => [id, name] as const),
+  ]);
+  return (
+    <GroupedList
+      tab
+      items={findTasks(tasks.values(), namesById, query).sort(compareListedTasks)}
+      renderRow={(task) => <TaskListRow task={task} />}
+      empty={
+        <EmptyState
+          icon={IconSearch}
+          title={t(query ? 'search.empty' : 'search.prompt')}
+          message={t(query ? 'search.emptyHint' : 'search.promptHint')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import { LIMITS } from '@baton/domain';
+import { type ReactNode } from 'react';
+
+import { useMemberName } from '@/components/task';
+import { Group, Text } from '@/components/ui';
+import {
+  newId,
+  queueWrite,
+  selectComments,
+  selectNow,
+  useAppDispatch,
+  useAppSelector,
+} from '@/data';
+import { useFormat, useT } from '@/i18n';
+
+import { Composer } from './Composer';
+import { oldestOnTask } from './oldestOnTask';
+import { Passage } from './Passage';
+import { useEarlierComments } from './taskApi';
+
+export function Comments({ taskId }: { taskId: string }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const nameOf = useMemberName();
+  const dispatch = useAppDispatch();
+  const now = useAppSelector(selectNow);
+  const comments = oldestOnTask(useAppSelector(selectComments), taskId);
+  const { isUnavailable } = useEarlierComments(taskId);
+
+  const add = (body: string): void => {
+    dispatch(queueWrite({ type: 'comment.add', taskId, comment: { id: dispatch(newId()), body } }));
+  };
+  return (
+    <Group
+      caption={t('task.comments.heading')}
+      footer={isUnavailable ? t('task.comments.earlierUnavailable') : undefined}
+    >
+      {comments.map(({ id, authorId, createdAt, body }) => (
+        <Passage key={id}>
+          <Text variant="detail" color="textMuted">
+            {t('task.comments.byline', {
+              name: nameOf(authorId),
+              when: format.ago(createdAt, now),
+            })}
+          </Text>
+          <Text selectable>{body}</Text>
+        </Passage>
+      ))}
+      <Passage>
+        <Composer
+          draftKey={`comment/${taskId}`}
+          label={t('task.comments.add')}
+          sendLabel={t('task.comments.send')}
+          maxLength={LIMITS.comment}
+          onSend={add}
+        />
+      </Passage>
+    </Group>
+  );
+}

@@ -1,0 +1,109 @@
+import { type InputRequest, isUnsettledAnswerFor, LIMITS, type Task } from '@baton/domain';
+import IconMessageQuestion from '@tabler/icons-react-native/IconMessageQuestion';
+import { type ReactNode, useState } from 'react';
+
+import { RequestInputSheet, useMemberName } from '@/components/task';
+import { Button, Group, ListRow, Text, useConfirm } from '@/components/ui';
+import {
+  queueWrite,
+  selectInputRequests,
+  selectMe,
+  selectNow,
+  useAppDispatch,
+  useAppSelector,
+} from '@/data';
+import { useFormat, useT } from '@/i18n';
+
+import { Composer } from './Composer';
+import { oldestOnTask } from './oldestOnTask';
+import { Passage } from './Passage';
+
+export function InputRequests({ task, canEdit }: { task: Task; canEdit: boolean }): ReactNode {
+  const t = useT();
+  const requests = oldestOnTask(useAppSelector(selectInputRequests), task.id);
+  const [isAsking, setIsAsking] = useState(false);
+  if (!canEdit && requests.length === 0) return null;
+  return (
+    <>
+      <Group caption={t('task.input.heading')}>
+        {requests.map((request) => (
+          <Exchange key={request.id} request={request} />
+        ))}
+        {canEdit && (
+          <ListRow
+            icon={IconMessageQuestion}
+            label={t('taskFields.requestInputFrom')}
+            onPress={() => setIsAsking(true)}
+          />
+        )}
+      </Group>
+      <RequestInputSheet visible={isAsking} task={task} onClose={() => setIsAsking(false)} />
+    </>
+  );
+}
+
+function Exchange({ request }: { request: InputRequest }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const nameOf = useMemberName();
+  const dispatch = useAppDispatch();
+  const now = useAppSelector(selectNow);
+  const { userId } = useAppSelector(selectMe);
+  const { id: requestId, taskId, fromUserId, toUserId, question } = request;
+  const isOpen = request.status === 'open';
+
+  const withdraw = async (): Promise<void> => {
+    const asked = {
+      title: t('task.input.withdrawTitle'),
+      message: question,
+      confirmLabel: t('task.input.withdraw'),
+      destructive: true,
+    };
+    if (await confirm(asked)) dispatch(queueWrite({ type: 'request.withdraw', requestId }));
+  };
+  return (
+    <Passage>
+      <Text variant="detail" color="textMuted">
+        {t('task.input.asked', {
+          from: nameOf(fromUserId),
+          to: nameOf(toUserId),
+          when: format.ago(request.createdAt, now),
+        })}
+      </Text>
+      <Text selectable>{question}</Text>
+      {!isOpen && (
+        <>
+          <Text variant="detail" color="success">
+            {t('task.input.answered', { name: nameOf(toUserId) })}
+          </Text>
+          <Text selectable>{request.answer}</Text>
+        </>
+      )}
+      {isOpen && toUserId === userId && (
+        <Composer
+          draftKey={`answer/${requestId}`}
+          label={t('task.input.answer')}
+          sendLabel={t('task.input.sendAnswer')}
+          maxLength={LIMITS.answer}
+          onSend={(answer) => dispatch(queueWrite({ type: 'request.answer', requestId, answer }))}
+        />
+      )}
+      {isOpen && fromUserId === userId && (
+        <Button
+          label={t('task.input.withdraw')}
+          variant="secondary"
+          compact
+          onPress={() => void withdraw()}
+        />
+      )}
+      {isUnsettledAnswerFor(request, userId) && (
+        <Button
+          label={t('task.input.continue')}
+          compact
+          onPress={() => dispatch(queueWrite({ type: 'task.continue', taskId }))}
+        />
+      )}
+    </Passage>
+  );
+}

@@ -1,0 +1,3 @@
+export { type Formats } from './formats';
+export { I18nProvider, useFormat, useT } from './I18nProvider';
+export { errorKey, type Translate, type TranslationKey } from './translator';

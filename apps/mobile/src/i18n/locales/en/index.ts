@@ -1,0 +1,13 @@
+export { common } from './common';
+export { errors } from './errors';
+export { identity } from './identity';
+export { notifications } from './notifications';
+export { projects } from './projects';
+export { search } from './search';
+export { settings } from './settings';
+export { shell } from './shell';
+export { subscription } from './subscription';
+export { sync } from './sync';
+export { task } from './task';
+export { taskFields } from './taskFields';
+export { team } from './team';

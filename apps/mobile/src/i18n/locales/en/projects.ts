@@ -1,0 +1,16 @@
+export const projects = {
+  heading: 'Projects',
+  create: 'New project',
+  edit: 'Edit project',
+  name: 'Project name',
+  openTasks: { one: '%{count} open task', other: '%{count} open tasks' },
+  archived: 'Archived',
+  archivedNotice: 'This project is archived. Its open tasks stay in Today.',
+  archive: 'Archive project',
+  restore: 'Restore project',
+  missing: 'This project no longer exists',
+  allOpen: 'All open',
+  empty: 'No tasks here',
+  emptyHint: 'Choose another status, or name “%{name}” in a sentence to add a task to it.',
+  recentlyClosed: 'Tasks closed more than 30 days ago may not be listed.',
+};

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './metrics';
+export * from './motion';
+export * from './ThemeProvider';
+export * from './typography';
