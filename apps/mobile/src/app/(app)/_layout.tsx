@@ -1,0 +1,12 @@
+import { type ReactNode } from 'react';
+
+import { CompanyPages } from '@/features/shell/CompanyPages';
+import { SyncBanners } from '@/features/sync/SyncBanners';
+
+export default function CompanyLayout(): ReactNode {
+  return (
+    <SyncBanners>
+      <CompanyPages />
+    </SyncBanners>
+  );
+}

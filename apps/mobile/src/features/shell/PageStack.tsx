@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { useTheme } from '@/theme';
+
+export function PageStack(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { FeedbackProvider } from '@/components/ui';
+import { selectIsSessionRestored, selectLanguage, useAppSelector, usePreference } from '@/data';
+import { I18nProvider } from '@/i18n';
+import { type Appearance, ThemeProvider } from '@/theme';
+
+import { PageStack } from './PageStack';
+import { StoreProvider } from './StoreProvider';
+
+export function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StoreProvider>
+          <ThemedPages />
+        </StoreProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function ThemedPages(): ReactNode {
+  const [appearance] = usePreference<Appearance>('appearance', 'system');
+  const language = useAppSelector(selectLanguage);
+  const isRestored = useAppSelector(selectIsSessionRestored);
+  return (
+    <ThemeProvider appearance={appearance}>
+      <I18nProvider language={language}>
+        <FeedbackProvider>{isRestored && <PageStack />}</FeedbackProvider>
+      </I18nProvider>
+    </ThemeProvider>
+  );
+}

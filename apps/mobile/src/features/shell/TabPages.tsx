@@ -1,0 +1,67 @@
+import IconBell from '@tabler/icons-react-native/IconBell';
+import IconFolder from '@tabler/icons-react-native/IconFolder';
+import IconSun from '@tabler/icons-react-native/IconSun';
+import IconTimeline from '@tabler/icons-react-native/IconTimeline';
+import { router, Tabs, usePathname } from 'expo-router';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Dock, DOCK_INSET } from '@/components/layout';
+import { selectUnreadCount, useAppSelector } from '@/data';
+import { useT } from '@/i18n';
+import { sizes, spacing, useTheme } from '@/theme';
+
+const TABS = [
+  { key: 'today', icon: IconSun, paths: ['/'] },
+  { key: 'timeline', icon: IconTimeline, paths: ['/timeline', '/overview'] },
+  { key: 'projects', icon: IconFolder, paths: ['/projects'] },
+  { key: 'notifications', icon: IconBell, paths: ['/notifications'] },
+] as const;
+
+/** The tabs, with `floating` and the dock over whichever is open. */
+export function TabPages({ floating }: { floating: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const bottom = useSafeAreaInsets().bottom + DOCK_INSET + spacing.sm;
+  return (
+    <View style={styles.fill}>
+      <Tabs
+        tabBar={() => null}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
+      />
+      <View style={[styles.floating, { bottom }]}>{floating}</View>
+      <TabDock />
+    </View>
+  );
+}
+
+function TabDock(): ReactNode {
+  const t = useT();
+  const pathname = usePathname();
+  const unread = useAppSelector(selectUnreadCount);
+  const tabs = TABS.map(({ key, icon, paths }) => ({
+    key,
+    icon,
+    label: t(`shell.${key}`),
+    badge: key === 'notifications' ? unread : undefined,
+    active: paths.some((path) => path === pathname),
+    onPress: () => router.navigate(paths[0]),
+  }));
+  const search = {
+    label: t('common.search'),
+    active: pathname === '/search',
+    onPress: () => router.navigate('/search'),
+  };
+  return <Dock tabs={tabs} search={search} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floating: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,95 @@
+import { toInstant } from '@baton/domain';
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
+import { router, usePathname } from 'expo-router';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Notice } from '@/components/ui';
+import {
+  type AppState,
+  selectIsOnline,
+  selectNow,
+  selectSetAsideEntries,
+  selectUpdatedElsewhereTitle,
+  selectWaitingEntries,
+  updatedElsewhere,
+  useAppDispatch,
+  useAppSelector,
+} from '@/data';
+import { useT } from '@/i18n';
+import { sizes, spacing, useTheme } from '@/theme';
+
+const USUAL_WAIT_MS = 15_000;
+
+/** Zero while writes leave as fast as they should, so the banner does not flash on each tap. */
+function selectHeldUpCount(state: AppState): number {
+  const waiting = selectWaitingEntries(state);
+  const isSlow = waiting[0] && waiting[0].madeAt < toInstant(selectNow(state) - USUAL_WAIT_MS);
+  return isSlow || !selectIsOnline(state) ? waiting.length : 0;
+}
+
+/** Says above every screen when the device is offline, behind, refused or overtaken. */
+export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isOnline = useAppSelector(selectIsOnline);
+  const count = useAppSelector(selectHeldUpCount);
+  const refusedCount = useAppSelector((state) => selectSetAsideEntries(state).length);
+  const title = useAppSelector(selectUpdatedElsewhereTitle);
+  const isReviewing = usePathname() === '/unsent';
+  const review = isReviewing
+    ? undefined
+    : { label: t('sync.review'), onPress: () => router.push('/unsent') };
+  const hasBanner = !isOnline || count > 0 || refusedCount > 0 || title !== null;
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+      {hasBanner && (
+        <View style={[styles.banners, { paddingTop: insets.top + spacing.sm }]}>
+          {count > 0 ? (
+            <Notice
+              icon={IconCloudOff}
+              message={t(isOnline ? 'sync.unsent' : 'sync.offlineWithUnsent', { count })}
+              action={review}
+            />
+          ) : (
+            !isOnline && <Notice icon={IconCloudOff} message={t('sync.offline')} />
+          )}
+          {refusedCount > 0 && (
+            <Notice
+              tone="danger"
+              icon={IconAlertTriangle}
+              message={t('sync.refused', { count: refusedCount })}
+              action={review}
+            />
+          )}
+          {title !== null && (
+            <Notice
+              tone="warning"
+              message={t('sync.updatedElsewhere', { title })}
+              onDismiss={() => dispatch(updatedElsewhere(null))}
+            />
+          )}
+        </View>
+      )}
+      <SafeAreaInsetsContext value={hasBanner ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  banners: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+});
