@@ -26,7 +26,8 @@ export function ProjectEditor({ project, onClose }: Props): ReactNode {
   const [typed, setTyped] = useState(draft || (project?.name ?? ''));
   const name = typed.trim();
   const isTaken = [...projects.values()].some(
-    (other) => other.id !== project?.id && foldText(other.name) === foldText(name),
+    (other) =>
+      !other.archived && other.id !== project?.id && foldText(other.name) === foldText(name),
   );
   const canSave = name !== '' && !isTaken;
 

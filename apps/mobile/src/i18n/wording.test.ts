@@ -1,0 +1,53 @@
+import { describe, expect, it } from 'vitest';
+
+import { formatsFor } from './formats';
+import { errorKey, translatorFor } from './translator';
+
+const t = translatorFor('en');
+const format = formatsFor('en-GB', t);
+
+describe('translations', () => {
+  it('fall back to English, plurals included', () => {
+    expect(translatorFor('cs-CZ')('common.daysAgo', { count: 1 })).toBe('1 day ago');
+    expect(translatorFor('cs-CZ')('common.daysAgo', { count: 3 })).toBe('3 days ago');
+  });
+
+  it('show what a person typed as it was typed', () => {
+    expect(t('common.dayAndTime', { day: '$& %{time}', time: '<b>' })).toBe('$& %{time} <b>');
+  });
+
+  it('word any failure', () => {
+    expect(t(errorKey({ code: 'invite_invalid' }))).toBe('This invite is no longer valid.');
+    expect(errorKey(new Error('boom'))).toBe('errors.server_error');
+  });
+});
+
+describe('formats', () => {
+  it.each([
+    ['2027-01-05', 'Yesterday'],
+    ['2027-01-06', 'Today'],
+    ['2027-01-07', 'Tomorrow'],
+    ['2027-01-12', 'Tuesday'],
+    ['2027-01-13', '13 Jan'],
+    ['2026-12-30', '30 Dec 2026'],
+  ])('call %s "%s" on Wednesday 6 January', (day, expected) => {
+    expect(format.relativeDay(day, '2027-01-06')).toBe(expected);
+  });
+
+  it('write lengths of time', () => {
+    expect([0, 45, 119.7, 255].map(format.duration)).toEqual([
+      '0 min',
+      '45 min',
+      '2 h',
+      '4 h 15 min',
+    ]);
+    expect([-5, 724_000, 90_061_000].map(format.stopwatch)).toEqual(['00:00', '12:04', '25:01:01']);
+    expect(format.ago('2027-01-06T07:30:00Z', Date.parse('2027-01-06T10:00:00Z'))).toBe(
+      '2 hours ago',
+    );
+  });
+
+  it('show cents only when a price has them', () => {
+    expect([format.price(100, 'EUR'), format.price(9.5, 'EUR')]).toEqual(['€100', '€9.50']);
+  });
+});
