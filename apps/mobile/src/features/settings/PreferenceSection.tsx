@@ -1,0 +1,74 @@
+import { NOTIFICATION_TYPES, type NotificationType, type User } from '@baton/domain';
+import IconBell from '@tabler/icons-react-native/IconBell';
+import IconContrast from '@tabler/icons-react-native/IconContrast';
+import { type ReactNode, useState } from 'react';
+
+import { ChoiceSheet, Group, ListRow, Sheet, Toggle } from '@/components/ui';
+import { queueWrite, useAppDispatch, usePreference } from '@/data';
+import { useT } from '@/i18n';
+import { type Appearance, APPEARANCES } from '@/theme';
+
+export function PreferenceSection({ user }: { user: User }): ReactNode {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const [appearance, setAppearance] = usePreference<Appearance>('appearance', 'system');
+  const [sheet, setSheet] = useState<'appearance' | 'notifications' | null>(null);
+  const muted = user.mutedNotificationTypes;
+
+  function setWanted(type: NotificationType, isWanted: boolean): void {
+    const mutedNotificationTypes = isWanted
+      ? muted.filter((other) => other !== type)
+      : [...muted, type];
+    dispatch(queueWrite({ type: 'profile.edit', changes: { mutedNotificationTypes } }));
+  }
+
+  return (
+    <>
+      <Group caption={t('settings.preferences')}>
+        <ListRow
+          icon={IconContrast}
+          label={t('settings.appearance')}
+          value={t(`settings.appearances.${appearance}`)}
+          onPress={() => setSheet('appearance')}
+        />
+        <ListRow
+          icon={IconBell}
+          label={t('settings.notifications')}
+          onPress={() => setSheet('notifications')}
+        />
+      </Group>
+      <ChoiceSheet
+        visible={sheet === 'appearance'}
+        title={t('settings.appearance')}
+        options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
+        value={appearance}
+        onSelect={setAppearance}
+        onClose={() => setSheet(null)}
+      />
+      <Sheet
+        visible={sheet === 'notifications'}
+        title={t('settings.notifications')}
+        onClose={() => setSheet(null)}
+      >
+        <Group>
+          {NOTIFICATION_TYPES.map((type) => {
+            const label = t(`settings.notificationTypes.${type}`);
+            return (
+              <ListRow
+                key={type}
+                label={label}
+                trailing={
+                  <Toggle
+                    label={label}
+                    value={!muted.includes(type)}
+                    onChange={(isWanted) => setWanted(type, isWanted)}
+                  />
+                }
+              />
+            );
+          })}
+        </Group>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type Invite, isInviteOpen } from '@baton/domain';
+import { type ReactNode, useState } from 'react';
+
+import { Button, Card, Group, ListRow, Sheet, Text, useConfirm, useToast } from '@/components/ui';
+import { selectInvites, selectNow, useAppSelector } from '@/data';
+import { errorKey, useFormat, useT } from '@/i18n';
+import { groupCode } from '@/lib/groupCode';
+
+import { useRevokeInviteMutation } from './teamApi';
+import { useSendInvite } from './useSendInvite';
+
+export function PendingInvites(): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const now = useAppSelector(selectNow);
+  const invites = useAppSelector(selectInvites);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const pending = [...invites.values()]
+    .filter((invite) => isInviteOpen(invite, now))
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const opened = pending.find(({ id }) => id === openId);
+  if (pending.length === 0) return null;
+  return (
+    <>
+      <Group caption={t('team.pending')}>
+        {pending.map(({ id, email, code, expiresAt }) => (
+          <ListRow
+            key={id}
+            label={email ?? groupCode(code)}
+            subtitle={t('team.expires', { date: format.date(expiresAt) })}
+            onPress={() => setOpenId(id)}
+          />
+        ))}
+      </Group>
+      {opened && <InviteSheet invite={opened} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}
+
+function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }): ReactNode {
+  const t = useT();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const { share } = useSendInvite();
+  const [revokeInvite, { isLoading }] = useRevokeInviteMutation();
+
+  async function revoke(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('team.revokeQuestion'),
+      message: t('team.revokeText'),
+      confirmLabel: t('team.revoke'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    const { error } = await revokeInvite(invite.code);
+    if (error) return toast({ message: t(errorKey(error)), tone: 'danger' });
+    onClose();
+    toast({ message: t('team.revoked'), tone: 'success' });
+  }
+
+  return (
+    <Sheet title={invite.email ?? t('team.invite')} onClose={onClose}>
+      <Card>
+        <Text variant="title" centered selectable tabular>
+          {groupCode(invite.code)}
+        </Text>
+        <Text variant="detail" color="textMuted" centered selectable>
+          {invite.url}
+        </Text>
+      </Card>
+      <Button label={t('team.shareAgain')} onPress={() => share(invite)} />
+      <Button label={t('team.revokeInvite')} variant="danger" busy={isLoading} onPress={revoke} />
+    </Sheet>
+  );
+}

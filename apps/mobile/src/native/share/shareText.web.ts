@@ -1,0 +1,2 @@
+// Many browsers have no share sheet, so the web app always copies.
+export { writeClipboard as shareText } from './clipboard';
