@@ -6,6 +6,7 @@ import { Command } from 'commander';
 import { addressOf, readConfig } from './config';
 import { openContext, type ServerContext } from './context';
 import { issueDeviceLink } from './features/identity/accessCodes';
+import { addSubscriptionCommands } from './features/subscription/commands';
 import { buildServer } from './server';
 
 /** Operator commands open the database themselves, so they work beside a running server. */
@@ -46,6 +47,8 @@ program
       console.log(link.url);
     }),
   );
+
+addSubscriptionCommands(program, withContext);
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);

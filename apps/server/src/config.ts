@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 
+import { type PriceList, priceListSchema } from '@baton/domain';
 import * as z from 'zod';
 
 export interface Config {
@@ -12,6 +13,8 @@ export interface Config {
   webDir: string | null;
   rateLimit: boolean;
   logLevel: string;
+  /** The local store's packs and prices, in place of the default ones. */
+  priceList?: PriceList;
 }
 
 const environmentSchema = z.object({
@@ -25,6 +28,11 @@ const environmentSchema = z.object({
   WEB_DIR: z.string().default('apps/mobile/dist'),
   RATE_LIMIT: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  PRICE_LIST: z
+    .string()
+    .transform((json): unknown => JSON.parse(json))
+    .pipe(priceListSchema)
+    .optional(),
 });
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
@@ -39,6 +47,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     webDir: resolve(data.WEB_DIR),
     rateLimit: data.RATE_LIMIT === 'on',
     logLevel: data.LOG_LEVEL,
+    priceList: data.PRICE_LIST,
   };
 }
 

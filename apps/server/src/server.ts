@@ -12,6 +12,7 @@ import { type Config } from './config';
 import { type Clock, openContext, type ServerContext } from './context';
 import { FEATURE_ROUTES } from './features';
 import { authenticate } from './features/identity/sessions';
+import { scheduleHousekeeping } from './housekeeping';
 import { type Api } from './http/api';
 import { answerError } from './http/errorHandler';
 import { registerProtection } from './http/protection';
@@ -81,5 +82,6 @@ export async function buildServer({
   await registerWebApp(app, config.webDir);
   await app.register(async (api: Api) => registerApi(api, context));
   attachSockets(app, context);
+  scheduleHousekeeping(app, context);
   return { app, context };
 }

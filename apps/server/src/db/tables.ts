@@ -27,6 +27,16 @@ export interface Tables extends RecordTables {
     expiresAt: string | null;
   };
   companies: Row<Company> & { revision: Generated<number> };
+  /** Append-only. `fact` is JSON; `buyerId` repeats its buyer, for Restore. */
+  billingEvents: {
+    companyId: string;
+    sequence: number;
+    at: string;
+    fact: string;
+    buyerId: string | null;
+  };
+  /** What the local store answers to a company's next charge, instead of accepting it. */
+  chargeAnswers: { companyId: string; answer: 'declined' | 'pending' };
   deletions: { companyId: string; kind: RecordKind; id: string; revision: number };
   /** What a task's last edit replaced, as JSON. */
   taskUndos: { taskId: string; replaced: string };

@@ -1,7 +1,9 @@
 import { type ServerContext } from '../context';
 import { type Api } from '../http/api';
+import { attachmentRoutes } from './attachments/routes';
 import { commentRoutes } from './comments/routes';
 import { companyRoutes } from './companies/routes';
+import { dayPlanRoutes } from './dayPlan/routes';
 import { accountRoutes } from './identity/accountRoutes';
 import { sessionRoutes } from './identity/sessionRoutes';
 import { inputRequestRoutes } from './inputRequests/routes';
@@ -9,6 +11,7 @@ import { inviteRoutes } from './invites/routes';
 import { memberRoutes } from './members/routes';
 import { notificationRoutes } from './notifications/routes';
 import { projectRoutes } from './projects/routes';
+import { subscriptionRoutes } from './subscription/routes';
 import { syncRoutes } from './sync/routes';
 import { taskRoutes } from './tasks/routes';
 import { timeEntryRoutes } from './timeEntries/routes';
@@ -26,4 +29,7 @@ export const FEATURE_ROUTES: ((api: Api, context: ServerContext) => void)[] = [
   commentRoutes,
   timeEntryRoutes,
   notificationRoutes,
+  subscriptionRoutes,
+  attachmentRoutes,
+  dayPlanRoutes,
 ];

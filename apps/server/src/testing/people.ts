@@ -40,9 +40,9 @@ export function clientOf(server: { url: string }, token?: string): Client {
   const request: Client['request'] = async (method, path, body, headers) => {
     const response = await fetch(server.url + path, {
       method,
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body: body instanceof FormData ? body : JSON.stringify(body),
       headers: {
-        'content-type': 'application/json',
+        ...(!(body instanceof FormData) && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...headers,
       },
@@ -50,7 +50,7 @@ export function clientOf(server: { url: string }, token?: string): Client {
     const text = await response.text();
     return {
       status: response.status,
-      body: text ? JSON.parse(text) : undefined,
+      body: response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text,
       headers: response.headers,
     };
   };
@@ -131,4 +131,12 @@ export async function createTeam(server: { url: string }) {
   await joinCompany(alena, company.id, petr);
   await joinCompany(alena, company.id, eva);
   return { company, companyId: company.id, alena, petr, eva };
+}
+
+export type Team = Awaited<ReturnType<typeof createTeam>>;
+
+export function fileForm(name: string, content: string | Uint8Array<ArrayBuffer>): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([content], { type: 'text/html' }), name);
+  return form;
 }

@@ -1,8 +1,10 @@
 import { type Migration } from 'kysely';
 
 import { initialSchema } from './001-initial-schema';
+import { billing } from './002-billing';
 
 /** Run in the order of their names. Never change one that has been released: add the next. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-initial-schema': initialSchema,
+  '002-billing': billing,
 };

@@ -40,6 +40,11 @@ async function deleteAccount(write: Write): Promise<{ id: string }[]> {
     .select('id')
     .where('userId', '=', userId)
     .execute();
+  // A colleague's stored answer to a membership edit holds this person's name.
+  await db
+    .deleteFrom('replies')
+    .where('body', 'like', `%"userId":"${userId}"%"displayName"%`)
+    .execute();
   await db.deleteFrom('users').where('id', '=', userId).execute();
   return devices;
 }

@@ -5,7 +5,6 @@ import {
   DAY_MS,
   type Invite,
   type InvitePreview,
-  isAdmin,
   isInviteOpen,
   LIMITS,
   readCode,
@@ -20,7 +19,8 @@ import { Refusal } from '../../refusal';
 import { requireSubscription } from '../companies/entitlement';
 import { randomCode } from '../identity/secrets';
 import { addMember } from '../members/membership';
-import { notify } from '../notifications/notify';
+import { settleLedger } from '../subscription/ledger';
+import { notifyAdmins } from '../subscription/warnings';
 
 const INVITE_DAYS = 14;
 
@@ -102,8 +102,9 @@ export async function acceptInvite(write: Write, code: string): Promise<Company>
   if (alreadyMember) return company;
   const { length: memberCount } = await listRecords(write.db, 'members', { companyId: company.id });
   if (memberCount >= LIMITS.members) throw new Refusal('member_limit');
-  if (company.seatLimit !== null && memberCount >= company.seatLimit)
-    throw new Refusal('seats_full');
+  // A smaller pack may have started with a renewal that nothing has noticed yet.
+  const { seatLimit } = (await settleLedger(write, company.id)).company;
+  if (seatLimit !== null && memberCount >= seatLimit) throw new Refusal('seats_full');
   await addMember(write, company.id, 'member');
   await write.save(company.id, { invites: [{ ...invite, status: 'accepted' }] });
   return company;
@@ -112,10 +113,5 @@ export async function acceptInvite(write: Write, code: string): Promise<Company>
 /** Once per invite, however often its holder tries. */
 export async function reportFullSeats(transaction: Transaction, code: string): Promise<void> {
   const { id, companyId } = await requireInvite(transaction.db, code);
-  const admins = (await listRecords(transaction.db, 'members', { companyId })).filter(isAdmin);
-  await notify(
-    transaction,
-    admins.map(({ userId }) => userId),
-    { companyId, type: 'subscription', topic: 'seats_full', onceKey: id },
-  );
+  await notifyAdmins(transaction, { companyId, topic: 'seats_full', onceKey: id });
 }

@@ -76,5 +76,13 @@ export async function removeMember(write: Write, member: Member): Promise<void> 
       .map((invite) => ({ ...invite, status: 'revoked' })),
     deleted: [{ kind: 'members', id: member.id }],
   });
+  // Only the member could read these, and their devices drop the whole company.
+  for (const table of ['notifications', 'dayPlans'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('companyId', '=', companyId)
+      .where('userId', '=', userId)
+      .execute();
+  }
   for (const task of tasks) await notifyAboutTask(write, task, [ownerId], 'assigned');
 }

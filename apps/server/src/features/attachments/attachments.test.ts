@@ -1,0 +1,56 @@
+import { existsSync, readdirSync } from 'node:fs';
+
+import { type Attachment, DAY_MS, LIMITS } from '@baton/domain';
+import { expect, test } from 'vitest';
+
+import { createTask, createTeam, fileForm } from '../../testing';
+import { serverForSuite } from '../../testing/suite';
+import { filePathOf, sweepAttachmentFiles } from './files';
+
+const server = serverForSuite();
+
+test('a file keeps its name and content, and downloads without running', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const task = await createTask(alena, companyId);
+  const attachment = await alena.send<Attachment>(
+    'POST',
+    `/tasks/${task.id}/attachments`,
+    fileForm('Nabídka 見積.html', '<p>Offer'),
+  );
+  const { body, headers } = await petr.request('GET', `/attachments/${attachment.id}`);
+  expect(attachment).toMatchObject({ fileName: 'Nabídka 見積.html', sizeBytes: 8 });
+  expect(body).toBe('<p>Offer');
+  expect(headers.get('content-disposition')).toMatch(/^attachment;/);
+  expect(headers.get('content-security-policy')).toContain('sandbox');
+});
+
+test('one byte over the limit is refused and leaves nothing on disk', async () => {
+  const { companyId, alena } = await createTeam(server);
+  const task = await createTask(alena, companyId);
+  const upload = (size: number) =>
+    alena.request('POST', `/tasks/${task.id}/attachments`, fileForm('scan', new Uint8Array(size)));
+  const storedFiles = () => readdirSync(filePathOf(server.context.config, ''));
+  expect((await upload(LIMITS.attachmentBytes)).status).toBe(200);
+  const before = storedFiles();
+  expect(await upload(LIMITS.attachmentBytes + 1)).toMatchObject({
+    status: 413,
+    body: { code: 'file_too_large' },
+  });
+  expect(storedFiles()).toEqual(before);
+});
+
+test("the sweep removes a deleted task's files and no others", async () => {
+  const { companyId, alena } = await createTeam(server);
+  const tasks = [await createTask(alena, companyId), await createTask(alena, companyId)];
+  const attachments = await Promise.all(
+    tasks.map(({ id }) =>
+      alena.send<Attachment>('POST', `/tasks/${id}/attachments`, fileForm('a', 'A')),
+    ),
+  );
+  await alena.send('DELETE', `/tasks/${tasks[0]!.id}`);
+  server.setNow(Date.now() + DAY_MS);
+  await sweepAttachmentFiles(server.context);
+  expect(
+    attachments.map(({ storageKey }) => existsSync(filePathOf(server.context.config, storageKey))),
+  ).toEqual([false, true]);
+});

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { type DayPlan, MINUTE_MS, toInstant } from '@baton/domain';
+import { expect, test } from 'vitest';
+
+import { type Client, createTask, createTeam, readChanges } from '../../testing';
+import { dueOn, NOW, serverForSuite } from '../../testing/suite';
+
+const server = serverForSuite();
+const date = '2027-01-06';
+const draft = (person: Client, companyId: string, variant = 0) =>
+  person.send<DayPlan>('POST', '/dayplan/draft', {
+    companyId,
+    date,
+    timeZone: 'Europe/Prague',
+    variant,
+  });
+
+test('deadlines come first, then priority, each with its reason', async () => {
+  const { companyId, petr, eva } = await createTeam(server);
+  await createTask(petr, companyId);
+  await createTask(petr, companyId, { due: dueOn('2027-01-20') });
+  await createTask(petr, companyId, { priority: 'urgent' });
+  await createTask(petr, companyId, { due: dueOn('2027-01-07'), estimateMinutes: 600 });
+  await createTask(petr, companyId, { due: dueOn('2027-01-05') });
+  await createTask(petr, companyId, { due: dueOn(date) });
+  await createTask(petr, companyId, { status: 'waiting' });
+  await createTask(eva, companyId);
+  const { items } = await draft(petr, companyId);
+  expect(items.map(({ reason }) => reason)).toEqual([
+    'due_today',
+    'overdue',
+    'deadline_needs_today',
+    'urgent',
+    'due_later',
+    'no_deadline',
+  ]);
+});
+
+test('a missing estimate comes from the time logged on a similar task', async () => {
+  const { companyId, petr } = await createTeam(server);
+  const finished = await createTask(petr, companyId, {
+    title: 'Prepare the payroll for December',
+    status: 'done',
+  });
+  const id = randomUUID();
+  await petr.send('POST', `/tasks/${finished.id}/time-entries`, {
+    id,
+    startedAt: toInstant(NOW - 95 * MINUTE_MS),
+  });
+  await petr.send('PATCH', `/time-entries/${id}`, { endedAt: toInstant(NOW) });
+  await createTask(petr, companyId, { title: 'Prepare the payroll for January', priority: 'high' });
+  await createTask(petr, companyId, { title: 'Water the plants' });
+  expect((await draft(petr, companyId)).items).toMatchObject([
+    { estimateMinutes: 95, estimateSource: 'similar' },
+    { estimateSource: 'default' },
+  ]);
+});
+
+test('regenerating offers another order, and only its owner gets the confirmed plan', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  await Promise.all([createTask(petr, companyId), createTask(petr, companyId)]);
+  const [first, second] = [await draft(petr, companyId), await draft(petr, companyId, 1)];
+  expect(second.items[0]!.taskId).toBe(first.items[1]!.taskId);
+  await petr.send('PUT', '/dayplan', second);
+  expect((await readChanges(petr, companyId)).dayPlans).toEqual([
+    { ...second, status: 'confirmed' },
+  ]);
+  expect((await readChanges(alena, companyId)).dayPlans).toEqual([]);
+});

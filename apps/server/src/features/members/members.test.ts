@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS, MINUTE_MS, toInstant } from '@baton/domain';
+import { expect, test } from 'vitest';
+
+import { createInvite, createTask, createTeam, readChanges, signIn } from '../../testing';
+import { NOW, serverForSuite } from '../../testing/suite';
+
+const server = serverForSuite();
+
+test('of two people accepting one invite at once, one joins', async () => {
+  const { companyId, alena } = await createTeam(server);
+  const { code } = await createInvite(alena, companyId);
+  const people = [await signIn(server, 'Sam'), await signIn(server, 'Rita')];
+  const answers = await Promise.all(
+    people.map((person) => person.request('POST', `/invites/${code}/accept`)),
+  );
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 410]);
+});
+
+test('a revoked or expired invite is no longer valid, except to a member', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const sam = await signIn(server, 'Sam');
+  const [revoked, aging] = [
+    await createInvite(alena, companyId),
+    await createInvite(alena, companyId),
+  ];
+  await alena.send('DELETE', `/invites/${revoked.code}`);
+  expect((await sam.request('GET', `/invites/${revoked.code}`)).status).toBe(410);
+  expect(await petr.send('GET', `/invites/${revoked.code}`)).toMatchObject({ alreadyMember: true });
+  expect(await sam.send('GET', `/invites/${aging.code}`)).toMatchObject({
+    companyName: 'Acme',
+    inviterName: 'Alena',
+  });
+  server.setNow(NOW + 14 * DAY_MS);
+  expect((await sam.request('POST', `/invites/${aging.code}/accept`)).status).toBe(410);
+});
+
+test('removal hands open work to the owner and stops the timer', async () => {
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const open = await createTask(petr, companyId);
+  const done = await createTask(petr, companyId, { status: 'done' });
+  const evas = await createTask(eva, companyId);
+  await eva.send('POST', `/tasks/${evas.id}/input-requests`, {
+    id: randomUUID(),
+    toUserId: petr.id,
+    question: 'Which?',
+  });
+  await petr.send('POST', `/tasks/${open.id}/time-entries`, {
+    id: randomUUID(),
+    startedAt: toInstant(NOW - 20 * MINUTE_MS),
+  });
+  await alena.send('DELETE', `/companies/${companyId}/members/${petr.id}`);
+
+  expect((await alena.send('GET', `/tasks/${open.id}`)).assigneeId).toBe(alena.id);
+  expect((await alena.send('GET', `/tasks/${done.id}`)).assigneeId).toBe(petr.id);
+  expect(await readChanges(alena, companyId)).toMatchObject({
+    inputRequests: [{ toUserId: alena.id }],
+    timeEntries: [{ minutes: 20 }],
+  });
+  expect(await petr.request('GET', `/companies/${companyId}/changes`)).toMatchObject({
+    status: 403,
+    body: { code: 'not_a_member' },
+  });
+});
+
+test('a removed member needs a fresh invite', async () => {
+  const { companyId, alena } = await createTeam(server);
+  const sam = await signIn(server, 'Sam');
+  const accept = async ({ code }: { code: string }) =>
+    (await sam.request('POST', `/invites/${code}/accept`)).status;
+  const first = await createInvite(alena, companyId);
+  await accept(first);
+  await alena.send('DELETE', `/companies/${companyId}/members/${sam.id}`);
+  expect([await accept(first), await accept(await createInvite(alena, companyId))]).toEqual([
+    410, 200,
+  ]);
+});
+
+test('the last administrator names a successor before leaving, and nobody promotes themselves', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const member = ({ id }: { id: string }) => `/companies/${companyId}/members/${id}`;
+  expect((await petr.request('PATCH', member(petr), { role: 'admin' })).body.code).toBe(
+    'admin_only',
+  );
+  expect((await alena.request('PATCH', member(alena), { role: 'member' })).body.code).toBe(
+    'last_admin',
+  );
+  expect((await alena.request('DELETE', '/me')).body.code).toBe('last_admin');
+  await alena.send('PATCH', member(petr), { role: 'admin' });
+  await alena.send('DELETE', member(alena));
+  expect((await readChanges(petr, companyId)).company.ownerId).toBe(petr.id);
+});

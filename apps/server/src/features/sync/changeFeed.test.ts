@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import { type ChangesPage, changesPageSchema, DAY_MS, toInstant } from '@baton/domain';
+import { expect, test } from 'vitest';
+
+import { createTask, createTeam, readChanges } from '../../testing';
+import { NOW, serverForSuite } from '../../testing/suite';
+import { PAGE_SIZE } from './changeFeed';
+
+const server = serverForSuite();
+
+test('a catch-up brings only what changed, deletions included', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const [edited, deleted] = [
+    await createTask(alena, companyId),
+    await createTask(alena, companyId),
+  ];
+  await createTask(alena, companyId);
+  const first = await readChanges(petr, companyId);
+  await alena.send('PATCH', `/tasks/${edited.id}`, { title: 'Renamed' });
+  await alena.send('DELETE', `/tasks/${deleted.id}`);
+  await alena.send('PATCH', '/me', { displayName: 'Alena N.' });
+
+  expect(changesPageSchema.parse(first)).toEqual({ ...first, invites: [], more: false });
+  expect(await readChanges(petr, companyId, first.revision)).toMatchObject({
+    revision: first.revision + 3,
+    tasks: [{ title: 'Renamed' }],
+    members: [{ displayName: 'Alena N.' }],
+    deleted: [{ kind: 'tasks', id: deleted.id }],
+    projects: [],
+  });
+});
+
+test.each([true, false])(
+  'paging brings each task once and splits no revision (cursor: %s)',
+  async (usesCursor) => {
+    const { companyId, alena } = await createTeam(server);
+    const template = await createTask(alena, companyId);
+    const batchSize = PAGE_SIZE * 0.6;
+    const copy = () => ({ ...template, id: randomUUID() });
+    const old = {
+      ...copy(),
+      status: 'done',
+      statusChangedAt: toInstant(NOW - 31 * DAY_MS),
+    } as const;
+    for (const extra of [[], [], [old]]) {
+      const tasks = [...Array.from({ length: batchSize }, copy), ...extra];
+      await server.context.commit(({ save }) => save(companyId, { tasks }));
+    }
+
+    const first = await readChanges(alena, companyId);
+    const query = `since=${first.revision}${usesCursor ? `&cursor=${first.cursor}` : ''}`;
+    const second = await alena.send<ChangesPage>('GET', `/companies/${companyId}/changes?${query}`);
+    const ids = [...first.tasks, ...second.tasks].map(({ id }) => id);
+    expect([first.more, second.more]).toEqual([true, false]);
+    expect(first.tasks).toHaveLength(1 + 2 * batchSize);
+    expect(new Set(ids).size).toBe(ids.length);
+    expect(ids.filter((id) => id !== old.id)).toHaveLength(1 + 3 * batchSize);
+    expect(ids.includes(old.id)).toBe(!usesCursor);
+  },
+);
