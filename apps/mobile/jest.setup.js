@@ -63,3 +63,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: boxOf(50),
   };
 });
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ status: 'granted' }),
+  scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));

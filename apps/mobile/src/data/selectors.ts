@@ -77,6 +77,7 @@ export const selectTasks = tableSelector('tasks');
 export const selectProjects = tableSelector('projects');
 export const selectInputRequests = tableSelector('inputRequests');
 export const selectComments = tableSelector('comments');
+export const selectAttachments = tableSelector('attachments');
 export const selectTimeEntries = tableSelector('timeEntries');
 export const selectDayPlans = tableSelector('dayPlans');
 export const selectNotifications = tableSelector('notifications');

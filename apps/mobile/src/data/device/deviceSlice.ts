@@ -1,3 +1,4 @@
+import { type Notification } from '@baton/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface Clock {
@@ -11,6 +12,8 @@ interface DeviceState extends Clock {
   /** Preferences and half-typed text, as stored. */
   remembered: Record<string, unknown>;
   captureRequests: number;
+  /** The latest notification to arrive live. */
+  arrived: Notification | null;
   /** Counts the moments at which whatever waits for the network should try again. */
   wakeUps: number;
 }
@@ -22,6 +25,7 @@ const initialState: DeviceState = {
   isOnline: true,
   remembered: {},
   captureRequests: 0,
+  arrived: null,
   wakeUps: 0,
 };
 
@@ -44,6 +48,9 @@ export const deviceSlice = createSlice({
     valueRemembered(state, { payload }: PayloadAction<{ key: string; value: unknown }>) {
       state.remembered[payload.key] = payload.value;
     },
+    notificationArrived(state, { payload }: PayloadAction<Notification>) {
+      state.arrived = payload;
+    },
     wokenUp(state) {
       state.wakeUps += 1;
     },
@@ -58,6 +65,7 @@ export const {
   deviceRead,
   connectionChanged,
   valueRemembered,
+  notificationArrived,
   wokenUp,
   captureRequested,
 } = deviceSlice.actions;

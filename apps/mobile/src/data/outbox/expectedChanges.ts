@@ -5,6 +5,7 @@ import {
   buildTask,
   type ChangeSet,
   continueEffects,
+  dayPlanIdOf,
   editEffects,
   fitTitle,
   type NewTask,
@@ -110,6 +111,12 @@ export function expectedChanges(
     case 'timer.stop': {
       const entry = tables.timeEntries.get(write.entryId);
       return entry ? { timeEntries: [stoppedEntry(entry, write.endedAt)] } : {};
+    }
+    case 'attachment.remove':
+      return { deleted: [{ kind: 'attachments', id: write.attachmentId }] };
+    case 'plan.confirm': {
+      const id = dayPlanIdOf(companyId, author.userId, write.plan.date);
+      return { dayPlans: [{ ...write.plan, id, userId: author.userId, status: 'confirmed' }] };
     }
     case 'project.create': {
       const defaults = { archived: false, isGeneral: false, createdAt: author.madeAt };

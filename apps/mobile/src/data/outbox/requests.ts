@@ -45,6 +45,10 @@ export function requestFor(entry: OutboxEntry, later: OutboxEntry[]): Request {
       return ['POST', `/tasks/${write.taskId}/time-entries`, write.entry];
     case 'timer.stop':
       return ['PATCH', `/time-entries/${write.entryId}`, { endedAt: write.endedAt }];
+    case 'attachment.remove':
+      return ['DELETE', `/attachments/${write.attachmentId}`];
+    case 'plan.confirm':
+      return ['PUT', '/dayplan', write.plan];
     case 'project.create':
       return ['POST', `${company}/projects`, write.project];
     case 'project.edit':

@@ -1,5 +1,6 @@
 import {
   type Capture,
+  type ConfirmedPlan,
   type Instant,
   type MemberChanges,
   type NewComment,
@@ -29,6 +30,8 @@ export type Write =
   | { type: 'comment.add'; taskId: string; comment: NewComment }
   | { type: 'timer.start'; taskId: string; entry: TimerStart }
   | { type: 'timer.stop'; entryId: string; endedAt: Instant }
+  | { type: 'attachment.remove'; attachmentId: string }
+  | { type: 'plan.confirm'; plan: ConfirmedPlan }
   | { type: 'project.create'; project: NewProject }
   | { type: 'project.edit'; projectId: string; changes: ProjectChanges }
   | { type: 'member.edit'; userId: string; changes: MemberChanges }

@@ -8,6 +8,7 @@ import { io, type Socket } from 'socket.io-client';
 
 import { type Cache, cacheReplaced, changesReceived } from '../cache/cacheReducer';
 import { cacheScope, loadCache, saveCache } from '../cache/persistence';
+import { notificationArrived } from '../device/deviceSlice';
 import { failureCodeOf } from '../http';
 import { removeEntries, retryEntries } from '../outbox/outbox';
 import { selectIsExpired } from '../selectors';
@@ -74,6 +75,7 @@ function listenForChanges(context: SyncContext, companyId: string, catchingUp: J
   }
 
   for (const name of REVISION_EVENTS) socket.on(name, onRevision);
+  socket.on('notification:new', (arrived) => store.dispatch(notificationArrived(arrived)));
   socket.on('connect', () => socket.emit('join:company', companyId, context.wake));
   // The catch-up finds out why: no network, an ended session or a lost membership.
   socket.on('disconnect', catchingUp.request);

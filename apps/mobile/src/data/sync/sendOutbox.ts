@@ -19,7 +19,12 @@ const PASSING_FAILURES: FailureCode[] = [
   'unauthenticated',
 ];
 const BOOKKEEPING: Write['type'][] = ['task.see', 'notification.read'];
-const REMOVALS: Write['type'][] = ['task.delete', 'request.withdraw', 'member.remove'];
+const REMOVALS: Write['type'][] = [
+  'task.delete',
+  'request.withdraw',
+  'attachment.remove',
+  'member.remove',
+];
 
 function recordSuccess(entry: OutboxEntry, response: AxiosResponse): AppThunk {
   return (dispatch, getState) => {

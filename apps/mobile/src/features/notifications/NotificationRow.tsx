@@ -13,11 +13,13 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openTask, useMemberName } from '@/components/task';
+import { useMemberName } from '@/components/task';
 import { Glyph, Tappable, Text } from '@/components/ui';
 import { queueWrite, selectNow, useAppDispatch, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
+
+import { headlineKeyOf, pathOf } from './wording';
 
 const ICONS: Record<NotificationType, Icon> = {
   assigned: IconUserShare,
@@ -38,20 +40,18 @@ export function NotificationRow({ notification }: { notification: Notification }
   const nameOf = useMemberName();
   const dispatch = useAppDispatch();
   const now = useAppSelector(selectNow);
-  const { id, type, topic, taskId, taskTitle, actorId, read, timeSensitive, createdAt } =
-    notification;
+  const { id, type, taskTitle, actorId, read, timeSensitive, createdAt } = notification;
 
   const open = (): void => {
     if (!read) dispatch(queueWrite({ type: 'notification.read', ids: [id] }));
-    if (taskId) openTask(taskId);
-    else router.navigate(type === 'subscription' ? '/subscription' : '/');
+    router.navigate(pathOf(notification));
   };
   return (
     <Tappable onPress={open} style={styles.row}>
       <Glyph icon={ICONS[type]} color={timeSensitive ? 'danger' : 'textMuted'} />
       <View style={styles.texts}>
         <Text variant={read ? 'body' : 'label'} color={read ? 'textMuted' : 'text'}>
-          {t(topic ? `notifications.topics.${topic}` : `notifications.types.${type}`, {
+          {t(headlineKeyOf(notification), {
             name: nameOf(actorId),
           })}
         </Text>

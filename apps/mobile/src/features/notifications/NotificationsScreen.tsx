@@ -8,6 +8,7 @@ import { queueWrite, selectNotifications, useAppDispatch, useAppSelector } from 
 import { useT } from '@/i18n';
 
 import { NotificationRow } from './NotificationRow';
+import { PermissionNotice } from './PermissionNotice';
 
 export function NotificationsScreen(): ReactNode {
   const t = useT();
@@ -33,6 +34,7 @@ export function NotificationsScreen(): ReactNode {
         )
       }
     >
+      <PermissionNotice />
       <GroupedList
         tab
         items={notifications}

@@ -8,6 +8,8 @@ import { queueWrite, useAppDispatch, usePreference } from '@/data';
 import { useT } from '@/i18n';
 import { type Appearance, APPEARANCES } from '@/theme';
 
+import { PlanReminder } from './PlanReminder';
+
 export function PreferenceSection({ user }: { user: User }): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
@@ -68,6 +70,7 @@ export function PreferenceSection({ user }: { user: User }): ReactNode {
             );
           })}
         </Group>
+        <PlanReminder user={user} />
       </Sheet>
     </>
   );

@@ -15,6 +15,8 @@ export const WRITE_LABELS: Record<Write['type'], TranslationKey> = {
   'comment.add': 'sync.comment',
   'timer.start': 'sync.timer',
   'timer.stop': 'sync.timer',
+  'attachment.remove': 'sync.attachment',
+  'plan.confirm': 'dayPlan.title',
   'project.create': 'sync.project',
   'project.edit': 'sync.project',
   'member.edit': 'sync.team',

@@ -9,6 +9,7 @@ import { Button, Notice, Text, useConfirm, useToast } from '@/components/ui';
 import { queueWrite, selectMe, selectUnsentTaskIds, useAppDispatch, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
+import { Attachments } from './Attachments';
 import { Comments } from './Comments';
 import { InputRequests } from './InputRequests';
 import { TaskProperties } from './TaskProperties';
@@ -58,6 +59,7 @@ export function TaskDetail({ task }: { task: Task }): ReactNode {
       <TaskTexts task={task} canEdit={canEdit} />
       <TaskProperties task={task} canEdit={canEdit} />
       <InputRequests task={task} canEdit={canEdit} />
+      <Attachments task={task} canEdit={canEdit} />
       <TimeTracking task={task} />
       <Comments taskId={task.id} />
       {canEdit && (

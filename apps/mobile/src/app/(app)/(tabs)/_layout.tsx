@@ -1,8 +1,14 @@
 import { type ReactNode } from 'react';
 
 import { CaptureBar } from '@/features/capture/CaptureBar';
+import { SystemAlertRelay } from '@/features/notifications/SystemAlertRelay';
 import { TabPages } from '@/features/shell/TabPages';
 
 export default function TabsLayout(): ReactNode {
-  return <TabPages floating={<CaptureBar />} />;
+  return (
+    <>
+      <TabPages floating={<CaptureBar />} />
+      <SystemAlertRelay />
+    </>
+  );
 }

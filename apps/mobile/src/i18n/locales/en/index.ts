@@ -1,4 +1,7 @@
+export { alerts } from './alerts';
+export { attachments } from './attachments';
 export { common } from './common';
+export { dayPlan } from './dayPlan';
 export { errors } from './errors';
 export { identity } from './identity';
 export { notifications } from './notifications';

@@ -25,6 +25,7 @@ export const sync = {
   answer: 'Answer',
   comment: 'Comment',
   timer: 'Timer',
+  attachment: 'Attachment removal',
   project: 'Project',
   team: 'Team change',
   notifications: 'Read notifications',

@@ -1,0 +1,1 @@
+export { DayPlanScreen as default } from '@/features/dayPlan/DayPlanScreen';

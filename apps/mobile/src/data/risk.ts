@@ -1,0 +1,40 @@
+import {
+  assessCompany,
+  type Risk,
+  type Risks,
+  type WeekLoad,
+  weekLoadOf,
+  type Workloads,
+} from '@baton/domain';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import { selectMembers, selectNow, selectTasks } from './selectors';
+
+// The default memoiser would keep a result for every minute of the clock.
+const LATEST_ONLY = { memoize: lruMemoize };
+
+let lastWorkloads: Workloads | undefined;
+
+/** By user id. Between ticks of the clock, only people whose tasks changed are judged again. */
+export const selectWorkloads = createSelector(
+  [selectTasks, selectMembers, selectNow],
+  (tasks, members, now): Workloads => {
+    lastWorkloads = assessCompany(tasks.values(), members.values(), now, lastWorkloads);
+    return lastWorkloads;
+  },
+  LATEST_ONLY,
+);
+
+/** Every open task's risk, by task id. */
+export const selectRisks = createSelector([selectWorkloads], (workloads): Risks => {
+  const all = new Map<string, Risk>();
+  for (const { risks } of workloads.values()) risks.forEach((risk, id) => all.set(id, risk));
+  return all;
+});
+
+/** Each member's load and capacity in the rest of this week, by user id. */
+export const selectWeekLoads = createSelector(
+  [selectWorkloads],
+  (workloads): ReadonlyMap<string, WeekLoad> =>
+    new Map([...workloads].map(([userId, workload]) => [userId, weekLoadOf(workload)])),
+);

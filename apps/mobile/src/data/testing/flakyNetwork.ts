@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+
+/** A loopback relay between one device and the test server, which can drop out or lose a reply. */
+export async function openFlakyNetwork(serverUrl: string) {
+  const sockets = new Set<Socket>();
+  let isUp = true;
+  let repliesToLose = 0;
+
+  const relay = createServer((device) => {
+    if (!isUp) return void device.destroy();
+    const server = connect(Number(new URL(serverUrl).port), '127.0.0.1');
+    let isWriting = false;
+    for (const socket of [device, server]) {
+      sockets.add(socket);
+      socket.on('error', () => socket.destroy());
+      socket.on('close', () => {
+        sockets.delete(socket);
+        device.end();
+        server.end();
+      });
+    }
+    device.on('data', (bytes) => {
+      const method = /^(GET|POST|PATCH|DELETE) \/(?!socket)/.exec(
+        bytes.toString('latin1', 0, 20),
+      )?.[1];
+      if (method) isWriting = method !== 'GET';
+      server.write(bytes);
+    });
+    server.on('data', (bytes) => {
+      if (!isWriting || repliesToLose === 0) return void device.write(bytes);
+      repliesToLose -= 1;
+      device.destroy();
+    });
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+
+  function cut() {
+    isUp = false;
+    for (const socket of sockets) socket.destroy();
+  }
+
+  return {
+    url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    cut,
+    restore: () => void (isUp = true),
+    loseNextReply: () => void (repliesToLose += 1),
+    close() {
+      cut();
+      relay.close();
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { dayPlanIdOf, type DayPlanItem } from '@baton/domain';
+import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
+import { type ReactNode, useState } from 'react';
+
+import { Screen } from '@/components/layout';
+import { Button, EmptyState, Loading, Notice } from '@/components/ui';
+import {
+  failureCodeOf,
+  queueWrite,
+  selectDayPlans,
+  selectMe,
+  selectTimeZone,
+  selectToday,
+  useAppDispatch,
+  useAppSelector,
+} from '@/data';
+import { errorKey, useT } from '@/i18n';
+
+import { useDraftPlanQuery } from './dayPlanApi';
+import { PlanList } from './PlanList';
+
+export function DayPlanScreen(): ReactNode {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const { companyId, userId } = useAppSelector(selectMe);
+  const date = useAppSelector(selectToday);
+  const saved = useAppSelector(selectDayPlans).get(dayPlanIdOf(companyId, userId, date));
+  const [isReplanning, setIsReplanning] = useState(false);
+
+  function confirm(ordered: DayPlanItem[]): void {
+    const items = ordered.map((item, order) => ({ ...item, order }));
+    dispatch(queueWrite({ type: 'plan.confirm', plan: { companyId, date, items } }));
+    setIsReplanning(false);
+  }
+
+  return (
+    <Screen title={t('dayPlan.title')} back mode="list">
+      {saved && !isReplanning ? (
+        <PlanList items={saved.items}>
+          <Notice tone="success" message={t('dayPlan.confirmed')} />
+          <Button
+            variant="secondary"
+            label={t('dayPlan.planAgain')}
+            onPress={() => setIsReplanning(true)}
+          />
+        </PlanList>
+      ) : (
+        <Draft key={date} companyId={companyId} date={date} onConfirm={confirm} />
+      )}
+    </Screen>
+  );
+}
+
+interface DraftProps {
+  companyId: string;
+  date: string;
+  onConfirm: (items: DayPlanItem[]) => void;
+}
+
+function Draft({ companyId, date, onConfirm }: DraftProps): ReactNode {
+  const t = useT();
+  const timeZone = useAppSelector(selectTimeZone);
+  const [variant, setVariant] = useState(0);
+  const [reordered, setReordered] = useState<DayPlanItem[] | null>(null);
+  const { currentData, error, isFetching, refetch } = useDraftPlanQuery({
+    companyId,
+    date,
+    timeZone,
+    variant,
+  });
+  const items = reordered ?? currentData?.items;
+
+  function regenerate(): void {
+    setReordered(null);
+    setVariant(variant + 1);
+  }
+
+  if (isFetching) return <Loading label={t('dayPlan.drafting')} />;
+  if (!items) {
+    const retry = { label: t('common.retry'), onPress: refetch };
+    return failureCodeOf(error) === 'offline' ? (
+      <EmptyState icon={IconCloudOff} title={t('dayPlan.needsConnection')} action={retry} />
+    ) : (
+      <EmptyState title={t('dayPlan.failed')} message={t(errorKey(error))} action={retry} />
+    );
+  }
+  if (items.length === 0)
+    return <EmptyState title={t('dayPlan.empty')} message={t('dayPlan.emptyHint')} />;
+  return (
+    <PlanList items={items} onReorder={setReordered}>
+      <Button label={t('dayPlan.confirm')} onPress={() => onConfirm(items)} />
+      <Button variant="plain" label={t('dayPlan.regenerate')} onPress={regenerate} />
+    </PlanList>
+  );
+}

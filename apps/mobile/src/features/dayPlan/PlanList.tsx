@@ -1,0 +1,98 @@
+import { type DayPlanItem, isClosed, WORKING_DAY_MINUTES } from '@baton/domain';
+import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
+import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupedList, useBottomInset } from '@/components/layout';
+import { openTask } from '@/components/task';
+import { IconButton, ListRow, Text } from '@/components/ui';
+import { selectTasks, useAppSelector } from '@/data';
+import { useFormat, useT } from '@/i18n';
+import { spacing } from '@/theme';
+
+interface Props {
+  items: DayPlanItem[];
+  onReorder?: (items: DayPlanItem[]) => void;
+  /** The actions, which stay in view under the list. */
+  children: ReactNode;
+}
+
+function firstBeyondTheDay(items: DayPlanItem[]): number {
+  let minutes = 0;
+  return items.findIndex((item) => (minutes += item.estimateMinutes) > WORKING_DAY_MINUTES);
+}
+
+export function PlanList({ items: planned, onReorder, children }: Props): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const tasks = useAppSelector(selectTasks);
+  const paddingBottom = useBottomInset(false);
+  const rows = planned
+    .flatMap((item) => {
+      const task = tasks.get(item.taskId);
+      return task && !isClosed(task) ? { id: task.id, title: task.title, item } : [];
+    })
+    .map((row, index) => ({ ...row, index }));
+  const items = rows.map(({ item }) => item);
+  const fullAt = firstBeyondTheDay(items);
+
+  function move(from: number, to: number): void {
+    const moved = [...items];
+    moved.splice(to, 0, ...moved.splice(from, 1));
+    onReorder?.(moved);
+  }
+
+  function renderRow({ id, title, item, index }: (typeof rows)[number]): ReactNode {
+    const duration = format.duration(item.estimateMinutes);
+    const details = [
+      item.estimateSource === 'task' ? duration : t('dayPlan.guessed', { duration }),
+      item.reason && t(`dayPlan.reasons.${item.reason}`),
+    ];
+    const arrows = onReorder && (
+      <>
+        <IconButton
+          icon={IconArrowUp}
+          label={t('dayPlan.moveUp', { title })}
+          disabled={index === 0}
+          onPress={() => move(index, index - 1)}
+        />
+        <IconButton
+          icon={IconArrowDown}
+          label={t('dayPlan.moveDown', { title })}
+          disabled={index === rows.length - 1}
+          onPress={() => move(index, index + 1)}
+        />
+      </>
+    );
+    return (
+      <>
+        {index === fullAt && (
+          <Text variant="section" color="warning" style={styles.limit}>
+            {t('dayPlan.dayIsFull')}
+          </Text>
+        )}
+        <ListRow
+          testID={`plan-item-${index + 1}`}
+          leading={<Text color="textMuted">{index + 1}</Text>}
+          label={title}
+          subtitle={details.filter(Boolean).join(' · ')}
+          onPress={() => openTask(id)}
+          trailing={arrows}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <GroupedList items={rows} renderRow={renderRow} />
+      <View style={[styles.actions, { paddingBottom }]}>{children}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  limit: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

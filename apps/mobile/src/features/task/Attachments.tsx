@@ -1,0 +1,124 @@
+import { type Attachment, LIMITS, mayRemoveAttachment, type Task } from '@baton/domain';
+import IconFile from '@tabler/icons-react-native/IconFile';
+import IconPaperclip from '@tabler/icons-react-native/IconPaperclip';
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { type ReactNode, useState } from 'react';
+
+import { Group, IconButton, ListRow, Meter, useConfirm, useToast } from '@/components/ui';
+import {
+  callServer,
+  queueWrite,
+  recordsFetched,
+  selectAttachments,
+  selectMe,
+  useAppDispatch,
+  useAppSelector,
+} from '@/data';
+import { errorKey, useFormat, useT } from '@/i18n';
+import { handOverFile, pickFile } from '@/native/files';
+
+import { oldestOnTask } from './oldestOnTask';
+
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+const MEGABYTE = 1024 ** 2;
+
+export function Attachments({ task, canEdit }: { task: Task; canEdit: boolean }): ReactNode {
+  const t = useT();
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const attachments = oldestOnTask(useAppSelector(selectAttachments), task.id);
+  const [upload, setUpload] = useState<{ label: string; progress: number } | null>(null);
+
+  async function add(): Promise<void> {
+    const file = await pickFile();
+    if (!file) return;
+    const refuse = (failure: unknown): void =>
+      toast({
+        tone: 'danger',
+        message: t('attachments.uploadFailed'),
+        detail: t(errorKey(failure)),
+      });
+    if (file.sizeBytes > LIMITS.attachmentBytes) return refuse({ code: 'file_too_large' });
+
+    const label = t('attachments.uploading', { name: file.name });
+    setUpload({ label, progress: 0 });
+    const sending = callServer<Attachment>({
+      method: 'POST',
+      url: `/tasks/${task.id}/attachments`,
+      data: file.form,
+      timeout: TRANSFER_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => setUpload({ label, progress }),
+    });
+    await dispatch(sending).then(
+      ({ data }) => dispatch(recordsFetched({ attachments: [data] })),
+      refuse,
+    );
+    setUpload(null);
+  }
+
+  if (!canEdit && attachments.length === 0) return null;
+  return (
+    <>
+      <Group caption={t('attachments.title')}>
+        {attachments.map((attachment) => (
+          <AttachmentRow key={attachment.id} task={task} attachment={attachment} />
+        ))}
+        {canEdit && (
+          <ListRow
+            icon={IconPaperclip}
+            label={upload?.label ?? t('attachments.add')}
+            disabled={upload !== null}
+            onPress={add}
+          />
+        )}
+      </Group>
+      {upload && <Meter label={upload.label} value={upload.progress} />}
+    </>
+  );
+}
+
+function AttachmentRow({ task, attachment }: { task: Task; attachment: Attachment }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const canRemove = mayRemoveAttachment(useAppSelector(selectMe), task, attachment);
+  const { id, fileName: name, mimeType, sizeBytes } = attachment;
+
+  function open(): void {
+    const request = { url: `/attachments/${id}`, timeout: TRANSFER_TIMEOUT_MS };
+    dispatch(callServer<ArrayBuffer>({ ...request, responseType: 'arraybuffer' }))
+      .then(({ data }) => handOverFile(name, mimeType, new Uint8Array(data)))
+      .catch((failure: unknown) =>
+        toast({
+          tone: 'danger',
+          message: t('attachments.openFailed'),
+          detail: t(errorKey(failure)),
+        }),
+      );
+  }
+
+  async function remove(): Promise<void> {
+    const title = t('attachments.removeTitle', { name });
+    if (await confirm({ title, confirmLabel: t('common.remove'), destructive: true })) {
+      dispatch(queueWrite({ type: 'attachment.remove', attachmentId: id }));
+    }
+  }
+
+  return (
+    <ListRow
+      icon={IconFile}
+      label={name}
+      subtitle={t('attachments.size', {
+        megabytes: format.number(Math.max(0.1, sizeBytes / MEGABYTE)),
+      })}
+      onPress={open}
+      trailing={
+        canRemove && (
+          <IconButton icon={IconTrash} label={t('attachments.remove', { name })} onPress={remove} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { handOverFile } from './handOverFile';
+export { pickFile } from './pickFile';

@@ -1,0 +1,3 @@
+export { createLocalPush } from './localPush';
+export { systemAlerts } from './systemAlerts';
+export type * from './types';
