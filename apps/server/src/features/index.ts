@@ -1,6 +1,7 @@
 import { type ServerContext } from '../context';
 import { type Api } from '../http/api';
 import { attachmentRoutes } from './attachments/routes';
+import { captureRoutes } from './capture/routes';
 import { commentRoutes } from './comments/routes';
 import { companyRoutes } from './companies/routes';
 import { dayPlanRoutes } from './dayPlan/routes';
@@ -25,6 +26,7 @@ export const FEATURE_ROUTES: ((api: Api, context: ServerContext) => void)[] = [
   memberRoutes,
   projectRoutes,
   taskRoutes,
+  captureRoutes,
   inputRequestRoutes,
   commentRoutes,
   timeEntryRoutes,

@@ -9,7 +9,7 @@ import { requireSubscription } from '../companies/entitlement';
 import { notifyAboutTask } from '../notifications/notify';
 import { requireOwnReferences } from './references';
 
-async function generalProjectId(db: Database, companyId: string): Promise<string> {
+export async function generalProjectId(db: Database, companyId: string): Promise<string> {
   const { id } = await db
     .selectFrom('projects')
     .select('id')

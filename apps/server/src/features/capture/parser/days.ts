@@ -1,0 +1,96 @@
+import { dateToDay, type Day, dayToDate, mondayOf, plusDays, weekdayOf } from '@baton/domain';
+import { addMonths } from 'date-fns/addMonths';
+import { isExists } from 'date-fns/isExists';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+
+import { numberOf, numberPhrase } from './amounts';
+import { type Phrase, type Vocabulary } from './language';
+import { anyOf, endsInPhrase, type Groups, placeIn, type Scanner } from './scanner';
+
+const FRIDAY = 5;
+
+/** The coming such weekday, today included. */
+export function comingWeekday(today: Day, weekday: number): Day {
+  return plusDays(today, (weekday - weekdayOf(today) + 7) % 7);
+}
+
+/** Without a year, the next time that the date comes round. */
+function calendarDay(today: Day, date: number, month: number, year?: string): Day | undefined {
+  const thisYear = dayToDate(today).getFullYear();
+  const years = year ? [Number(year.padStart(4, '20'))] : [thisYear, thisYear + 1];
+  return years
+    .filter((candidate) => isExists(candidate, month - 1, date))
+    .map((candidate) => dateToDay(new Date(candidate, month - 1, date, 12)))
+    .find((day) => year ?? day >= today);
+}
+
+type DayRule = [Phrase, (groups: Groups) => Day | undefined];
+
+function calendarRules({ date }: Vocabulary, today: Day): DayRule[] {
+  const weekday = `(?:${anyOf(date.weekdays)},? (?:(?:${date.lead}) )?)?`;
+  const dayOfMonth = '(?<day>\\d\\d?)(?:\\.|st|nd|rd|th|er)?';
+  const monthName = `(?<month>${anyOf(date.months)})`;
+  const year = '(?:,? (?:de )?(?<year>20\\d\\d))?';
+  const written = ({ day, month = '', year }: Groups): Day | undefined =>
+    calendarDay(today, Number(day), placeIn(date.months, month), year);
+  const numeric = ({ day, month, year }: Groups): Day | undefined =>
+    calendarDay(today, Number(day), Number(month), year);
+  const slashed = (groups: Groups): Day | undefined => {
+    // "3/4" alone is as likely a fraction.
+    if (!groups.lead && !groups.year) return undefined;
+    const swapped = numeric({ ...groups, day: groups.month, month: groups.day });
+    return date.isMonthFirst ? (swapped ?? numeric(groups)) : numeric(groups);
+  };
+  return [
+    ['(?<year>20\\d\\d)-(?<month>\\d\\d)-(?<day>\\d\\d)', numeric],
+    [`${weekday}${dayOfMonth} ?(?:of |de )?${monthName}${year}`, written],
+    [
+      `${weekday}${monthName} ${dayOfMonth}${year}`,
+      (groups) => (date.isMonthFirst ? written(groups) : undefined),
+    ],
+    [`${weekday}(?<day>\\d\\d?)\\. ?(?<month>\\d\\d?)\\.(?: ?(?<year>20\\d\\d))?`, numeric],
+    [`${weekday}(?<day>\\d\\d?)/(?<month>\\d\\d?)(?:/(?<year>(?:20)?\\d\\d))?`, slashed],
+  ];
+}
+
+function relativeRules(words: Vocabulary, today: Day): DayRule[] {
+  const { date, units } = words;
+  const weekday = `(?<weekday>${anyOf(date.weekdays)})`;
+  const nextMonday = plusDays(mondayOf(today), 7);
+  const inNextWeek = ({ weekday = '' }: Groups): Day =>
+    comingWeekday(nextMonday, placeIn(date.weekdays, weekday));
+  const later = ({ count, days, weeks }: Groups): Day => {
+    const amount = count ? numberOf(count, words) : 1;
+    if (days ?? weeks) return plusDays(today, amount * (weeks ? 7 : 1));
+    return dateToDay(addMonths(dayToDate(today), amount));
+  };
+  return [
+    [`(?:${date.next}|(?:${date.nextWeek})(?: (?:${date.lead}))?) ${weekday}`, inNextWeek],
+    [`${weekday} (?:(?:${date.lead}) )?(?:${date.nextWeek})`, inNextWeek],
+    [
+      `(?:${date.within}) (?:(?<count>${numberPhrase(words)}) )?(?:(?<days>${units.day})|(?<weeks>${units.week})|${units.month})`,
+      later,
+    ],
+    [date.endOfWeek, () => comingWeekday(today, FRIDAY)],
+    [date.endOfMonth, () => dateToDay(lastDayOfMonth(dayToDate(today)))],
+    [date.nextWeek, () => nextMonday],
+    [
+      `(?<near>${anyOf(date.nearDays)})`,
+      ({ near = '' }) => plusDays(today, placeIn(date.nearDays, near) - 1),
+    ],
+    [weekday, ({ weekday = '' }) => comingWeekday(today, placeIn(date.weekdays, weekday))],
+  ];
+}
+
+export function takeDay(scanner: Scanner, words: Vocabulary, today: Day): Day | undefined {
+  const { date, time } = words;
+  const lead = `(?<lead>(?:(?:${date.lead}):? ){1,3})?`;
+  const partOfDay = `(?: (?:${time.morning}|${time.afternoon}))?`;
+  for (const [phrase, read] of [...calendarRules(words, today), ...relativeRules(words, today)]) {
+    const day = scanner.take(`${lead}(?:${phrase})${partOfDay}`, (groups, before) =>
+      !groups.lead && endsInPhrase(before, date.notAfter) ? undefined : read(groups),
+    );
+    if (day) return day;
+  }
+  return undefined;
+}
