@@ -9,7 +9,10 @@ export function accessEndOf(subscription: Subscription): Instant {
 }
 
 export function hasAccess(subscription: Subscription, now: number): boolean {
-  return now < Date.parse(accessEndOf(subscription));
+  // A device whose clock is behind must still see a refund or an override as already done.
+  return (
+    Math.max(now, Date.parse(subscription.periodStart)) < Date.parse(accessEndOf(subscription))
+  );
 }
 
 export function willRenew(subscription: Subscription): boolean {

@@ -1,0 +1,45 @@
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import { type ReactNode } from 'react';
+
+import { Button, Notice } from '@/components/ui';
+import { api, selectMe, selectToday, useAppSelector, usePreference } from '@/data';
+import { errorKey, useT } from '@/i18n';
+
+const { useRequestSubscriptionMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    requestSubscription: build.mutation<unknown, string>({
+      query: (companyId) => ({
+        method: 'POST',
+        url: `/companies/${companyId}/subscription/requests`,
+      }),
+    }),
+  }),
+});
+
+export function NotifyAdminsButton(): ReactNode {
+  const t = useT();
+  const me = useAppSelector(selectMe);
+  const today = useAppSelector(selectToday);
+  const [askedOn, setAskedOn] = usePreference(`subscriptionAskedOn/${me.id}`, '');
+  const [request, { isLoading, error }] = useRequestSubscriptionMutation();
+
+  async function ask(): Promise<void> {
+    const answer = await request(me.companyId);
+    if (!answer.error) setAskedOn(today);
+  }
+
+  if (askedOn === today) {
+    return <Notice tone="success" icon={IconCheck} message={t('subscription.adminsNotified')} />;
+  }
+  return (
+    <>
+      <Button
+        label={t('subscription.notifyAdmins')}
+        variant="secondary"
+        busy={isLoading}
+        onPress={ask}
+      />
+      {error && <Notice tone="danger" message={t(errorKey(error))} />}
+    </>
+  );
+}

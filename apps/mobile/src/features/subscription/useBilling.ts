@@ -1,0 +1,100 @@
+import { type BillingStatus, type Plan } from '@baton/domain';
+import { useEffect, useRef, useState } from 'react';
+
+import { useToast } from '@/components/ui';
+import {
+  refresh,
+  selectCompany,
+  selectIsOnline,
+  selectNow,
+  useAppDispatch,
+  useAppSelector,
+} from '@/data';
+import { errorKey, useT } from '@/i18n';
+import { type PurchaseOutcome, type RestoreOutcome } from '@/native/billing';
+
+import { useBillingService } from './useBillingService';
+
+type Outcome = PurchaseOutcome | RestoreOutcome | 'renewal_on' | 'renewal_off';
+
+const OUTCOME_TONES: Partial<Record<Outcome, 'success' | 'danger'>> = {
+  purchased: 'success',
+  scheduled: 'success',
+  restored: 'success',
+  renewal_on: 'success',
+  declined: 'danger',
+};
+
+export interface Billing {
+  /** Null until the first answer. It stays while the connection is lost. */
+  status: BillingStatus | null;
+  hasLoadFailed: boolean;
+  takesPayment: boolean;
+  /** False offline, and while another action runs. */
+  canAct: boolean;
+  reload(): void;
+  subscribe(plan: Plan): void;
+  restore(): void;
+  setRenewal(renews: boolean): void;
+}
+
+export function useBilling(): Billing {
+  const t = useT();
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const service = useBillingService();
+  const company = useAppSelector(selectCompany);
+  const isOnline = useAppSelector(selectIsOnline);
+  const minute = useAppSelector(selectNow);
+  const [status, setStatus] = useState<BillingStatus | null>(null);
+  const [hasLoadFailed, setLoadFailed] = useState(false);
+  const [reloads, setReloads] = useState(0);
+  const [isBusy, setBusy] = useState(false);
+  const isRunning = useRef(false);
+
+  // A pending or booked order leaves the company's row as it was, hence the check each minute.
+  useEffect(() => {
+    let isLatest = true;
+    service.getStatus().then(
+      (loaded) => {
+        if (!isLatest) return;
+        setStatus(loaded);
+        setLoadFailed(false);
+      },
+      () => isLatest && setLoadFailed(true),
+    );
+    return () => {
+      isLatest = false;
+    };
+  }, [service, company, isOnline, minute, reloads]);
+
+  const reload = (): void => setReloads((count) => count + 1);
+
+  async function run(action: () => Promise<Outcome>): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setBusy(true);
+    await action().then(
+      (outcome) =>
+        toast({ message: t(`subscription.outcome.${outcome}`), tone: OUTCOME_TONES[outcome] }),
+      (error: unknown) => toast({ message: t(errorKey(error)), tone: 'danger' }),
+    );
+    isRunning.current = false;
+    setBusy(false);
+    // Also after a failure: a purchase whose reply was lost has still happened.
+    reload();
+    dispatch(refresh());
+  }
+
+  return {
+    status,
+    hasLoadFailed,
+    takesPayment: service.takesPayment,
+    canAct: isOnline && !isBusy,
+    reload,
+    subscribe: ({ seats, period }) => run(() => service.subscribe(seats, period)),
+    restore: () => run(() => service.restore()),
+    setRenewal: (renews) =>
+      run(() => service.setRenewal(renews).then(() => (renews ? 'renewal_on' : 'renewal_off'))),
+  };
+}

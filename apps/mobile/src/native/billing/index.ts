@@ -1,0 +1,2 @@
+export { createLocalBilling } from './localBilling';
+export type { BillingService, PurchaseOutcome, RestoreOutcome } from './types';

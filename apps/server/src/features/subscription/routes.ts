@@ -1,0 +1,74 @@
+import {
+  billingStatusSchema,
+  EXPORT_KINDS,
+  orderSchema,
+  purchaseResultSchema,
+  renewalChoiceSchema,
+  restoreResultSchema,
+} from '@baton/domain';
+import * as z from 'zod';
+
+import { type ServerContext } from '../../context';
+import { requireAdmin } from '../../db/access';
+import { type Api, idParams } from '../../http/api';
+import { runWrite } from '../../http/pipeline';
+import { exportCsv } from './csvExport';
+import { DEFAULT_PRICE_LIST } from './priceList';
+import { placeOrder, readBillingStatus, restorePurchases, setRenewal } from './purchases';
+import { scheduleSubscriptionSweep } from './sweep';
+import { requestSubscription } from './warnings';
+
+export function subscriptionRoutes(api: Api, context: ServerContext): void {
+  const priceList = context.config.priceList ?? DEFAULT_PRICE_LIST;
+  scheduleSubscriptionSweep(api, context);
+
+  api.get(
+    '/companies/:id/subscription',
+    { schema: { params: idParams, response: { 200: billingStatusSchema } } },
+    // Reading may append renewals that have come due.
+    ({ params, caller }) =>
+      context.commit((transaction) =>
+        readBillingStatus(transaction, params.id, caller.userId, priceList),
+      ),
+  );
+
+  api.post(
+    '/companies/:id/subscription/orders',
+    { schema: { params: idParams, body: orderSchema, response: { 200: purchaseResultSchema } } },
+    ({ params, body }, reply) =>
+      runWrite(context, reply, (write) => placeOrder(write, params.id, body, priceList)),
+  );
+
+  api.post(
+    '/companies/:id/subscription/renewal',
+    { schema: { params: idParams, body: renewalChoiceSchema } },
+    ({ params, body }, reply) =>
+      runWrite(context, reply, (write) => setRenewal(write, params.id, body.renews)),
+  );
+
+  api.post(
+    '/companies/:id/subscription/restore',
+    { schema: { params: idParams, response: { 200: restoreResultSchema } } },
+    ({ params }, reply) => runWrite(context, reply, (write) => restorePurchases(write, params.id)),
+  );
+
+  api.post(
+    '/companies/:id/subscription/requests',
+    { schema: { params: idParams } },
+    ({ params }, reply) =>
+      runWrite(context, reply, (write) => requestSubscription(write, params.id)),
+  );
+
+  api.get(
+    '/companies/:id/exports/:kind',
+    { schema: { params: idParams.extend({ kind: z.enum(EXPORT_KINDS) }) } },
+    async ({ params: { id, kind }, caller }, reply) => {
+      await requireAdmin(context.db, id, caller.userId);
+      const csv = await exportCsv(context.db, id, kind);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${kind}.csv"`)
+        .send(Buffer.from(csv));
+    },
+  );
+}

@@ -1,0 +1,33 @@
+import { DAY_MS, FIRST_WARNING_DAYS, MINUTE_MS, toInstant } from '@baton/domain';
+
+import { type ServerContext } from '../../context';
+import { type Api } from '../../http/api';
+import { settleLedger } from './ledger';
+import { warnOfEnd } from './warnings';
+
+/** Sends warnings and tells open apps of renewals and expiry. Access never depends on it. */
+export async function sweepSubscriptions({ db, clock, commit }: ServerContext): Promise<void> {
+  const nearTheirEnd = await db
+    .selectFrom('companies')
+    .select('id')
+    .where('subscriptionStatus', '!=', 'expired')
+    .where('subscriptionExpiresAt', '<=', toInstant(clock() + FIRST_WARNING_DAYS * DAY_MS))
+    .execute();
+  for (const { id } of nearTheirEnd) {
+    await commit(async (transaction) => {
+      const { company } = await settleLedger(transaction, id);
+      await warnOfEnd(transaction, company);
+    });
+  }
+}
+
+export function scheduleSubscriptionSweep(api: Api, context: ServerContext): void {
+  const sweep = (): Promise<void> =>
+    sweepSubscriptions(context).catch((error: Error) => api.log.error({ stack: error.stack }));
+  let lastSweep = sweep();
+  const timer = setInterval(() => (lastSweep = lastSweep.then(sweep)), MINUTE_MS).unref();
+  api.addHook('onClose', async () => {
+    clearInterval(timer);
+    await lastSweep;
+  });
+}
