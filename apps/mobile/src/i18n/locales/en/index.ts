@@ -1,5 +1,6 @@
 export { alerts } from './alerts';
 export { attachments } from './attachments';
+export { capture } from './capture';
 export { common } from './common';
 export { dayPlan } from './dayPlan';
 export { errors } from './errors';
@@ -14,3 +15,5 @@ export { sync } from './sync';
 export { task } from './task';
 export { taskFields } from './taskFields';
 export { team } from './team';
+export { timeline } from './timeline';
+export { today } from './today';
