@@ -1,0 +1,127 @@
+import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import IconMicrophone from '@tabler/icons-react-native/IconMicrophone';
+import IconPlayerStop from '@tabler/icons-react-native/IconPlayerStop';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+
+import { Glyph, IconButton, useToast } from '@/components/ui';
+import { selectCaptureRequests, selectLanguage, useAppSelector } from '@/data';
+import { useT } from '@/i18n';
+import { useDictation } from '@/native/dictation';
+import { radii, sizes, spacing, typography, useTheme } from '@/theme';
+
+import { type CaptureFlow } from './useCapture';
+
+const FAULT_KEYS = {
+  denied: 'capture.dictationDenied',
+  failed: 'capture.dictationFailed',
+} as const;
+
+export function SentenceField({
+  flow,
+  autoFocus,
+}: {
+  flow: CaptureFlow;
+  autoFocus: boolean;
+}): ReactNode {
+  const t = useT();
+  const toast = useToast();
+  const { colors, scheme } = useTheme();
+  const language = useAppSelector(selectLanguage);
+  const dictation = useDictation((fault) =>
+    toast({ message: t(FAULT_KEYS[fault]), tone: 'danger' }),
+  );
+  const input = useRef<TextInput>(null);
+  const requests = useAppSelector(selectCaptureRequests);
+  const answeredRequests = useRef(requests);
+  useEffect(() => {
+    if (requests > answeredRequests.current) input.current?.focus();
+    answeredRequests.current = requests;
+  }, [requests]);
+
+  const { text, setText, isParsing } = flow;
+  const isEmpty = text.trim() === '';
+  const send = (): void => void flow.send();
+
+  function action(): ReactNode {
+    if (isParsing)
+      return (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.text}
+          style={styles.busy}
+        />
+      );
+    if (dictation.isListening)
+      return (
+        <IconButton
+          variant="accent"
+          icon={IconPlayerStop}
+          label={t('capture.stopDictation')}
+          onPress={dictation.stop}
+        />
+      );
+    if (isEmpty && dictation.isAvailable)
+      return (
+        <IconButton
+          variant="accent"
+          icon={IconMicrophone}
+          label={t('capture.dictate')}
+          onPress={() => void dictation.start(language, setText)}
+        />
+      );
+    return (
+      <IconButton
+        variant="accent"
+        icon={IconArrowUp}
+        label={t('common.send')}
+        disabled={isEmpty || flow.isTooLong}
+        onPress={send}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <Glyph icon={IconPlus} color="textMuted" />
+      <TextInput
+        ref={input}
+        testID="capture-field"
+        aria-label={t('capture.label')}
+        placeholder={t(dictation.isListening ? 'capture.listening' : 'capture.placeholder')}
+        placeholderTextColor={colors.textMuted}
+        keyboardAppearance={scheme}
+        enterKeyHint="send"
+        autoFocus={autoFocus}
+        value={text}
+        // What is typed while the answer is on its way would not be in the draft.
+        readOnly={isParsing}
+        onChangeText={setText}
+        onSubmitEditing={send}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {action()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.captureField,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touch,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+  },
+  busy: { width: sizes.touch },
+});
