@@ -1,0 +1,1 @@
+export { CountedScreen as default } from '@/features/timeline/overview/CountedScreen';

@@ -1,0 +1,49 @@
+import IconShare from '@tabler/icons-react-native/IconShare';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/layout';
+import { IconButton, IconPill, SegmentedControl } from '@/components/ui';
+import { useT } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { useShareRisks } from './useShareRisks';
+
+interface Props {
+  view: '/timeline' | '/overview';
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** The header and the switch that the timeline and the overview share. */
+export function TimelineFrame({ view, action, children }: Props): ReactNode {
+  const t = useT();
+  const shareRisks = useShareRisks();
+  const actions = (
+    <IconPill>
+      {action}
+      <IconButton icon={IconShare} label={t('timeline.share.action')} onPress={shareRisks} />
+    </IconPill>
+  );
+  return (
+    <Screen title={t('timeline.title')} actions={actions} mode="list" tab wide>
+      <View style={styles.content}>
+        <SegmentedControl<Props['view']>
+          label={t('timeline.view')}
+          options={[
+            { value: '/timeline', label: t('timeline.title') },
+            { value: '/overview', label: t('timeline.overview') },
+          ]}
+          value={view}
+          onChange={(path) => router.navigate(path)}
+        />
+        {children}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
+});

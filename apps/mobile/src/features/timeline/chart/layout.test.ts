@@ -1,0 +1,71 @@
+import { plusDays } from '@baton/domain';
+import { aTask, dueOn, PRAGUE } from '@baton/domain/testing';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { barOf, type Grid, lanesOf, minutesDueIn } from './layout';
+
+// One point per day, so a bar's edges read as columns.
+const WEEK: Grid = {
+  firstDay: '2027-01-04',
+  dayCount: 7,
+  dayWidth: 1,
+  today: '2027-01-06',
+  timeZone: PRAGUE,
+};
+const dueBy = (day: string) => aTask({ due: dueOn(day), estimateMinutes: 60 });
+
+it('includes the due day in a bar', () => {
+  expect(barOf(dueBy('2027-01-06'), 'fine', WEEK)).toMatchObject({ left: 2, right: 3 });
+  expect(barOf(dueBy('2027-01-08'), 'fine', WEEK)).toMatchObject({ left: 2, right: 5 });
+});
+
+it("keeps an overdue task on today's view, however long ago it was due", () => {
+  expect(barOf(dueBy('2027-01-05'), 'overdue', WEEK)).toMatchObject({ left: 1, right: 2 });
+  const old = dueBy('2026-11-02');
+  expect(barOf(old, 'overdue', WEEK)).toMatchObject({ left: 0, right: 1, isClippedLeft: true });
+  expect(barOf(old, 'overdue', { ...WEEK, firstDay: '2027-01-11' })).toBeNull();
+});
+
+it.each([
+  ['2027-03-22', '2027-03-29'],
+  ['2027-10-25', '2027-11-01'],
+])('does not drift across the clock change in the week of %s', (firstDay, due) => {
+  expect(barOf(dueBy(due), 'fine', { ...WEEK, firstDay, dayCount: 14 })?.right).toBe(8);
+});
+
+it('puts a deadline without a time on the same day in every zone', () => {
+  const grid = { ...WEEK, timeZone: 'America/Los_Angeles' };
+  expect(barOf(dueBy('2027-01-08'), 'fine', grid)?.right).toBe(5);
+});
+
+it('adds up the estimates due on each day of the range', () => {
+  const tasks = ['2027-01-03', '2027-01-05', '2027-01-05', '2027-01-11'].map(dueBy);
+  expect(minutesDueIn(tasks, WEEK, 1).map(({ minutes }) => minutes)).toEqual([
+    0, 120, 0, 0, 0, 0, 0,
+  ]);
+});
+
+it('gives every bar a thumb-sized slot that overlaps no other in its lane', () => {
+  const spans = fc.array(fc.tuple(fc.nat(6), fc.nat(35)), { maxLength: 25 });
+  fc.assert(
+    fc.property(spans, fc.constantFrom(7, 14, 28), (drafts, dayCount) => {
+      const tasks = drafts.map(([created, due]) =>
+        aTask({
+          createdAt: `${plusDays(WEEK.firstDay, created)}T09:00:00.000Z`,
+          due: dueOn(plusDays(WEEK.firstDay, due)),
+        }),
+      );
+      const lanes = lanesOf(tasks, new Map(), { ...WEEK, dayCount, dayWidth: 264 / dayCount });
+      expect(lanes.flat()).toHaveLength(tasks.length);
+      for (const lane of lanes) {
+        const slots = lane.map(({ slot }) => slot).sort((a, b) => a.left - b.left);
+        slots.forEach((slot, index) => {
+          expect(slot.right - slot.left).toBeGreaterThanOrEqual(44);
+          expect(slot.left).toBeGreaterThanOrEqual(slots[index - 1]?.right ?? 0);
+        });
+      }
+    }),
+    { seed: 4, numRuns: 60 },
+  );
+});

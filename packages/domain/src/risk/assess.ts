@@ -1,0 +1,97 @@
+import { type Task } from '../schemas/task';
+import { isClosed } from '../tasks/status';
+import { type Day } from '../time/days';
+import { dueSeenFrom } from '../time/deadlines';
+import { WORKING_DAY_MINUTES } from '../time/workingTime';
+import { DAY_MS, dayAt, HOUR_MS, toInstant } from '../time/zones';
+
+const RISK_HORIZON_MS = 48 * HOUR_MS;
+export const FORECAST_DAYS = 28;
+
+export type RiskLevel = 'overdue' | 'overloaded' | 'tight' | 'fine';
+
+export interface Risk {
+  level: RiskLevel;
+  /** The assignee's estimates that must be finished by this deadline, this task's included. */
+  loadMinutes: number;
+  capacityMinutes: number;
+  /** The assignee's dated tasks by deadline. The first `loadCount` of them make up the load. */
+  queue: readonly Task[];
+  loadCount: number;
+}
+
+export type Risks = ReadonlyMap<string, Risk>;
+
+const UNDATED: Risk = {
+  level: 'fine',
+  loadMinutes: 0,
+  capacityMinutes: 0,
+  queue: [],
+  loadCount: 0,
+};
+
+/** Tight is only a forecast, and does not count. */
+export function isAtRisk(risk: Risk | undefined): boolean {
+  return risk?.level === 'overdue' || risk?.level === 'overloaded';
+}
+
+/** At risk or tight. */
+export function isFlagged(risk: Risk | undefined): boolean {
+  return risk !== undefined && risk.level !== 'fine';
+}
+
+export function tasksInLoad({ queue, loadCount }: Risk): Task[] {
+  return queue.slice(0, loadCount);
+}
+
+// The epoch is a Thursday, so this counts from the Monday before it.
+const daysSinceFirstMonday = (day: Day): number => Date.parse(day) / DAY_MS + 3;
+
+function workingDaysIn(daysFromMonday: number): number {
+  const weeks = Math.floor(daysFromMonday / 7);
+  return weeks * 5 + Math.min(daysFromMonday - weeks * 7, 5);
+}
+
+/** The working time from one day through another, both included. */
+export function capacityMinutesOf(from: Day, through: Day): number {
+  const days =
+    workingDaysIn(daysSinceFirstMonday(through) + 1) - workingDaysIn(daysSinceFirstMonday(from));
+  return Math.max(0, days) * WORKING_DAY_MINUTES;
+}
+
+type DatedTask = Task & { dueAt: string };
+
+/** The risk of each open task of one person, who lives in `timeZone`: one sort and one pass. */
+export function assessWorkload(tasks: readonly Task[], timeZone: string, now: number): Risks {
+  const risks = new Map<string, Risk>();
+  const queue: DatedTask[] = [];
+  for (const task of tasks) {
+    if (isClosed(task)) continue;
+    if (task.dueAt) queue.push(task as DatedTask);
+    else risks.set(task.id, UNDATED);
+  }
+  queue.sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt));
+
+  const today = dayAt(now, timeZone);
+  const present = toInstant(now);
+  const riskHorizon = toInstant(now + RISK_HORIZON_MS);
+  const forecastHorizon = toInstant(now + FORECAST_DAYS * DAY_MS);
+  const levelOf = (dueAt: string, isOverCapacity: boolean): RiskLevel => {
+    if (dueAt < present) return 'overdue';
+    if (!isOverCapacity || dueAt > forecastHorizon) return 'fine';
+    return dueAt <= riskHorizon ? 'overloaded' : 'tight';
+  };
+
+  let loadMinutes = 0;
+  let loadCount = 0;
+  for (const task of queue) {
+    // Tasks with the same deadline all count against each other.
+    while (queue[loadCount]?.dueAt === task.dueAt) {
+      loadMinutes += queue[loadCount++]?.estimateMinutes ?? 0;
+    }
+    const capacityMinutes = capacityMinutesOf(today, dueSeenFrom(task, timeZone)?.day ?? today);
+    const level = levelOf(task.dueAt, loadMinutes > capacityMinutes);
+    risks.set(task.id, { level, loadMinutes, capacityMinutes, queue, loadCount });
+  }
+  return risks;
+}

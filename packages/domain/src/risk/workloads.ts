@@ -1,0 +1,75 @@
+import { type Member } from '../schemas/company';
+import { type Task } from '../schemas/task';
+import { isClosed } from '../tasks/status';
+import { mondayOf, plusDays } from '../time/days';
+import { dueSeenFrom } from '../time/deadlines';
+import { dayAt } from '../time/zones';
+import { assessWorkload, capacityMinutesOf, type Risks } from './assess';
+
+/** One member's open tasks, as judged at one moment. */
+export interface Workload {
+  member: Member;
+  tasks: readonly Task[];
+  risks: Risks;
+  now: number;
+}
+
+/** By user id. */
+export type Workloads = ReadonlyMap<string, Workload>;
+
+/** A person whose tasks and clock are as in `previous` keeps the very same workload. */
+export function assessCompany(
+  tasks: Iterable<Task>,
+  members: Iterable<Member>,
+  now: number,
+  previous?: Workloads,
+): Workloads {
+  const people = new Map(
+    [...members].map((member) => [member.userId, { member, own: [] as Task[] }]),
+  );
+  for (const task of tasks) {
+    if (!isClosed(task)) people.get(task.assigneeId)?.own.push(task);
+  }
+  const workloads = new Map<string, Workload>();
+  for (const [userId, { member, own }] of people) {
+    const before = previous?.get(userId);
+    const isUnchanged =
+      before?.now === now &&
+      before.member === member &&
+      before.tasks.length === own.length &&
+      before.tasks.every((task, index) => task === own[index]);
+    workloads.set(
+      userId,
+      isUnchanged
+        ? before
+        : { member, tasks: own, risks: assessWorkload(own, member.timeZone, now), now },
+    );
+  }
+  return workloads;
+}
+
+export interface WeekLoad {
+  /** Open tasks due by Sunday, overdue ones included. */
+  tasks: Task[];
+  loadMinutes: number;
+  capacityMinutes: number;
+}
+
+export function estimatedMinutesOf(tasks: readonly Task[]): number {
+  return tasks.reduce((sum, task) => sum + (task.estimateMinutes ?? 0), 0);
+}
+
+/** What is due in the rest of the person's week, against the working time left in it. */
+export function weekLoadOf({ member, tasks, now }: Workload): WeekLoad {
+  const today = dayAt(now, member.timeZone);
+  const sunday = plusDays(mondayOf(today), 6);
+  const due = tasks.filter((task) => {
+    const seen = dueSeenFrom(task, member.timeZone);
+    return seen !== null && seen.day <= sunday;
+  });
+  return {
+    tasks: due,
+    loadMinutes: estimatedMinutesOf(due),
+    capacityMinutes: capacityMinutesOf(today, sunday),
+  };
+}
