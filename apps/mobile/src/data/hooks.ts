@@ -1,6 +1,6 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { remember } from './device/device';
+import { preferenceKey, remember } from './device/device';
 import { type AppState } from './state';
 import { type AppDispatch, type AppStore } from './store';
 
@@ -19,7 +19,7 @@ export function usePreference<Value>(
   key: string,
   fallback: Value,
 ): [Value, (value: Value) => void] {
-  const [value, setValue] = useRemembered<Value>(`preference/${key}`);
+  const [value, setValue] = useRemembered<Value>(preferenceKey(key));
   return [value ?? fallback, setValue];
 }
 

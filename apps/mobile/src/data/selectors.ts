@@ -12,6 +12,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 
 import { EMPTY_TABLES, type Tables, withChanges } from './cache/tables';
+import { preferenceKey } from './device/device';
 import { expectedChanges } from './outbox/expectedChanges';
 import { selectLiveEntries } from './outbox/selectors';
 import { type Account } from './session/sessionSlice';
@@ -47,7 +48,9 @@ export const selectUser = createSelector(
 );
 
 export function selectLanguage(state: AppState): Language {
-  return pickLanguage(...state.device.languageTags, state.cache?.company.defaultLanguage);
+  const { remembered, languageTags } = state.device;
+  const chosen = remembered[preferenceKey('language')] as Language | undefined;
+  return pickLanguage(chosen, ...languageTags, state.cache?.company.defaultLanguage);
 }
 
 /** The confirmed records with the outbox applied on top, so a refetch never undoes an edit. */

@@ -1,6 +1,6 @@
 import { I18n, useMakePlural as pluralRule } from 'i18n-js';
-import { en as englishPlurals } from 'make-plural';
 
+import { CATALOGUES } from './locales';
 import * as en from './locales/en';
 
 type KeysOf<Texts> = {
@@ -11,9 +11,6 @@ type KeysOf<Texts> = {
 
 export type TranslationKey = KeysOf<typeof en>;
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
-
-// Hermes has no Intl.PluralRules, so each language brings its rule.
-const CATALOGUES = { en: { texts: { ...en }, pluralizer: englishPlurals } };
 
 const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
 for (const [language, { texts, pluralizer }] of Object.entries(CATALOGUES)) {

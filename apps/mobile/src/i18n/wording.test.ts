@@ -8,8 +8,8 @@ const format = formatsFor('en-GB', t);
 
 describe('translations', () => {
   it('fall back to English, plurals included', () => {
-    expect(translatorFor('cs-CZ')('common.daysAgo', { count: 1 })).toBe('1 day ago');
-    expect(translatorFor('cs-CZ')('common.daysAgo', { count: 3 })).toBe('3 days ago');
+    expect(translatorFor('uk-UA')('common.daysAgo', { count: 1 })).toBe('1 day ago');
+    expect(translatorFor('uk-UA')('common.daysAgo', { count: 3 })).toBe('3 days ago');
   });
 
   it('show what a person typed as it was typed', () => {

@@ -17,6 +17,10 @@ export function readDevice(): AppThunk {
   };
 }
 
+export function preferenceKey(name: string): string {
+  return `preference/${name}`;
+}
+
 /** Keeps a value across restarts; `undefined` forgets it. */
 export function remember(key: string, value: unknown): AppThunk {
   return (dispatch, _getState, { settingsStorage }) => {

@@ -1,4 +1,4 @@
-import { LANGUAGES, LIMITS, newCompanySchema } from '@baton/domain';
+import { LIMITS, newCompanySchema } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
 import { Button, ChoiceSheet, Group, ListRow, TextField } from '@/components/ui';
@@ -10,16 +10,13 @@ import {
   useAppSelector,
   useDraft,
 } from '@/data';
-import { useT } from '@/i18n';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS, useT } from '@/i18n';
 import { useAttempt } from '@/lib/useAttempt';
 
 import { FailureNotice } from './FailureNotice';
 import { useCreateCompanyMutation } from './identityApi';
-import { LANGUAGE_NAMES } from './languageNames';
 import { goToToday } from './navigation';
 import { useNameField } from './useNameField';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function NewCompanyForm(): ReactNode {
   const t = useT();

@@ -1,11 +1,12 @@
-import { NOTIFICATION_TYPES, type NotificationType, type User } from '@baton/domain';
+import { type Language, NOTIFICATION_TYPES, type NotificationType, type User } from '@baton/domain';
 import IconBell from '@tabler/icons-react-native/IconBell';
 import IconContrast from '@tabler/icons-react-native/IconContrast';
+import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import { type ReactNode, useState } from 'react';
 
 import { ChoiceSheet, Group, ListRow, Sheet, Toggle } from '@/components/ui';
-import { queueWrite, useAppDispatch, usePreference } from '@/data';
-import { useT } from '@/i18n';
+import { queueWrite, selectLanguage, useAppDispatch, useAppSelector, usePreference } from '@/data';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS, useT } from '@/i18n';
 import { type Appearance, APPEARANCES } from '@/theme';
 
 import { PlanReminder } from './PlanReminder';
@@ -14,8 +15,14 @@ export function PreferenceSection({ user }: { user: User }): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const [appearance, setAppearance] = usePreference<Appearance>('appearance', 'system');
-  const [sheet, setSheet] = useState<'appearance' | 'notifications' | null>(null);
+  const [sheet, setSheet] = useState<'language' | 'appearance' | 'notifications' | null>(null);
+  const [language, setLanguage] = usePreference('language', useAppSelector(selectLanguage));
   const muted = user.mutedNotificationTypes;
+
+  function chooseLanguage(chosen: Language): void {
+    setLanguage(chosen);
+    dispatch(queueWrite({ type: 'profile.edit', changes: { language: chosen } }));
+  }
 
   function setWanted(type: NotificationType, isWanted: boolean): void {
     const mutedNotificationTypes = isWanted
@@ -28,6 +35,12 @@ export function PreferenceSection({ user }: { user: User }): ReactNode {
     <>
       <Group caption={t('settings.preferences')}>
         <ListRow
+          icon={IconLanguage}
+          label={t('settings.language')}
+          value={LANGUAGE_NAMES[language]}
+          onPress={() => setSheet('language')}
+        />
+        <ListRow
           icon={IconContrast}
           label={t('settings.appearance')}
           value={t(`settings.appearances.${appearance}`)}
@@ -39,6 +52,14 @@ export function PreferenceSection({ user }: { user: User }): ReactNode {
           onPress={() => setSheet('notifications')}
         />
       </Group>
+      <ChoiceSheet
+        visible={sheet === 'language'}
+        title={t('settings.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onSelect={chooseLanguage}
+        onClose={() => setSheet(null)}
+      />
       <ChoiceSheet
         visible={sheet === 'appearance'}
         title={t('settings.appearance')}

@@ -3,6 +3,7 @@ export const settings = {
   profile: 'Profile',
   changeName: 'Change your name',
   preferences: 'Preferences',
+  language: 'Language',
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
   switchCompany: 'Switch company',
