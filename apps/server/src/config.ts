@@ -7,6 +7,10 @@ export interface Config {
   port: number;
   host: string;
   dataDir: string;
+  /** PostgreSQL, in place of SQLite in `dataDir`. */
+  databaseUrl?: string;
+  /** Addresses and ranges of the proxies whose X-Forwarded headers are believed. */
+  trustedProxies?: string[];
   /** Where links point. Without it they point at the address the request came to. */
   publicUrl: string | null;
   /** The web build to serve, or null for the API alone. */
@@ -17,22 +21,37 @@ export interface Config {
   priceList?: PriceList;
 }
 
+function parseJson(text: string, context: z.RefinementCtx): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('This is not valid JSON.');
+    return z.NEVER;
+  }
+}
+
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
-    .never('PostgreSQL is not supported yet. Unset DATABASE_URL to use SQLite in DATA_DIR.')
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Expected postgres://…')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or range'),
+      ),
+    )
     .optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   WEB_DIR: z.string().default('apps/mobile/dist'),
   RATE_LIMIT: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  PRICE_LIST: z
-    .string()
-    .transform((json): unknown => JSON.parse(json))
-    .pipe(priceListSchema)
-    .optional(),
+  PRICE_LIST: z.string().transform(parseJson).pipe(priceListSchema).optional(),
 });
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
@@ -43,6 +62,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     port: data.PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    trustedProxies: data.TRUST_PROXY,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, '') ?? null,
     webDir: resolve(data.WEB_DIR),
     rateLimit: data.RATE_LIMIT === 'on',

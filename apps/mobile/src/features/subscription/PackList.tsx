@@ -46,8 +46,8 @@ export function PackList({ priceList, memberCount, current, chosen, onChoose }: 
             valueColor={isChosen ? 'text' : 'textMuted'}
             selected={isChosen}
             trailing={isChosen ? undefined : <View style={styles.tickSpace} />}
-            disabled={!fits}
-            onPress={() => onChoose(plan)}
+            // Not dimmed as a disabled button is, so that the reason can be read.
+            onPress={fits ? () => onChoose(plan) : undefined}
           />
         );
       })}

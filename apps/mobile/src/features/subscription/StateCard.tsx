@@ -50,7 +50,8 @@ export function StateCard({ subscription }: { subscription?: Subscription }): Re
     : (company.subscriptionExpiresAt ?? company.createdAt);
   const date = words.date(end);
   const daysLeft = daysLeftUntil(end, now);
-  const badge = badgeOf(phase, daysLeft);
+  // A pending order changes nothing yet, so the badge still tells where the company stands.
+  const badge = badgeOf(phase === 'pending' ? publicPhaseOf(company, now) : phase, daysLeft);
   const comingPlan = subscription?.pendingOrder?.plan ?? subscription?.bookedPlan;
   const title = t(`subscription.state.${phase}`, { count: daysLeft });
 
@@ -60,9 +61,7 @@ export function StateCard({ subscription }: { subscription?: Subscription }): Re
         <Text role="heading" variant="title">
           {title}
         </Text>
-        {phase !== 'pending' && (
-          <Chip label={t(`subscription.badge.${badge.kind}`, { date })} tone={badge.tone} />
-        )}
+        <Chip label={t(`subscription.badge.${badge.kind}`, { date })} tone={badge.tone} />
       </View>
       {subscription && phase !== 'expired' && phase !== 'pending' && (
         <Meter

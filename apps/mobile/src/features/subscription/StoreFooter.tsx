@@ -22,17 +22,17 @@ export function StoreFooter({
     );
   return (
     <View>
+      {!billing.takesPayment && (
+        <Text variant="detail" color="textMuted" centered>
+          {t('subscription.localStore')}
+        </Text>
+      )}
       <Button
         label={t('subscription.restore')}
         variant="plain"
         disabled={!billing.canAct}
         onPress={billing.restore}
       />
-      {!billing.takesPayment && (
-        <Text variant="detail" color="textMuted" centered>
-          {t('subscription.localStore')}
-        </Text>
-      )}
       <View style={styles.links}>
         {link(t('subscription.terms'), priceList.termsUrl)}
         {link(t('subscription.privacy'), priceList.privacyUrl)}

@@ -33,8 +33,7 @@ export const subscription = {
   },
   badge: { ends: 'Ends %{date}', renews: 'Renews %{date}', ended: 'Ended %{date}' },
   explain: {
-    trial:
-      'After that everything stays readable. New tasks and invitations pause until the company subscribes.',
+    trial: 'After that everything stays readable. New tasks and invitations pause.',
     ending:
       'It will not renew. After that everything stays readable, but new tasks and invitations pause.',
     active: 'Everyone in the company is covered.',
@@ -42,8 +41,7 @@ export const subscription = {
     pending: 'The store is waiting for approval of %{plan}. Nothing changes until it is approved.',
     payment_problem:
       'The store could not take the renewal. Everything keeps working until %{date}; then new tasks and invitations pause.',
-    expired:
-      'Everything stays readable and editable. New tasks and invitations are paused until the company subscribes.',
+    expired: 'Everything stays readable and editable. New tasks and invitations are paused.',
   },
   packs: {
     caption: { one: 'One plan for the whole company', other: 'One plan for all %{count} people' },
