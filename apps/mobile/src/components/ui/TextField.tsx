@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.row,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: (sizes.row - typography.body.lineHeight) / 2,
     borderRadius: radii.list,
   },
   // A phone's field grows with its text; a browser's has to be told to.

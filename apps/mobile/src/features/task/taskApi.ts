@@ -1,5 +1,5 @@
 import { type Comment, type Task } from '@baton/domain';
-import { useEffect } from 'react';
+import { useState } from 'react';
 
 import {
   api,
@@ -10,7 +10,7 @@ import {
   useAppSelector,
 } from '@/data';
 
-const { useLazyOlderTaskQuery, useTaskCommentsQuery } = api.injectEndpoints({
+const { useOlderTaskQuery, useTaskCommentsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     olderTask: build.query<Task, string>({
       query: (taskId) => ({ url: `/tasks/${encodeURIComponent(taskId)}` }),
@@ -43,17 +43,10 @@ interface TaskLookup {
 /** The cached task; one closed long ago is fetched into the cache first. */
 export function useTaskLookup(taskId: string): TaskLookup {
   const task = useAppSelector((state) => selectTasks(state).get(taskId));
-  const [fetchTask, { error, isFetching, isUninitialized }] = useLazyOlderTaskQuery();
-  const isMissing = !task;
-  useEffect(() => {
-    if (isMissing) void fetchTask(taskId);
-  }, [isMissing, fetchTask, taskId]);
-  return {
-    task,
-    error,
-    isLoading: isUninitialized || isFetching,
-    retry: () => void fetchTask(taskId),
-  };
+  // A task that vanishes while it is open was deleted, and a late answer must not bring it back.
+  const [wasCached] = useState(task !== undefined);
+  const { error, isFetching, refetch } = useOlderTaskQuery(taskId, { skip: wasCached });
+  return { task, error, isLoading: isFetching, retry: () => void refetch() };
 }
 
 /** A first sync leaves comments out, so a task's are fetched into the cache when it opens. */
