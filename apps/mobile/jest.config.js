@@ -16,6 +16,7 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 const projectFor = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: path.dirname(require.resolve('./package.json')),
   roots: ['<rootDir>/src'],

@@ -1,3 +1,4 @@
 export * from './accessibility';
 export * from './fixtures';
+export * from './steps';
 export { expect } from '@playwright/test';

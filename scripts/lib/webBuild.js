@@ -16,6 +16,7 @@ import { APP_DIR, readIfPresent, ROOT, runExpo } from './project.js';
 const DIST = path.join(APP_DIR, 'dist');
 const WORK_DIR = path.join(APP_DIR, '.expo/web-build');
 const STAMP = '.build.json';
+const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 const SOURCES = [
   'package-lock.json',
   'packages/domain/src',
@@ -33,7 +34,7 @@ function filesUnder(entry) {
 }
 
 function fingerprintSources() {
-  const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+  const hash = createHash('sha256').update(SERVER_URL);
   for (const file of SOURCES.flatMap((source) => filesUnder(path.join(ROOT, source)))) {
     if (!/\.test\.tsx?$/.test(file))
       hash.update(path.relative(ROOT, file)).update(readFileSync(file));
@@ -41,9 +42,13 @@ function fingerprintSources() {
   return hash.digest('hex');
 }
 
+function readStamp() {
+  return JSON.parse(readIfPresent(path.join(DIST, STAMP)) ?? '{}');
+}
+
 /** A build that began after we asked is new enough, even if files have changed again since. */
 function isFresh(askedAt) {
-  const stamp = JSON.parse(readIfPresent(path.join(DIST, STAMP)) ?? '{}');
+  const stamp = readStamp();
   return stamp.startedAt >= askedAt || stamp.fingerprint === fingerprintSources();
 }
 
@@ -60,11 +65,13 @@ function fillInServiceWorker(exportDir, version) {
 }
 
 async function exportAndSwap() {
-  const stamp = { startedAt: Date.now(), fingerprint: fingerprintSources() };
+  const stamp = { startedAt: Date.now(), fingerprint: fingerprintSources(), serverUrl: SERVER_URL };
   const next = path.join(WORK_DIR, 'next');
   const previous = path.join(WORK_DIR, 'previous');
   console.log('Building the web app. The first time takes about a minute.');
-  await runExpo(['export', '--platform', 'web', '--output-dir', next]);
+  // Metro's cache holds the address that it last wrote into the code.
+  const clearCache = (readStamp().serverUrl ?? '') === SERVER_URL ? [] : ['--clear'];
+  await runExpo(['export', '--platform', 'web', '--output-dir', next, ...clearCache]);
   fillInServiceWorker(next, stamp.fingerprint);
   writeFileSync(path.join(next, STAMP), JSON.stringify(stamp));
 
