@@ -51,7 +51,9 @@ function handOver(
   const [before, after] = [folded.slice(0, mention.start), folded.slice(mention.end)];
   if (/^['’]/.test(after)) return undefined;
   const clauseStart = `(?:^|[,;:.!–${TAKEN}]|- ) ?(?:(?:${filler}),? ){0,3}`;
-  const request = pattern(`(?:@|(?<=${clauseStart})(?:${person.before}):? )$`).exec(before);
+  const request = pattern(
+    `(?:@|(?:->|→) ?|\\b(?:${person.takesOver}) |(?<=${clauseStart})(?:${person.before}):? )$`,
+  ).exec(before);
   const cue = pattern(`^,? (?:${person.after})(?= )`).exec(after);
   const opensClause = pattern(`${clauseStart}$`).test(before);
   const standsAlone = opensClause && pattern(`^ ?(?:$|[,;:.!–-])`).test(after);
@@ -62,7 +64,9 @@ function handOver(
   const isSubject = opensClause
     ? !isOrdinary
     : person.hasCases && mention.isExact && !endsInPhrase(before, common);
-  const isAddressed = request ?? (standsAlone || isSubject || (cue && opensClause));
+  const followsVerb =
+    person.isVerbSecond && pattern(`^${TAKEN}[ ${TAKEN}]* \\w+(?<!en) $`).test(before);
+  const isAddressed = request ?? (standsAlone || isSubject || followsVerb || (cue && opensClause));
   return isAddressed
     ? [request?.index ?? mention.start, mention.end + (cue?.[0].length ?? 0)]
     : undefined;

@@ -14,6 +14,13 @@ export function comingWeekday(today: Day, weekday: number): Day {
   return plusDays(today, (weekday - weekdayOf(today) + 7) % 7);
 }
 
+/** The coming such day of a month, today included. */
+export function comingDayOfMonth(today: Day, dayOfMonth: number): Day {
+  return dayToDate(today).getDate() === dayOfMonth
+    ? today
+    : comingDayOfMonth(plusDays(today, 1), dayOfMonth);
+}
+
 /** Without a year, the next time that the date comes round. */
 function calendarDay(today: Day, date: number, month: number, year?: string): Day | undefined {
   const thisYear = dayToDate(today).getFullYear();
@@ -26,13 +33,17 @@ function calendarDay(today: Day, date: number, month: number, year?: string): Da
 
 type DayRule = [Phrase, (groups: Groups) => Day | undefined];
 
-function calendarRules({ date }: Vocabulary, today: Day): DayRule[] {
+function calendarRules({ date, numbers }: Vocabulary, today: Day): DayRule[] {
   const weekday = `(?:${anyOf(date.weekdays)},? (?:(?:${date.lead}) )?)?`;
-  const dayOfMonth = '(?<day>\\d\\d?)(?:\\.|st|nd|rd|th|er)?';
+  // Only the first twenty are single words, so one that follows another is left alone.
+  const ordinals = (date.ordinals ?? numbers).map(
+    (word) => `(?<!eho |ego | y | e |twenty )(?:${word})`,
+  );
+  const dayOfMonth = `(?<day>\\d\\d?|${anyOf(ordinals)})(?:\\.|st|nd|rd|th|er)?`;
   const monthName = `(?<month>${anyOf(date.months)})`;
   const year = '(?:,? (?:de )?(?<year>20\\d\\d))?';
-  const written = ({ day, month = '', year }: Groups): Day | undefined =>
-    calendarDay(today, Number(day), placeIn(date.months, month), year);
+  const written = ({ day = '', month = '', year }: Groups): Day | undefined =>
+    calendarDay(today, placeIn(ordinals, day) || Number(day), placeIn(date.months, month), year);
   const numeric = ({ day, month, year }: Groups): Day | undefined =>
     calendarDay(today, Number(day), Number(month), year);
   const slashed = (groups: Groups): Day | undefined => {
@@ -43,6 +54,10 @@ function calendarRules({ date }: Vocabulary, today: Day): DayRule[] {
   };
   return [
     ['(?<year>20\\d\\d)-(?<month>\\d\\d)-(?<day>\\d\\d)', numeric],
+    [
+      '(?<day>\\d\\d?)[-.](?<month>\\d\\d?)[-.](?<year>20\\d\\d)',
+      date.isMonthFirst ? slashed : numeric,
+    ],
     [`${weekday}${dayOfMonth} ?(?:of |de )?${monthName}${year}`, written],
     [
       `${weekday}${monthName} ${dayOfMonth}${year}`,
@@ -50,6 +65,11 @@ function calendarRules({ date }: Vocabulary, today: Day): DayRule[] {
     ],
     [`${weekday}(?<day>\\d\\d?)\\. ?(?<month>\\d\\d?)\\.(?: ?(?<year>20\\d\\d))?`, numeric],
     [`${weekday}(?<day>\\d\\d?)/(?<month>\\d\\d?)(?:/(?<year>(?:20)?\\d\\d))?`, slashed],
+    // Only at the end of a clause: "on the 3rd floor" is no date.
+    [
+      `${weekday}(?<day>[12]?[1-9]|[123]0|31)(?:st|nd|rd|th)(?= ?(?:$|[,;.?!]|at ))`,
+      ({ lead, day }) => (lead ? comingDayOfMonth(today, Number(day)) : undefined),
+    ],
   ];
 }
 
@@ -66,7 +86,7 @@ function relativeRules(words: Vocabulary, today: Day): DayRule[] {
   };
   return [
     [`(?:${date.next}|(?:${date.nextWeek})(?: (?:${date.lead}))?) ${weekday}`, inNextWeek],
-    [`${weekday} (?:(?:${date.lead}) )?(?:${date.nextWeek})`, inNextWeek],
+    [`${weekday} (?:(?:(?:${date.lead}) )?(?:${date.nextWeek})|${date.next})`, inNextWeek],
     [
       `(?:${date.within}) (?:(?<count>${numberPhrase(words)}) )?(?:(?<days>${units.day})|(?<weeks>${units.week})|${units.month})`,
       later,
@@ -87,9 +107,17 @@ export function takeDay(scanner: Scanner, words: Vocabulary, today: Day): Day | 
   const lead = `(?<lead>(?:(?:${date.lead}):? ){1,3})?`;
   const partOfDay = `(?: (?:${time.morning}|${time.afternoon}))?`;
   for (const [phrase, read] of [...calendarRules(words, today), ...relativeRules(words, today)]) {
-    const day = scanner.take(`${lead}(?:${phrase})${partOfDay}`, (groups, before) =>
-      !groups.lead && endsInPhrase(before, date.notAfter) ? undefined : read(groups),
-    );
+    const day = scanner.take(`${lead}(?:${phrase})${partOfDay}`, (groups, before) => {
+      const typed = scanner.text.charAt(before.length + (groups.lead?.length ?? 0));
+      const isName =
+        groups.weekday &&
+        !date.capitalisesWeekdays &&
+        /\w $/.test(before + (groups.lead ?? '')) &&
+        /\p{Lu}/u.test(typed);
+      return isName || (!groups.lead && endsInPhrase(before, date.notAfter))
+        ? undefined
+        : read(groups);
+    });
     if (day) return day;
   }
   return undefined;

@@ -31,8 +31,9 @@ function fitOfWord(word: string, name: string, endings: Phrase): number {
   const inflects = stems.some(
     (stem) => word.startsWith(stem) && isPhrase(word.slice(stem.length), endings),
   );
-  // After a vowel is dropped, "-ovi" would make Petra out of Petrovi.
-  return inflects && !(name.endsWith('a') && /(?:ovi|owi|em)$/.test(word)) ? INFLECTED : 0;
+  // Each gender has endings of its own: Petrovi is never Petra, and Petro never Petr.
+  const foreignEnding = name.endsWith('a') ? /(?:ovi|owi|em|om)$/ : /(?:o|y|ou)$/;
+  return inflects && !foreignEnding.test(word) ? INFLECTED : 0;
 }
 
 /** How well the words from `at` spell the name: more for more words and exact forms, else zero. */

@@ -58,6 +58,31 @@ test.each([
     'Petrovi: letáky pro marketing do 3. 2.',
     { assigneeId: 'Petr', projectId: 'marketing', due: dueOn('2027-02-03') },
   ],
+  [
+    'Pay the rent on the 1st of each month',
+    { recurrenceRule: 'monthly', due: dueOn('2027-02-01') },
+  ],
+  [
+    'Petr nech zajtra súrne opraví faktúru',
+    { assigneeId: 'Petr', priority: 'urgent', due: dueOn('2027-01-07') },
+  ],
+  [
+    'Pavel soll bis Freitag um 9 Uhr die Kisten zählen',
+    { title: 'Die Kisten zählen', assigneeId: 'Pavel', due: dueOn('2027-01-08', '09:00') },
+  ],
+  ['Ich muss Pavel morgen die Liste geben', { assigneeId: 'me' }],
+  ['Relancer la banque mardi prochain à 14h30', { due: dueOn('2027-01-12', '14:30') }],
+  [
+    'Petra deve pagare il corriere domani alle 11',
+    { assigneeId: 'Petra', due: dueOn('2027-01-07', '11:00') },
+  ],
+  ['Llamar a Domingo Ruiz por la factura', { due: null }],
+  ['Niech Petr jutro policzy palety', { assigneeId: 'Petr', due: dueOn('2027-01-07') }],
+  ['Pagar a renda amanhã, sem pressa', { priority: 'low', due: dueOn('2027-01-07') }],
+  ['Elke vrijdag leegt Petr de bakken', { assigneeId: 'Petr', recurrenceRule: 'weekly' }],
+  ['Call back in 2 hours', { title: 'Call back', due: dueOn('2027-01-06', '12:00') }],
+  ['Pay the VAT by the 25th', { due: dueOn('2027-01-25') }],
+  ['Fix the light on the 3rd floor', { due: null }],
 ])('%s', (text, expected) => {
   expect(parse(text)).toMatchObject(expected);
 });

@@ -29,7 +29,9 @@ function vocabularyFor(text: string, language: string): Vocabulary {
     const { common, date, priority, recurrence, person } = words;
     const telling = [
       common,
+      person.before,
       person.after,
+      person.takesOver,
       date.nextWeek,
       date.endOfWeek,
       date.endOfMonth,

@@ -1,6 +1,7 @@
 import {
   type Day,
   isWorkingDay,
+  MINUTE_MS,
   nextWorkingDay,
   plusDays,
   type RecurrenceRule,
@@ -8,14 +9,15 @@ import {
   wallClockAt,
 } from '@baton/domain';
 
-import { comingWeekday, takeDay } from './days';
+import { comingDayOfMonth, comingWeekday, takeDay } from './days';
 import { type Vocabulary } from './language';
 import { anyOf, endsInPhrase, placeIn, type Scanner } from './scanner';
-import { takeTime } from './times';
+import { takeDelay, takeTime } from './times';
 
 interface Repetition {
   rule: RecurrenceRule;
   weekday?: number;
+  dayOfMonth?: number;
 }
 
 function takeRepetition(scanner: Scanner, { recurrence, date }: Vocabulary): Repetition {
@@ -24,6 +26,10 @@ function takeRepetition(scanner: Scanner, { recurrence, date }: Vocabulary): Rep
     ({ name = '' }) => placeIn(date.weekdays, name),
   );
   if (weekday) return { rule: 'weekly', weekday };
+  const dayOfMonth = scanner.take(recurrence.monthlyOn, ({ day }) =>
+    Number(day) >= 1 && Number(day) <= 31 ? Number(day) : undefined,
+  );
+  if (dayOfMonth) return { rule: 'monthly', dayOfMonth };
   const rules = ['weekdays', 'daily', 'weekly', 'monthly'] as const;
   const rule = rules.find((key) =>
     scanner.take(recurrence[key], (_, before) =>
@@ -33,7 +39,8 @@ function takeRepetition(scanner: Scanner, { recurrence, date }: Vocabulary): Rep
   return { rule: rule ?? 'none' };
 }
 
-function firstOccurrence({ rule, weekday }: Repetition, from: Day): Day {
+function firstOccurrence({ rule, weekday, dayOfMonth }: Repetition, from: Day): Day {
+  if (dayOfMonth) return comingDayOfMonth(from, dayOfMonth);
   if (weekday) return comingWeekday(from, weekday);
   return rule === 'weekdays' && !isWorkingDay(from) ? nextWorkingDay(from) : from;
 }
@@ -47,6 +54,12 @@ export function takeSchedule(
   const clock = wallClockAt(now, timeZone);
   const repetition = takeRepetition(scanner, words);
   const stated = takeDay(scanner, words, clock.day);
+  const delay = stated ? undefined : takeDelay(scanner, words);
+  if (delay)
+    return {
+      due: { ...wallClockAt(now + delay * MINUTE_MS, timeZone), timeZone },
+      recurrenceRule: repetition.rule,
+    };
   const time = takeTime(scanner, words) ?? null;
   if (!stated && !time && repetition.rule === 'none') return { due: null, recurrenceRule: 'none' };
   const earliest = time && time <= clock.time ? plusDays(clock.day, 1) : clock.day;

@@ -17,6 +17,14 @@ export const en: Vocabulary = {
     'ten',
     'eleven',
     'twelve',
+    'thirteen',
+    'fourteen',
+    'fifteen',
+    'sixteen',
+    'seventeen',
+    'eighteen',
+    'nineteen',
+    'twenty',
   ],
   priority: {
     low: "(?:it['’]?s |it is )?(?:not|isn['’]?t) (?:that |very )?(?:urgent|important)|no (?:rush|hurry)|low prio(?:rity)?|priority:? low|when(?:ever)? you (?:have|get) (?:time|a chance|a moment)",
@@ -25,6 +33,7 @@ export const en: Vocabulary = {
     high: "(?:it['’]?s |it is |this is )?(?:very )?important|high[ -]prio(?:rity)?|priority:? high",
   },
   recurrence: {
+    monthlyOn: '(?:on )?the (?<day>\\d\\d?)(?:st|nd|rd|th)? of (?:every|each) month',
     every: 'every|each',
     weekdays: '(?:every|each) (?:weekday|work(?:ing)? ?day|business day)|on weekdays',
     daily: '(?:every|each) (?:day|morning|evening)|daily',
@@ -75,7 +84,9 @@ export const en: Vocabulary = {
     endOfWeek: 'end of (?:the |this )?week|eow|this week',
     endOfMonth: 'end of (?:the |this )?month',
     within: 'in|within',
-    notAfter: 'last|from|since|black|cyber|good|the|an?|our|version|section|room|floor|invoice',
+    capitalisesWeekdays: true,
+    notAfter:
+      'mrs?|ms|last|from|since|black|cyber|good|the|an?|our|version|section|room|floor|invoice',
     isMonthFirst: true,
   },
   time: {
@@ -88,6 +99,7 @@ export const en: Vocabulary = {
   person: {
     before: 'ask|tell|have|get|remind|for|assign(?:ed)?(?: it| this)? to|(?:i )?need',
     after: 'to|should|must|will|needs to|has to|please|can you|could you',
+    takesOver: 'assign(?:ed)?(?: it| this)? to|owner:?',
     endings: '(?!)',
     ordinaryWords: 'will|mark|bill|pat|rob|grant|may|sue|chase|drew|book|check|post',
   },
