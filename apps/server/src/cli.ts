@@ -5,6 +5,7 @@ import { Command } from 'commander';
 
 import { addressOf, readConfig } from './config';
 import { openContext, type ServerContext } from './context';
+import { backUp, restore } from './db/backup';
 import { issueDeviceLink } from './features/identity/accessCodes';
 import { addSubscriptionCommands } from './features/subscription/commands';
 import { buildServer } from './server';
@@ -17,6 +18,11 @@ async function withContext(command: (context: ServerContext) => Promise<void>): 
   } finally {
     await context.db.destroy();
   }
+}
+
+function reportCopy(missingFiles: string[], summary: string): void {
+  for (const name of missingFiles) console.warn(`The attachment "${name}" had no file to copy.`);
+  console.log(summary);
 }
 
 const program = new Command('baton');
@@ -46,6 +52,20 @@ program
       );
       console.log(link.url);
     }),
+  );
+
+program
+  .command('backup <folder>')
+  .description('copy the SQLite database and attachments to an empty folder, also while serving')
+  .action(async (folder: string) =>
+    reportCopy(await backUp(readConfig(process.env), folder), `Backed up to ${folder}`),
+  );
+
+program
+  .command('restore <folder>')
+  .description('fill an empty DATA_DIR from a backup')
+  .action(async (folder: string) =>
+    reportCopy(await restore(readConfig(process.env), folder), `Restored from ${folder}`),
   );
 
 addSubscriptionCommands(program, withContext);

@@ -20,7 +20,7 @@ export interface ServerContext {
 
 /** Opens and migrates the database. `context.db.destroy()` closes it. */
 export async function openContext(config: Config, clock: Clock = Date.now): Promise<ServerContext> {
-  const db = await openDatabase(config.dataDir);
+  const db = await openDatabase(config);
   const { epoch } = await db.selectFrom('installation').select('epoch').executeTakeFirstOrThrow();
   const events: ServerContext['events'] = new EventEmitter();
   const commit = createCommitter(db, clock, (revision) => events.emit('revision', revision));

@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { readConfig } from './config';
 import { SIGN_IN_RATE_LIMIT } from './http/protection';
-import { clientOf } from './testing';
+import { clientOf, createTeam, startTestServer } from './testing';
 import { serverForSuite } from './testing/suite';
 
 const webDir = mkdtempSync(join(tmpdir(), 'baton-web-'));
@@ -36,8 +36,23 @@ test('guessing codes runs into the rate limit', async () => {
   expect(await guess()).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
 });
 
+test('forwarded headers count only when they come from a trusted proxy', async () => {
+  async function inviteUrlTrusting(TRUST_PROXY: string) {
+    const proxied = await startTestServer({
+      trustedProxies: readConfig({ TRUST_PROXY }).trustedProxies,
+    });
+    onTestFinished(() => proxied.close());
+    const { companyId, alena } = await createTeam(proxied);
+    const headers = { 'x-forwarded-proto': 'https' };
+    return (await alena.request('POST', `/companies/${companyId}/invites`, {}, headers)).body.url;
+  }
+  expect(await inviteUrlTrusting('::1, 127.0.0.0/8')).toMatch(/^https:/);
+  expect(await inviteUrlTrusting('')).toMatch(/^http:/);
+});
+
 test('settings that cannot work stop the start with the reason', () => {
-  expect(() => readConfig({ DATABASE_URL: 'postgres:baton' })).toThrow(/not supported/);
+  expect(() => readConfig({ DATABASE_URL: 'mysql://baton' })).toThrow(/DATABASE_URL/);
+  expect(() => readConfig({ TRUST_PROXY: 'true' })).toThrow(/TRUST_PROXY/);
   expect(() => readConfig({ PORT: 'eighty' })).toThrow(/PORT/);
   expect(readConfig({ DATABASE_URL: '' })).toMatchObject({ host: '127.0.0.1', rateLimit: true });
 });

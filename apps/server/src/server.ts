@@ -56,6 +56,7 @@ export async function buildServer({
     logger: { level: config.logLevel },
     // Fastify's own request lines hold the address, and with it invite and device codes.
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies ?? false,
     bodyLimit: LIMITS.jsonBodyBytes,
     frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>();
@@ -81,7 +82,7 @@ export async function buildServer({
   });
   await registerWebApp(app, config.webDir);
   await app.register(async (api: Api) => registerApi(api, context));
-  attachSockets(app, context);
+  await attachSockets(app, context);
   scheduleHousekeeping(app, context);
   return { app, context };
 }

@@ -17,7 +17,9 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import { type Config } from '../config';
 import { MIGRATIONS } from './migrations';
+import { openPostgres } from './postgres';
 import { type Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -38,6 +40,10 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
+}
+
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'baton.sqlite');
 }
 
 function openSqlite(file: string): Dialect {
@@ -62,9 +68,10 @@ function openSqlite(file: string): Dialect {
   };
 }
 
-export async function openDatabase(dataDir: string): Promise<Database> {
+export async function openDatabase({ dataDir, databaseUrl }: Config): Promise<Database> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const db = new Kysely<Tables>({ dialect: openSqlite(join(dataDir, 'baton.sqlite')) });
+  const dialect = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFileIn(dataDir));
+  const db = new Kysely<Tables>({ dialect });
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;

@@ -3,9 +3,15 @@ import { type FastifyError, type FastifyReply, type FastifyRequest } from 'fasti
 
 import { Refusal } from '../refusal';
 
+const POSTGRES_DISK_FULL = '53100';
+const POSTGRES_NUL_IN_TEXT = '22021';
+
 function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.code === 'SQLITE_FULL' || error.code === 'ENOSPC') return new Refusal('storage_full');
+  if (['SQLITE_FULL', 'ENOSPC', POSTGRES_DISK_FULL].includes(error.code))
+    return new Refusal('storage_full');
+  if (error.code === POSTGRES_NUL_IN_TEXT)
+    return new Refusal('invalid_input', 'Text cannot hold the NUL character.');
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal('body_too_large');
   if (status === 429) return new Refusal('rate_limited');

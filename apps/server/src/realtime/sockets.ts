@@ -13,12 +13,16 @@ import { authenticate } from '../features/identity/sessions';
 import { changesFor } from '../features/sync/visibility';
 import { type Api, type Caller } from '../http/api';
 import { Refusal } from '../refusal';
+import { openRelay } from './relay';
 
 interface Listener extends Caller {
   /** The companies joined, by id. Kept current from the revisions that pass through. */
   memberships: Map<string, Member>;
 }
-type ListenerSocket = Socket<ClientEvents, ServerEvents, never, Listener>;
+interface RelayEvents {
+  revision: (revision: Revision) => void;
+}
+type ListenerSocket = Socket<ClientEvents, ServerEvents, RelayEvents, Listener>;
 
 const HEARTBEAT_MS = 10_000;
 
@@ -46,15 +50,17 @@ function deliver(socket: ListenerSocket, committed: Revision, epoch: string): vo
   }
 }
 
-export function attachSockets(app: Api, context: ServerContext): void {
+export async function attachSockets(app: Api, context: ServerContext): Promise<void> {
   const { db, epoch, events } = context;
-  const io = new Server<ClientEvents, ServerEvents, never, Listener>(app.server, {
+  const logFailure = (error: Error): void => app.log.error({ stack: error.stack });
+  const relay = await openRelay(context, logFailure);
+  const io = new Server<ClientEvents, ServerEvents, RelayEvents, Listener>(app.server, {
+    adapter: relay?.adapter,
     cors: { origin: '*' },
     serveClient: false,
     maxHttpBufferSize: 10_000,
   });
   const { adapter, sockets } = io.of('/');
-  const logFailure = (error: Error): void => app.log.error({ stack: error.stack });
 
   async function join(socket: ListenerSocket, companyId: unknown): Promise<boolean> {
     if (typeof companyId !== 'string') return false;
@@ -63,6 +69,22 @@ export function attachSockets(app: Api, context: ServerContext): void {
     socket.data.memberships.set(companyId, member);
     await socket.join(`company:${companyId}`);
     return true;
+  }
+
+  /** The relay can lose a removal, a change of role or a sign-out, so the database is asked too. */
+  async function recheck(socket: ListenerSocket): Promise<void> {
+    const { deviceId, userId, memberships } = socket.data;
+    const session = await db
+      .selectFrom('sessions')
+      .select('deviceId')
+      .where('deviceId', '=', deviceId)
+      .executeTakeFirst();
+    if (!session) socket.disconnect();
+    for (const companyId of memberships.keys()) {
+      const member = await findMember(db, companyId, userId);
+      if (member) memberships.set(companyId, member);
+      else socket.disconnect();
+    }
   }
 
   /** Reveals a missed event, and what an operator's command wrote from another process. */
@@ -75,8 +97,11 @@ export function attachSockets(app: Api, context: ServerContext): void {
         .where('id', '=', companyId)
         .executeTakeFirst();
       if (company)
-        io.to(`company:${companyId}`).emit('company:changed', { companyId, epoch, ...company });
+        io.local
+          .to(`company:${companyId}`)
+          .emit('company:changed', { companyId, epoch, ...company });
     }
+    if (relay) for (const socket of [...sockets.values()]) await recheck(socket);
   }
 
   io.use((socket, next) => {
@@ -98,11 +123,18 @@ export function attachSockets(app: Api, context: ServerContext): void {
     });
   });
 
-  events.on('revision', (revision) => {
+  function deliverHere(revision: Revision): void {
     for (const socketId of [...(adapter.rooms.get(`company:${revision.companyId}`) ?? [])]) {
       const socket = sockets.get(socketId);
       if (socket) deliver(socket, revision, epoch);
     }
+  }
+
+  // Each process filters a revision for its own readers, so the relay carries it whole.
+  io.on('revision', deliverHere);
+  events.on('revision', (revision) => {
+    deliverHere(revision);
+    if (relay) io.serverSideEmit('revision', revision);
   });
   events.on('signedOut', (deviceId) => io.in(`device:${deviceId}`).disconnectSockets());
 
@@ -111,5 +143,9 @@ export function attachSockets(app: Api, context: ServerContext): void {
     clearInterval(heartbeat);
     // Closing the transport, unlike a disconnect, makes clients retry until the server is back.
     io.engine.close();
+  });
+  app.addHook('onClose', async () => {
+    await adapter.close();
+    await relay?.close();
   });
 }

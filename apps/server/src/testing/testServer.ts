@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 
 import { type ServerContext } from '../context';
 import { buildServer } from '../server';
+import { createScratchDatabase } from './scratchDatabase';
 
 export interface TestServer {
   url: string;
@@ -15,10 +16,16 @@ export interface TestServer {
 
 /** The real server on a free port and a scratch database. Without `now` its clock runs. */
 export async function startTestServer(
-  options: { now?: number | string; webDir?: string; rateLimit?: boolean } = {},
+  options: {
+    now?: number | string;
+    webDir?: string;
+    rateLimit?: boolean;
+    trustedProxies?: string[];
+  } = {},
 ): Promise<TestServer> {
   let now = options.now;
   const dataDir = await mkdtemp(join(tmpdir(), 'baton-test-'));
+  const database = await createScratchDatabase();
   const host = '127.0.0.1';
   const { app, context } = await buildServer({
     clock: () => (now === undefined ? Date.now() : new Date(now).getTime()),
@@ -26,6 +33,8 @@ export async function startTestServer(
       host,
       port: 0,
       dataDir,
+      databaseUrl: database?.url,
+      trustedProxies: options.trustedProxies,
       publicUrl: null,
       webDir: options.webDir ? resolve(options.webDir) : null,
       rateLimit: options.rateLimit ?? false,
@@ -42,6 +51,7 @@ export async function startTestServer(
       const closed = app.close();
       app.server.closeAllConnections();
       await closed;
+      await database?.remove();
       await rm(dataDir, { recursive: true, force: true });
     },
   };

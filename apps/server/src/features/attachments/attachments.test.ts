@@ -24,6 +24,18 @@ test('a file keeps its name and content, and downloads without running', async (
   expect(headers.get('content-security-policy')).toContain('sandbox');
 });
 
+test.each([
+  ['Nab%C3%ADdka%201.pdf', 'Nabídka 1.pdf'],
+  ['50% off.pdf', '50% off.pdf'],
+  ['a%2Fb%0A.pdf', 'a_b.pdf'],
+])('a file sent as %s is named %s', async (sent, fileName) => {
+  const { companyId, alena } = await createTeam(server);
+  const { id } = await createTask(alena, companyId);
+  expect(await alena.send('POST', `/tasks/${id}/attachments`, fileForm(sent, 'A'))).toMatchObject({
+    fileName,
+  });
+});
+
 test('one byte over the limit is refused and leaves nothing on disk', async () => {
   const { companyId, alena } = await createTeam(server);
   const task = await createTask(alena, companyId);

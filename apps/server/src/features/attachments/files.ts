@@ -10,12 +10,12 @@ import { HOUR_MS } from '@baton/domain';
 import { type Config } from '../../config';
 import { type ServerContext } from '../../context';
 
-function directoryOf({ dataDir }: Config): string {
+function directoryOf({ dataDir }: Pick<Config, 'dataDir'>): string {
   return join(dataDir, 'attachments');
 }
 
 /** Files are named by a key of the server's making, never by anything a client sent. */
-export function filePathOf(config: Config, storageKey: string): string {
+export function filePathOf(config: Pick<Config, 'dataDir'>, storageKey: string): string {
   return join(directoryOf(config), storageKey);
 }
 

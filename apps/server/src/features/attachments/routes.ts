@@ -16,6 +16,24 @@ import { filePathOf, removeFile, storeFile } from './files';
 
 const MAX_NAME_LENGTH = 255;
 
+/** React Native percent-encodes a file's name. One that is not valid as such stays as it came. */
+function decodeName(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
+function fileNameOf(sent = ''): string {
+  return (
+    decodeName(sent)
+      .replace(/\p{Cc}/gu, '')
+      .replace(/[/\\]/g, '_')
+      .slice(-MAX_NAME_LENGTH) || 'file'
+  );
+}
+
 async function upload(
   context: ServerContext,
   taskId: string,
@@ -45,7 +63,7 @@ async function upload(
         companyId,
         taskId,
         uploaderId: userId,
-        fileName: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(-MAX_NAME_LENGTH) || 'file',
+        fileName: fileNameOf(part.filename),
         mimeType: part.mimetype.slice(0, MAX_NAME_LENGTH),
         createdAt: author.storedAt,
       };

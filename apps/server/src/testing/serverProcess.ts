@@ -1,0 +1,26 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const CLI = fileURLToPath(new URL('../cli.ts', import.meta.url));
+
+/** `baton serve` as a process of its own on a free port, with no settings but the given ones. */
+export async function startServerProcess(settings: { DATA_DIR: string; DATABASE_URL?: string }) {
+  const child = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
+    env: { PORT: '0', RATE_LIMIT: 'off', LOG_LEVEL: 'silent', ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
+    await exited;
+  }
+  for await (const line of createInterface(child.stdout)) {
+    const url = /running at (\S+)/.exec(line)?.[1];
+    if (url) return { url, stop };
+  }
+  throw new Error('The server ended before it listened.');
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
