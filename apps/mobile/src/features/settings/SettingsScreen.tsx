@@ -1,8 +1,10 @@
 import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout';
 import { selectUser, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { AccountSection } from './AccountSection';
 import { CompanySection } from './CompanySection';
@@ -10,7 +12,12 @@ import { DeviceSection } from './DeviceSection';
 import { PreferenceSection } from './PreferenceSection';
 import { ProfileSection } from './ProfileSection';
 
-export function SettingsScreen(): ReactNode {
+interface Props {
+  /** Says when the system blocks alerts. It brings its own gutter. */
+  permissionNotice: ReactNode;
+}
+
+export function SettingsScreen({ permissionNotice }: Props): ReactNode {
   const t = useT();
   const user = useAppSelector(selectUser);
   if (!user) return null;
@@ -19,8 +26,11 @@ export function SettingsScreen(): ReactNode {
       <ProfileSection user={user} />
       <CompanySection />
       <PreferenceSection user={user} />
+      <View style={styles.edgeToEdge}>{permissionNotice}</View>
       <DeviceSection />
       <AccountSection user={user} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -spacing.lg } });

@@ -15,7 +15,7 @@ export const identity = {
   nameMissing: 'Enter your name.',
   welcome: 'Welcome to Baton',
   anotherCompany: 'Add a company',
-  onboardingText: 'Start a company, or join your colleagues with a code.',
+  onboardingText: 'Start a company, or join your colleagues.',
   howToStart: 'How to start',
   newCompany: 'New company',
   haveCode: 'I have a code',
