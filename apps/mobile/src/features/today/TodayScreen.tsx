@@ -2,7 +2,7 @@ import { TODAY_GROUPS, type TodayGroup } from '@baton/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import IconSun from '@tabler/icons-react-native/IconSun';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type NativeScrollEvent, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Screen, useBottomInset } from '@/components/layout';
@@ -43,9 +43,17 @@ export function TodayScreen(): ReactNode {
     setCurrent(group);
     await list.current?.scrollToIndex({ index, animated: !isMotionReduced });
   };
-  const followScroll = (): void => {
-    const topmost = items[list.current?.getFirstVisibleIndex() ?? 0];
-    if (topmost && topmost.kind !== 'bottom') setCurrent(topmost.section);
+  const followScroll = ({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void => {
+    // The last group is often too short to reach the top.
+    const isAtEnd =
+      contentOffset.y > 0 &&
+      contentOffset.y + layoutMeasurement.height >= contentSize.height - spacing.lg;
+    const topmost = items[(list.current?.getFirstVisibleIndex() ?? 0) + 1];
+    setCurrent(isAtEnd || !topmost ? 'needsDecision' : topmost.section);
   };
 
   return (
@@ -68,7 +76,7 @@ export function TodayScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         refreshing={false}
         onRefresh={() => dispatch(refresh())}
-        onScroll={followScroll}
+        onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
         ListHeaderComponentStyle={styles.notices}
         ListHeaderComponent={
           <>

@@ -29,7 +29,7 @@ interface Props {
   request: InputRequest | undefined;
 }
 
-/** The one pill at a row's end: the next step if there is one, else the timer or the estimate. */
+/** The one pill at a row's end: Continue, the running timer or Remind. */
 export function RowChip({ section, task, request }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
@@ -59,9 +59,6 @@ export function RowChip({ section, task, request }: Props): ReactNode {
     const minutes = Math.max(0, now - Date.parse(running.startedAt)) / MINUTE_MS;
     return <Chip selected icon={IconPlayerPlay} label={format.duration(minutes)} />;
   }
-  if (section === 'waitingFor') {
-    const mayRemind = userId !== me.userId && mayRemindAgain(task, now);
-    return mayRemind && <Chip label={t('today.actions.remind')} onPress={remind} />;
-  }
-  return task.estimateMinutes ? <Chip label={format.duration(task.estimateMinutes)} /> : null;
+  const mayRemind = section === 'waitingFor' && userId !== me.userId && mayRemindAgain(task, now);
+  return mayRemind && <Chip label={t('today.actions.remind')} onPress={remind} />;
 }

@@ -77,6 +77,7 @@ export function RowFacts({ section, task, request }: Props): ReactNode {
     }
     return [
       ...pressure,
+      task.estimateMinutes ? format.duration(task.estimateMinutes) : null,
       project,
       task.creatorId !== userId && t('today.facts.from', { name: nameOf(task.creatorId) }),
       task.recurrenceRule !== 'none' && t(`taskFields.recurrences.${task.recurrenceRule}`),
@@ -98,7 +99,7 @@ export function RowFacts({ section, task, request }: Props): ReactNode {
         .flatMap((fact) => fact || [])
         .map((fact, index) => (
           <Fragment key={index}>
-            {index > 0 && ' · '}
+            {index > 0 && '\u00A0· '}
             {typeof fact === 'string' ? (
               fact
             ) : (

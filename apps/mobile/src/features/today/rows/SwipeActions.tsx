@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  type SharedValue,
   useAnimatedStyle,
-  useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -19,6 +19,8 @@ const STOPS_AT = 88;
 const RETURN_SPRING = motion.spring.swipe;
 
 interface Props {
+  /** How far the row is pulled aside. */
+  offset: SharedValue<number>;
   enabled: boolean;
   onRight: () => void;
   onLeft: () => void;
@@ -26,9 +28,8 @@ interface Props {
 }
 
 /** Always springs back, so a recycled row never shows another task's half-made swipe. */
-export function SwipeActions({ enabled, onRight, onLeft, children }: Props): ReactNode {
+export function SwipeActions({ offset, enabled, onRight, onLeft, children }: Props): ReactNode {
   const { colors } = useTheme();
-  const offset = useSharedValue(0);
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const swipe = Gesture.Pan()
     .enabled(enabled)
