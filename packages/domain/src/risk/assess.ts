@@ -44,8 +44,18 @@ export function tasksInLoad({ queue, loadCount }: Risk): Task[] {
   return queue.slice(0, loadCount);
 }
 
-// The epoch is a Thursday, so this counts from the Monday before it.
-const daysSinceFirstMonday = (day: Day): number => Date.parse(day) / DAY_MS + 3;
+// Parsing is the engine's slowest step, and a company's deadlines share few days.
+const dayNumbers = new Map<Day, number>();
+
+function daysSinceFirstMonday(day: Day): number {
+  let number = dayNumbers.get(day);
+  if (number === undefined) {
+    // The epoch is a Thursday, so this counts from the Monday before it.
+    number = Date.parse(day) / DAY_MS + 3;
+    dayNumbers.set(day, number);
+  }
+  return number;
+}
 
 function workingDaysIn(daysFromMonday: number): number {
   const weeks = Math.floor(daysFromMonday / 7);

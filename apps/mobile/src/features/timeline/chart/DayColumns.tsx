@@ -8,6 +8,8 @@ import { spacing, useTheme } from '@/theme';
 
 import { daysOf, daysPerCaption, type Grid } from './layout';
 
+const MONTH_FITS_FROM = 46;
+
 /** Tints today and the weekends, behind its parent's content. */
 export function DayShading({ grid }: { grid: Grid }): ReactNode {
   const { colors } = useTheme();
@@ -33,7 +35,10 @@ export function DayHeader({ grid }: { grid: Grid }): ReactNode {
   return (
     <View aria-hidden style={styles.header}>
       <DayShading grid={grid} />
-      {captioned.map((day) => {
+      {captioned.map((day, index) => {
+        const namesMonth =
+          daysEach > 1 ||
+          (grid.dayWidth >= MONTH_FITS_FROM && (index === 0 || day.endsWith('-01')));
         const color = day === grid.today ? 'info' : 'textMuted';
         const weekday = format.day(
           day,
@@ -45,7 +50,7 @@ export function DayHeader({ grid }: { grid: Grid }): ReactNode {
               {weekday}
             </Text>
             <Text variant="chip" color={color} maxFontSizeMultiplier={1.2}>
-              {daysEach === 1 ? Number(day.slice(-2)) : format.day(day)}
+              {namesMonth ? format.day(day) : Number(day.slice(-2))}
             </Text>
           </View>
         );

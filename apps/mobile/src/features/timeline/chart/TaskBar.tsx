@@ -14,11 +14,13 @@ import { type Bar } from './layout';
 
 const HEIGHT = 32;
 const CORNER = 8;
-/** Keeps bars on neighbouring days apart. */
+/** Room for the outline, which also keeps bars on neighbouring days apart. */
 const INSET = 1;
+const ICON_FITS_FROM = 22;
 
 const AT_RISK = {
   ground: 'danger',
+  edge: 'danger',
   ink: 'onAccent',
   inkBeside: 'danger',
   icon: IconAlertTriangle,
@@ -26,13 +28,20 @@ const AT_RISK = {
 const LOOKS = {
   overdue: AT_RISK,
   overloaded: AT_RISK,
-  tight: { ground: 'warningSoft', ink: 'warning', inkBeside: 'warning', icon: IconGauge },
-  fine: { ground: 'separator', ink: 'text', inkBeside: 'text', icon: null },
+  tight: {
+    ground: 'warningSoft',
+    edge: 'warning',
+    ink: 'warning',
+    inkBeside: 'warning',
+    icon: IconGauge,
+  },
+  fine: { ground: 'separator', edge: 'outline', ink: 'text', inkBeside: 'text', icon: null },
 } as const;
 
 /** Rounded where the task starts or ends, and pointed where it runs on beyond the range. */
 function outlineOf({ left, right, isClippedLeft, isClippedRight }: Bar): string {
   const end = right - left - INSET;
+  const bottom = HEIGHT - INSET;
   const corner = Math.min(CORNER, (end - INSET) / 2);
   const side = (
     edge: number,
@@ -46,9 +55,9 @@ function outlineOf({ left, right, isClippedLeft, isClippedRight }: Bar): string 
       ? `L${edge} ${HEIGHT / 2}L${inner} ${to}`
       : `Q${edge} ${from} ${edge} ${from + step}V${to - step}Q${edge} ${to} ${inner} ${to}`;
   };
-  const rightSide = side(end, end - corner, 0, HEIGHT, isClippedRight);
-  const leftSide = side(INSET, INSET + corner, HEIGHT, 0, isClippedLeft);
-  return `M${INSET + corner} 0H${end - corner}${rightSide}H${INSET + corner}${leftSide}Z`;
+  const rightSide = side(end, end - corner, INSET, bottom, isClippedRight);
+  const leftSide = side(INSET, INSET + corner, bottom, INSET, isClippedLeft);
+  return `M${INSET + corner} ${INSET}H${end - corner}${rightSide}H${INSET + corner}${leftSide}Z`;
 }
 
 export function TaskBar({ bar, onPress }: { bar: Bar; onPress: (task: Task) => void }): ReactNode {
@@ -59,6 +68,7 @@ export function TaskBar({ bar, onPress }: { bar: Bar; onPress: (task: Task) => v
   const look = LOOKS[level];
   const width = bar.right - bar.left;
   const ink = label === 'inside' ? look.ink : look.inkBeside;
+  const isIconOnBar = label !== 'inside' && width >= ICON_FITS_FROM;
   const besideBar = {
     inside: null,
     after: { marginLeft: width },
@@ -77,11 +87,23 @@ export function TaskBar({ bar, onPress }: { bar: Bar; onPress: (task: Task) => v
       >
         <View aria-hidden style={[styles.shape, { left: bar.left - slot.left }]}>
           <Svg width={width} height={HEIGHT}>
-            <Path testID={`bar-${task.id}`} d={outlineOf(bar)} fill={colors[look.ground]} />
+            <Path
+              testID={`bar-${task.id}`}
+              d={outlineOf(bar)}
+              fill={colors[look.ground]}
+              stroke={colors[look.edge]}
+            />
           </Svg>
+          {look.icon && isIconOnBar && (
+            <View style={[StyleSheet.absoluteFill, styles.centered]}>
+              <Glyph icon={look.icon} color={look.ink} size={sizes.iconSmall} />
+            </View>
+          )}
         </View>
         <View style={[styles.label, besideBar[label]]}>
-          {look.icon && <Glyph icon={look.icon} color={ink} size={sizes.iconSmall} />}
+          {look.icon && !isIconOnBar && (
+            <Glyph icon={look.icon} color={ink} size={sizes.iconSmall} />
+          )}
           <Text
             variant="chip"
             color={ink}
@@ -107,5 +129,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   title: { flexShrink: 1 },
 });

@@ -11,9 +11,9 @@ import {
 
 import { worstFirst } from '../riskOrder';
 
-/** A bar narrower than this has its label beside it. */
-const LABEL_INSIDE_FROM = 88;
-const LABEL_BESIDE_WIDTH = 190;
+/** A bar narrower than this has its label beside it, if there is more room there. */
+const LABEL_INSIDE_FROM = 150;
+const LABEL_BESIDE_WIDTH = 280;
 
 export interface Grid {
   firstDay: Day;
@@ -47,7 +47,9 @@ export function showsToday({ firstDay, dayCount, today }: Grid): boolean {
 }
 
 function labelled({ left, right }: Span, width: number): Pick<Bar, 'label' | 'slot'> {
-  if (right - left >= LABEL_INSIDE_FROM) return { label: 'inside', slot: { left, right } };
+  const roomBeside = Math.max(left, width - right);
+  if (right - left >= Math.min(LABEL_INSIDE_FROM, roomBeside))
+    return { label: 'inside', slot: { left, right } };
   return width - right >= left
     ? { label: 'after', slot: { left, right: Math.min(width, right + LABEL_BESIDE_WIDTH) } }
     : { label: 'before', slot: { left: Math.max(0, left - LABEL_BESIDE_WIDTH), right } };

@@ -5,6 +5,7 @@ export { common } from './common';
 export { dayPlan } from './dayPlan';
 export { errors } from './errors';
 export { identity } from './identity';
+export { longTimer } from './longTimer';
 export { notifications } from './notifications';
 export { projects } from './projects';
 export { search } from './search';
