@@ -1,3 +1,4 @@
+export * from './Composer';
 export * from './openTask';
 export * from './PriorityMarks';
 export * from './projectOrder';
@@ -6,8 +7,11 @@ export * from './sheets/choiceSheets';
 export * from './sheets/DueSheet';
 export * from './sheets/EstimateSheet';
 export * from './sheets/RequestInputSheet';
+export * from './SubscriptionNotice';
+export * from './SubscriptionRequired';
 export * from './TaskListRow';
 export * from './taskOrder';
+export * from './useDayShortcuts';
 export * from './useDueLabel';
 export * from './useEditTask';
 export * from './useMemberName';

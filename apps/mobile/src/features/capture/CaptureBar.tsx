@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOCK_INSET } from '@/components/layout';
-import { SubscriptionRequired } from '@/components/task/SubscriptionRequired';
+import { SubscriptionRequired } from '@/components/task';
 import { Notice } from '@/components/ui';
 import { useT } from '@/i18n';
 import { floatingShadow, radii, spacing, useTheme } from '@/theme';

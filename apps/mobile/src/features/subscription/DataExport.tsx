@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Group, ListRow, useToast } from '@/components/ui';
 import { callServer, selectMe, selectToday, useAppDispatch, useAppSelector } from '@/data';
 import { errorKey, useT } from '@/i18n';
-import { handOverCsv } from '@/native/export';
+import { handOverFile } from '@/native/files';
 
 /** Decoding the answer may drop the byte order mark, by which a spreadsheet recognises UTF-8. */
 const withByteOrderMark = (csv: string): string => csv.replace(/^\uFEFF?/, '\uFEFF');
@@ -22,7 +22,7 @@ export function DataExport(): ReactNode {
     setExporting(true);
     const url = `/companies/${companyId}/exports/${kind}`;
     await dispatch(callServer<string>({ url, timeout: MINUTE_MS }))
-      .then(({ data }) => handOverCsv(`${kind}-${today}.csv`, withByteOrderMark(data)))
+      .then(({ data }) => handOverFile(`${kind}-${today}.csv`, 'text/csv', withByteOrderMark(data)))
       .catch((error: unknown) => toast({ message: t(errorKey(error)), tone: 'danger' }));
     setExporting(false);
   }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@baton/domain';
 import { type ReactNode } from 'react';
 
-import { useMemberName } from '@/components/task';
+import { Composer, useMemberName } from '@/components/task';
 import { Group, Text } from '@/components/ui';
 import {
   newId,
@@ -13,7 +13,6 @@ import {
 } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
-import { Composer } from './Composer';
 import { oldestOnTask } from './oldestOnTask';
 import { Passage } from './Passage';
 import { useEarlierComments } from './taskApi';

@@ -2,7 +2,7 @@ import { type InputRequest, isUnsettledAnswerFor, LIMITS, type Task } from '@bat
 import IconMessageQuestion from '@tabler/icons-react-native/IconMessageQuestion';
 import { type ReactNode, useState } from 'react';
 
-import { RequestInputSheet, useMemberName } from '@/components/task';
+import { Composer, RequestInputSheet, useMemberName } from '@/components/task';
 import { Button, Group, ListRow, Text, useConfirm } from '@/components/ui';
 import {
   queueWrite,
@@ -14,7 +14,6 @@ import {
 } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
-import { Composer } from './Composer';
 import { oldestOnTask } from './oldestOnTask';
 import { Passage } from './Passage';
 

@@ -1,6 +1,7 @@
-import { type Day, type Due, dueMovedTo, mondayOf, plusDays, type Task } from '@baton/domain';
+import { type Day, type Due, dueMovedTo, type Task } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
+import { useDayShortcuts } from '@/components/task';
 import { DateField, Group, ListRow, Sheet, useToast } from '@/components/ui';
 import { queueWrite, selectTimeZone, selectToday, useAppDispatch, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
@@ -33,11 +34,7 @@ export function MoveOverdueSheet({ onClose }: { onClose: () => void }): ReactNod
       action: { label: t('common.undo'), onPress: () => setDeadlines(({ due }) => due) },
     });
   };
-  const shortcuts = [
-    { label: t('common.today'), day: today },
-    { label: t('common.tomorrow'), day: plusDays(today, 1) },
-    { label: t('taskFields.nextWeek'), day: plusDays(mondayOf(today), 7) },
-  ];
+  const shortcuts = useDayShortcuts();
   return (
     <Sheet
       title={t('today.actions.moveOverdue')}

@@ -6,7 +6,7 @@ import { type NativeScrollEvent, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Screen, useBottomInset } from '@/components/layout';
-import { SubscriptionNotice } from '@/components/task/SubscriptionNotice';
+import { SubscriptionNotice } from '@/components/task';
 import { EmptyState } from '@/components/ui';
 import { captureRequested, refresh, useAppDispatch, useAppSelector, usePreference } from '@/data';
 import { useT } from '@/i18n';

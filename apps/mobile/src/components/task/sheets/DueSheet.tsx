@@ -1,10 +1,11 @@
-import { type Day, type Due, dueAtOf, dueSeenFrom, mondayOf, plusDays } from '@baton/domain';
+import { type Day, type Due, dueAtOf, dueSeenFrom } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
 import { DateField, Group, ListRow, Sheet, TimeField, Toggle } from '@/components/ui';
 import { selectTimeZone, selectToday, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
+import { useDayShortcuts } from '../useDayShortcuts';
 import { type FieldSheetProps } from './types';
 
 const FIRST_OFFERED_TIME = '17:00';
@@ -28,11 +29,7 @@ function DueForm({ value = null, onSelect, onClose }: Props): ReactNode {
     onClose();
     onSelect(chosen ? { day: chosen, time, timeZone } : null);
   };
-  const shortcuts = [
-    { label: t('common.today'), day: today },
-    { label: t('common.tomorrow'), day: plusDays(today, 1) },
-    { label: t('taskFields.nextWeek'), day: plusDays(mondayOf(today), 7) },
-  ];
+  const shortcuts = useDayShortcuts();
   return (
     <Sheet
       title={t('taskFields.due')}

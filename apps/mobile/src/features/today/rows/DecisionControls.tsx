@@ -1,11 +1,10 @@
 import { type InputRequest, LIMITS, type Task } from '@baton/domain';
-import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useEditTask, useMemberName } from '@/components/task';
-import { Chip, IconButton, Text, TextField, useToast } from '@/components/ui';
-import { queueWrite, useAppDispatch, useDraft } from '@/data';
+import { Composer, useEditTask, useMemberName } from '@/components/task';
+import { Chip, Text, useToast } from '@/components/ui';
+import { queueWrite, useAppDispatch } from '@/data';
 import { useT } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -44,12 +43,9 @@ function Answer({ task, request }: { task: Task; request: InputRequest }): React
   const toast = useToast();
   const nameOf = useMemberName();
   const dispatch = useAppDispatch();
-  const [text, setText] = useDraft(`answer/${request.id}`);
-  const answer = text.trim();
 
-  const send = (): void => {
+  const send = (answer: string): void => {
     dispatch(queueWrite({ type: 'request.answer', requestId: request.id, answer }));
-    setText('');
     toast({
       message: t('today.actions.answered', { name: nameOf(request.fromUserId) }),
       detail: task.title,
@@ -58,22 +54,12 @@ function Answer({ task, request }: { task: Task; request: InputRequest }): React
   return (
     <View style={[styles.controls, styles.answer]}>
       <Text selectable>{request.question}</Text>
-      <TextField
+      <Composer
+        draftKey={`answer/${request.id}`}
         label={t('task.input.answer')}
-        hideLabel
-        multiline
-        ground="fill"
+        sendLabel={t('task.input.sendAnswer')}
         maxLength={LIMITS.answer}
-        value={text}
-        onChangeText={setText}
-        trailing={
-          <IconButton
-            icon={IconArrowUp}
-            label={t('task.input.sendAnswer')}
-            disabled={!answer}
-            onPress={send}
-          />
-        }
+        onSend={send}
       />
     </View>
   );
