@@ -1,0 +1,70 @@
+import {
+  HOUR_MS,
+  LONG_TIMER_HOURS,
+  momentOf,
+  type TimeEntry,
+  toInstant,
+  wallClockAt,
+} from '@baton/domain';
+import { type ReactNode, useState } from 'react';
+
+import { Button, DateField, Group, Notice, Sheet, Text, TimeField } from '@/components/ui';
+import {
+  queueWrite,
+  selectNow,
+  selectRunningEntry,
+  selectTasks,
+  selectTimeZone,
+  useAppDispatch,
+  useAppSelector,
+  usePreference,
+} from '@/data';
+import { useFormat, useT } from '@/i18n';
+
+/** Asks once about a timer that was probably forgotten, and lets its end be corrected. */
+export function LongTimerPrompt(): ReactNode {
+  const [keptEntryId, keep] = usePreference<string | null>('keptTimer', null);
+  const entry = useAppSelector((state) => {
+    const running = selectRunningEntry(state);
+    const isLong =
+      running && selectNow(state) - Date.parse(running.startedAt) > LONG_TIMER_HOURS * HOUR_MS;
+    return isLong ? running : undefined;
+  });
+  if (!entry || entry.id === keptEntryId) return null;
+  return <EndSheet key={entry.id} entry={entry} onKeep={() => keep(entry.id)} />;
+}
+
+function EndSheet({ entry, onKeep }: { entry: TimeEntry; onKeep: () => void }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const now = useAppSelector(selectNow);
+  const timeZone = useAppSelector(selectTimeZone);
+  const title = useAppSelector((state) => selectTasks(state).get(entry.taskId)?.title ?? '');
+  const [end, setEnd] = useState(() => wallClockAt(now, timeZone));
+  const endMoment = momentOf(end.day, end.time, timeZone);
+  const isInRange = endMoment >= Date.parse(entry.startedAt) && endMoment <= now;
+  const stop = (): void =>
+    dispatch(queueWrite({ type: 'timer.stop', entryId: entry.id, endedAt: toInstant(endMoment) }));
+
+  return (
+    <Sheet visible title={t('longTimer.title')} onClose={onKeep}>
+      <Text>{t('longTimer.message', { title, when: format.dateTime(entry.startedAt) })}</Text>
+      <Group>
+        <DateField
+          label={t('taskFields.date')}
+          value={end.day}
+          onChange={(day) => setEnd({ ...end, day })}
+        />
+        <TimeField
+          label={t('taskFields.time')}
+          value={end.time}
+          onChange={(time) => setEnd({ ...end, time })}
+        />
+      </Group>
+      {!isInRange && <Notice tone="danger" message={t('longTimer.outOfRange')} />}
+      <Button label={t('task.timer.stop')} disabled={!isInRange} onPress={stop} />
+      <Button variant="plain" label={t('longTimer.keep')} onPress={onKeep} />
+    </Sheet>
+  );
+}
