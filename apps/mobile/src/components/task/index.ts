@@ -15,3 +15,4 @@ export * from './useDayShortcuts';
 export * from './useDueLabel';
 export * from './useEditTask';
 export * from './useMemberName';
+export * from './useRiskSentence';

@@ -29,6 +29,13 @@ export function TabPages({ floating }: { floating: ReactNode }): ReactNode {
         tabBar={() => null}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
       />
+      {/* Keeps list text from showing in the gaps around the dock. */}
+      <View
+        style={[
+          styles.backdrop,
+          { height: bottom + sizes.captureField / 2, backgroundColor: colors.page },
+        ]}
+      />
       <View style={[styles.floating, { bottom }]}>{floating}</View>
       <TabDock />
     </View>
@@ -57,6 +64,7 @@ function TabDock(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   floating: {
     position: 'absolute',
     width: '100%',

@@ -1,4 +1,4 @@
-import { mayEditTask, type Task } from '@baton/domain';
+import { isFlagged, mayEditTask, type Task } from '@baton/domain';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconLock from '@tabler/icons-react-native/IconLock';
 import { type ReactNode, useEffect, useRef } from 'react';
@@ -7,11 +7,13 @@ import { goBack } from '@/components/layout';
 import { useMemberName } from '@/components/task';
 import { Button, Notice, Text, useConfirm, useToast } from '@/components/ui';
 import { queueWrite, selectMe, selectUnsentTaskIds, useAppDispatch, useAppSelector } from '@/data';
+import { selectRisks } from '@/data/risk';
 import { useFormat, useT } from '@/i18n';
 
 import { Attachments } from './Attachments';
 import { Comments } from './Comments';
 import { InputRequests } from './InputRequests';
+import { RiskNotice } from './RiskNotice';
 import { TaskProperties } from './TaskProperties';
 import { TaskTexts } from './TaskTexts';
 import { TimeTracking } from './TimeTracking';
@@ -37,6 +39,7 @@ export function TaskDetail({ task }: { task: Task }): ReactNode {
   const dispatch = useAppDispatch();
   const canEdit = mayEditTask(useAppSelector(selectMe), task);
   const isUnsent = useAppSelector((state) => selectUnsentTaskIds(state).has(task.id));
+  const risk = useAppSelector(selectRisks).get(task.id);
   useMarkSeen(task);
 
   const remove = async (): Promise<void> => {
@@ -56,6 +59,7 @@ export function TaskDetail({ task }: { task: Task }): ReactNode {
     <>
       {!canEdit && <Notice icon={IconLock} message={t('task.readOnly')} />}
       {task.unparsed && <Notice icon={IconCloudOff} tone="warning" message={t('task.unparsed')} />}
+      {risk && isFlagged(risk) && <RiskNotice task={task} risk={risk} />}
       <TaskTexts task={task} canEdit={canEdit} />
       <TaskProperties task={task} canEdit={canEdit} />
       <InputRequests task={task} canEdit={canEdit} />

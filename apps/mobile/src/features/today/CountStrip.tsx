@@ -28,7 +28,7 @@ export function CountStrip({ groups, current, onJump }: Props): ReactNode {
   return (
     <View style={styles.strip}>
       {TODAY_GROUPS.map((group) => {
-        const isCurrent = group === current;
+        const isCurrent = group === current && groups[group].length > 0;
         const section = t(`today.sections.${group}`);
         const count = groups[group].length;
         return (

@@ -26,13 +26,13 @@ export function ToastBar({
   const { top } = useSafeAreaInsets();
   return (
     // It sits below the header, so that Back and the header's buttons stay in reach.
-    <View style={[styles.lane, { top: top + sizes.touch + spacing.lg }]}>
+    <View style={[styles.lane, { top: top + sizes.touch + spacing.sm }]}>
       <View role="alert" testID="toast" style={[styles.toast, { backgroundColor: colors.raised }]}>
         <Glyph icon={tone === 'danger' ? IconAlertCircle : IconCircleCheck} color={tone} />
         <View style={styles.texts}>
           <Text variant="chip">{message}</Text>
           {detail ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" numberOfLines={3}>
               {detail}
             </Text>
           ) : null}

@@ -1,10 +1,10 @@
-import { dueSeenFrom, isAtRisk, type Risk, type Task, tasksInLoad } from '@baton/domain';
+import { isAtRisk, type Risk, type Task, tasksInLoad } from '@baton/domain';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDueLabel, useMemberName } from '@/components/task';
+import { useDueLabel, useMemberName, useRiskSentence } from '@/components/task';
 import { Card, Text } from '@/components/ui';
-import { selectProjects, selectTimeZone, useAppSelector } from '@/data';
+import { selectProjects, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
@@ -16,13 +16,10 @@ interface Props {
 }
 
 export function RiskReason({ task, risk }: Props): ReactNode {
-  const t = useT();
-  const format = useFormat();
   const name = useMemberName()(task.assigneeId);
   const due = useDueLabel()(task);
   const project = useAppSelector(selectProjects).get(task.projectId);
-  const seen = dueSeenFrom(task, useAppSelector(selectTimeZone));
-  const day = seen ? format.day(seen.day, 'long') : '';
+  const sentence = useRiskSentence(task, risk);
   return (
     <Card>
       <View>
@@ -31,18 +28,9 @@ export function RiskReason({ task, risk }: Props): ReactNode {
           {[name, due?.text, project?.name].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {risk.level === 'overdue' ? (
-        <Text>{t('timeline.why.overdue', { day })}</Text>
-      ) : (
+      <Text>{sentence}</Text>
+      {risk.level !== 'overdue' && (
         <>
-          <Text>
-            {t('timeline.why.overloaded', {
-              name,
-              day,
-              load: format.duration(risk.loadMinutes),
-              capacity: format.duration(risk.capacityMinutes),
-            })}
-          </Text>
           <LoadBar task={task} risk={risk} />
           <Competitors task={task} risk={risk} />
         </>
