@@ -73,3 +73,8 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getCalendars: () => [{ timeZone: 'Europe/Prague' }],
+}));
