@@ -8,6 +8,7 @@ import { fr } from './fr';
 import { it } from './it';
 import { nl } from './nl';
 import { pl } from './pl';
+import { pt } from './pt';
 import { sk } from './sk';
 
 // Hermes has no Intl.PluralRules, so each language brings its rule.
@@ -20,5 +21,6 @@ export const CATALOGUES = {
   it: { texts: it, pluralizer: plurals.it },
   es: { texts: es, pluralizer: plurals.es },
   pl: { texts: pl, pluralizer: plurals.pl },
+  pt: { texts: pt, pluralizer: plurals.pt },
   nl: { texts: nl, pluralizer: plurals.nl },
 };
