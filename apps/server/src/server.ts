@@ -19,6 +19,8 @@ import { registerProtection } from './http/protection';
 import { registerWebApp } from './http/webApp';
 import { attachSockets } from './realtime/sockets';
 
+const CLOSING_GRACE_MS = 5000;
+
 function registerApi(api: Api, context: ServerContext): void {
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
@@ -67,6 +69,10 @@ export async function buildServer({
   app.setErrorHandler(answerError);
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.debug({ method, route: routeOptions.url, statusCode, elapsedTime });
+  });
+  // A connection that falls idle after closing began would stay open until its keep-alive ends.
+  app.addHook('preClose', async () => {
+    setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE_MS).unref();
   });
   app.addHook('onClose', () => context.db.destroy());
 
