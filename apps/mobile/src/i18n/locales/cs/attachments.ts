@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Přílohy',
+  add: 'Přidat soubor',
+  uploading: 'Nahrává se %{name}',
+  size: '%{megabytes} MB',
+  remove: 'Odebrat %{name}',
+  removeTitle: 'Odebrat „%{name}“?',
+  uploadFailed: 'Soubor nebyl přiložen',
+  openFailed: 'Soubor nelze otevřít',
+};

@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Oznámení',
+  markAllRead: 'Označit vše jako přečtené',
+  unread: 'Nepřečtené',
+  timeSensitive: 'Naléhavé',
+  empty: 'Zatím žádná oznámení',
+  emptyHint: 'Tady uvidíte novou práci, změny, termíny a dotazy.',
+  types: {
+    assigned: '%{name} vám přiděluje úkol',
+    changed: '%{name} upravuje úkol',
+    due_soon: 'Blíží se termín úkolu',
+    overdue: 'Úkol je po termínu',
+    input_requested: '%{name} vás žádá o vyjádření',
+    input_answered: '%{name} odpovídá na váš dotaz',
+    plan_reminder: 'Čas naplánovat si den',
+    reminder: '%{name} vám posílá připomínku',
+    subscription: 'Předplatné se změnilo',
+  },
+  topics: {
+    edited: '%{name} upravuje úkol',
+    completed: '%{name}: úkol dokončen',
+    cancelled: '%{name}: úkol zrušen',
+    reassigned: '%{name} předává úkol někomu jinému',
+    commented: '%{name} komentuje úkol',
+    ends_in_7_days: 'Firemní tarif končí za 7 dní',
+    ends_in_3_days: 'Firemní tarif končí za 3 dny',
+    ends_in_1_day: 'Firemní tarif končí do 24 hodin',
+    expired: 'Firemní tarif vypršel',
+    renewal_failed: 'Předplatné se nepodařilo obnovit',
+    seats_full: 'Někdo se nemohl přidat, všechna místa jsou obsazena',
+    subscription_requested: '%{name} vás žádá o pořízení předplatného',
+  },
+};

@@ -1,0 +1,41 @@
+import { type Catalogue } from '../../catalogue';
+
+export const sync: Catalogue['sync'] = {
+  offline: 'Offline. Změny se ukládají do zařízení.',
+  offlineWithUnsent: {
+    one: 'Offline. %{count} neodeslaná změna.',
+    few: 'Offline. %{count} neodeslané změny.',
+    other: 'Offline. %{count} neodeslaných změn.',
+  },
+  unsent: {
+    one: '%{count} neodeslaná změna.',
+    few: '%{count} neodeslané změny.',
+    other: '%{count} neodeslaných změn.',
+  },
+  refused: {
+    one: '%{count} změna nebyla přijata.',
+    few: '%{count} změny nebyly přijaty.',
+    other: '%{count} změn nebylo přijato.',
+  },
+  updatedElsewhere: 'Úkol „%{title}“ byl upraven jinde. Vaše změna byla uložena do nové verze.',
+  review: 'Zkontrolovat',
+  title: 'Neodeslané změny',
+  allSent: 'Vše je odesláno',
+  waiting: 'Čeká na server.',
+  blocked: 'Čeká na předchozí změnu.',
+  discardTitle: 'Zahodit tuto změnu?',
+  discardMessage: 'Její text i změny, které na ní závisejí, budou nenávratně ztraceny.',
+  newTask: 'Nový úkol',
+  taskChange: 'Změna úkolu',
+  taskDeletion: 'Smazání úkolu',
+  reminder: 'Připomínka',
+  question: 'Dotaz',
+  answer: 'Odpověď',
+  comment: 'Komentář',
+  timer: 'Časovač',
+  attachment: 'Odebrání přílohy',
+  project: 'Projekt',
+  team: 'Změna v týmu',
+  notifications: 'Přečtená oznámení',
+  profile: 'Vaše nastavení',
+};

@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Anhänge',
+  add: 'Datei hinzufügen',
+  uploading: '%{name} wird hochgeladen',
+  size: '%{megabytes} MB',
+  remove: '%{name} entfernen',
+  removeTitle: '„%{name}“ entfernen?',
+  uploadFailed: 'Die Datei wurde nicht angehängt',
+  openFailed: 'Die Datei ließ sich nicht öffnen',
+};

@@ -1,0 +1,22 @@
+import { type Catalogue } from '../../catalogue';
+
+export const capture: Catalogue['capture'] = {
+  label: 'Neue Aufgabe',
+  placeholder: 'Wer macht was bis wann?',
+  dictate: 'Diktieren',
+  stopDictation: 'Diktat beenden',
+  listening: 'Aufnahme läuft…',
+  dictationDenied: 'Erlauben Sie das Mikrofon in den Einstellungen oder tippen Sie die Aufgabe.',
+  dictationFailed: 'Diktat fehlgeschlagen. Versuchen Sie es erneut oder tippen Sie die Aufgabe.',
+  tooLong: 'Ein Satz darf bis zu %{max} Zeichen haben.',
+  titleMissing: 'Geben Sie einen Titel ein.',
+  chip: '%{field}: %{value}',
+  choose: 'wählen',
+  chooseHint: 'Mehrere Personen passen. Wählen Sie, wer zuständig ist.',
+  create: 'Erstellen',
+  created: 'Aufgabe erstellt',
+  createdFor: 'An %{name} übergeben',
+  discarded: 'Entwurf verworfen',
+  savedUnparsed: 'Wie eingegeben gespeichert',
+  parsedLater: 'Die Auswertung braucht eine Verbindung und folgt, sobald Sie online sind.',
+};

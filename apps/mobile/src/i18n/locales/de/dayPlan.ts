@@ -1,0 +1,28 @@
+import { type Catalogue } from '../../catalogue';
+
+export const dayPlan: Catalogue['dayPlan'] = {
+  title: 'Tagesplan',
+  drafting: 'Ihre Arbeit wird sortiert',
+  needsConnection: 'Die Planung braucht eine Verbindung',
+  failed: 'Der Plan ließ sich nicht erstellen',
+  empty: 'Nichts zu planen',
+  emptyHint: 'Sie haben keine eigenen offenen Aufgaben.',
+  confirm: 'Bestätigen',
+  regenerate: 'Neu erstellen',
+  planAgain: 'Neu planen',
+  confirmed: 'Plan bestätigt. „Jetzt starten“ folgt dieser Reihenfolge.',
+  moveUp: '„%{title}“ nach oben',
+  moveDown: '„%{title}“ nach unten',
+  dayIsFull: 'Hier ist der Tag voll',
+  guessed: 'ca. %{duration}',
+  reasons: {
+    overdue: 'Überfällig',
+    due_today: 'Heute fällig',
+    deadline_needs_today: 'Muss heute beginnen, um die Frist zu halten',
+    urgent: 'Dringend',
+    in_progress: 'Bereits begonnen',
+    high_priority: 'Hohe Priorität',
+    due_later: 'Später fällig',
+    no_deadline: 'Keine Frist',
+  },
+};

@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Mitteilungen',
+  markAllRead: 'Alle als gelesen markieren',
+  unread: 'Ungelesen',
+  timeSensitive: 'Zeitkritisch',
+  empty: 'Noch keine Mitteilungen',
+  emptyHint: 'Hier erscheinen neue Aufgaben, Änderungen, Fristen und Fragen an Sie.',
+  types: {
+    assigned: '%{name} hat Ihnen eine Aufgabe zugewiesen',
+    changed: '%{name} hat eine Aufgabe geändert',
+    due_soon: 'Eine Aufgabe ist bald fällig',
+    overdue: 'Eine Aufgabe ist überfällig',
+    input_requested: '%{name} bittet um Rückmeldung',
+    input_answered: '%{name} hat Ihre Frage beantwortet',
+    plan_reminder: 'Zeit für Ihren Tagesplan',
+    reminder: '%{name} hat Sie erinnert',
+    subscription: 'Das Abo hat sich geändert',
+  },
+  topics: {
+    edited: '%{name} hat eine Aufgabe geändert',
+    completed: '%{name} hat eine Aufgabe erledigt',
+    cancelled: '%{name} hat eine Aufgabe abgebrochen',
+    reassigned: '%{name} hat eine Aufgabe weitergegeben',
+    commented: '%{name} hat eine Aufgabe kommentiert',
+    ends_in_7_days: 'Der Tarif Ihrer Firma endet in 7 Tagen',
+    ends_in_3_days: 'Der Tarif Ihrer Firma endet in 3 Tagen',
+    ends_in_1_day: 'Der Tarif Ihrer Firma endet binnen eines Tages',
+    expired: 'Der Tarif Ihrer Firma ist abgelaufen',
+    renewal_failed: 'Das Abo ließ sich nicht verlängern',
+    seats_full: 'Jemand konnte nicht beitreten, da alle Plätze belegt sind',
+    subscription_requested: '%{name} bittet Sie, ein Abo abzuschließen',
+  },
+};

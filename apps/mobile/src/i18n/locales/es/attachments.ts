@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Adjuntos',
+  add: 'Añadir archivo',
+  uploading: 'Subiendo %{name}',
+  size: '%{megabytes} MB',
+  remove: 'Quitar %{name}',
+  removeTitle: '¿Quitar «%{name}»?',
+  uploadFailed: 'No se adjuntó el archivo',
+  openFailed: 'No se pudo abrir el archivo',
+};

@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Notificaciones',
+  markAllRead: 'Marcar todo como leído',
+  unread: 'Sin leer',
+  timeSensitive: 'Urgente',
+  empty: 'Aún no hay notificaciones',
+  emptyHint: 'Aquí verás tus nuevas tareas, cambios, plazos y preguntas.',
+  types: {
+    assigned: '%{name} te asignó una tarea',
+    changed: '%{name} modificó una tarea',
+    due_soon: 'Una tarea vence pronto',
+    overdue: 'Una tarea ha vencido',
+    input_requested: '%{name} pidió tu opinión',
+    input_answered: '%{name} respondió a tu pregunta',
+    plan_reminder: 'Hora de planificar tu día',
+    reminder: '%{name} te envió un recordatorio',
+    subscription: 'La suscripción ha cambiado',
+  },
+  topics: {
+    edited: '%{name} modificó una tarea',
+    completed: '%{name} completó una tarea',
+    cancelled: '%{name} canceló una tarea',
+    reassigned: '%{name} pasó una tarea a otra persona',
+    commented: '%{name} comentó una tarea',
+    ends_in_7_days: 'El plan de tu empresa termina en 7 días',
+    ends_in_3_days: 'El plan de tu empresa termina en 3 días',
+    ends_in_1_day: 'El plan de tu empresa termina en menos de un día',
+    expired: 'El plan de tu empresa ha caducado',
+    renewal_failed: 'No se pudo renovar la suscripción',
+    seats_full: 'Alguien no pudo unirse porque no quedan plazas',
+    subscription_requested: '%{name} te pidió que te suscribas',
+  },
+};

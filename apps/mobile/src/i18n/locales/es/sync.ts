@@ -1,0 +1,41 @@
+import { type Catalogue } from '../../catalogue';
+
+export const sync: Catalogue['sync'] = {
+  offline: 'Sin conexión. Los cambios se guardan en este dispositivo.',
+  offlineWithUnsent: {
+    one: 'Sin conexión. %{count} cambio sin enviar.',
+    many: 'Sin conexión. %{count} cambios sin enviar.',
+    other: 'Sin conexión. %{count} cambios sin enviar.',
+  },
+  unsent: {
+    one: '%{count} cambio sin enviar.',
+    many: '%{count} cambios sin enviar.',
+    other: '%{count} cambios sin enviar.',
+  },
+  refused: {
+    one: 'No se aceptó %{count} cambio.',
+    many: 'No se aceptaron %{count} cambios.',
+    other: 'No se aceptaron %{count} cambios.',
+  },
+  updatedElsewhere: '«%{title}» se actualizó en otro lugar. Tu cambio se guardó encima.',
+  review: 'Revisar',
+  title: 'Cambios sin enviar',
+  allSent: 'Todo enviado',
+  waiting: 'Esperando al servidor.',
+  blocked: 'Esperando al cambio anterior.',
+  discardTitle: '¿Descartar este cambio?',
+  discardMessage: 'Su texto y los cambios que dependan de él se perderán para siempre.',
+  newTask: 'Nueva tarea',
+  taskChange: 'Cambio de tarea',
+  taskDeletion: 'Eliminación de tarea',
+  reminder: 'Recordatorio',
+  question: 'Pregunta',
+  answer: 'Respuesta',
+  comment: 'Comentario',
+  timer: 'Cronómetro',
+  attachment: 'Eliminación de adjunto',
+  project: 'Proyecto',
+  team: 'Cambio en el equipo',
+  notifications: 'Notificaciones leídas',
+  profile: 'Tus ajustes',
+};

@@ -1,0 +1,45 @@
+import { type Catalogue } from '../../catalogue';
+
+export const task: Catalogue['task'] = {
+  heading: 'Tarea',
+  missing: 'Esta tarea ya no existe',
+  missingHint: 'Se eliminó o pertenece a otra empresa.',
+  unavailable: 'No se pudo cargar la tarea',
+  readOnly: 'Solo quien la creó, su responsable y los administradores pueden cambiar esta tarea.',
+  unparsed: 'Sin analizar: los detalles se completarán al recuperar la conexión.',
+  ambiguous: 'Más de una persona coincide con el nombre de esta tarea.',
+  chooseAssignee: 'Elegir',
+  titleRequired: 'La tarea necesita un título.',
+  addNotes: 'Añadir notas',
+  created: 'Creada por %{name} el %{date}',
+  delete: 'Eliminar tarea',
+  deleteTitle: '¿Eliminar esta tarea?',
+  deleteMessage: '«%{title}» se elimina para todos, con sus comentarios y registros de tiempo.',
+  deleted: 'Tarea eliminada',
+  input: {
+    heading: 'Consultas',
+    asked: '%{from} preguntó a %{to}, %{when}',
+    answer: 'Tu respuesta',
+    answered: '%{name} respondió',
+    sendAnswer: 'Enviar respuesta',
+    withdraw: 'Retirar',
+    withdrawTitle: '¿Retirar esta pregunta?',
+    continue: 'Continuar',
+  },
+  comments: {
+    heading: 'Comentarios',
+    add: 'Añadir comentario',
+    send: 'Enviar comentario',
+    byline: '%{name} · %{when}',
+    earlierUnavailable:
+      'Pueden faltar comentarios anteriores hasta que haya conexión con el servidor.',
+  },
+  timer: {
+    heading: 'Tiempo',
+    start: 'Iniciar cronómetro',
+    stop: 'Parar cronómetro',
+    running: 'En marcha',
+    stopsOther: 'Al iniciar se para tu cronómetro en «%{title}».',
+    total: 'Total',
+  },
+};

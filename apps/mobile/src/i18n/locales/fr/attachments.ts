@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Pièces jointes',
+  add: 'Ajouter un fichier',
+  uploading: 'Envoi de %{name}',
+  size: '%{megabytes} Mo',
+  remove: 'Retirer %{name}',
+  removeTitle: 'Retirer « %{name} » ?',
+  uploadFailed: 'Le fichier n’a pas été joint',
+  openFailed: 'Impossible d’ouvrir le fichier',
+};

@@ -1,0 +1,28 @@
+import { type Catalogue } from '../../catalogue';
+
+export const dayPlan: Catalogue['dayPlan'] = {
+  title: 'Plan du jour',
+  drafting: 'Classement de vos tâches',
+  needsConnection: 'La planification nécessite une connexion',
+  failed: 'Impossible de créer le plan',
+  empty: 'Rien à planifier',
+  emptyHint: 'Vous n’avez aucune tâche ouverte.',
+  confirm: 'Confirmer',
+  regenerate: 'Régénérer',
+  planAgain: 'Replanifier',
+  confirmed: 'Plan confirmé. « À faire » suit cet ordre.',
+  moveUp: 'Monter « %{title} »',
+  moveDown: 'Descendre « %{title} »',
+  dayIsFull: 'La journée est pleine ici',
+  guessed: 'environ %{duration}',
+  reasons: {
+    overdue: 'En retard',
+    due_today: 'Pour aujourd’hui',
+    deadline_needs_today: 'À commencer aujourd’hui pour tenir l’échéance',
+    urgent: 'Urgent',
+    in_progress: 'Déjà commencée',
+    high_priority: 'Priorité haute',
+    due_later: 'Pour plus tard',
+    no_deadline: 'Sans échéance',
+  },
+};

@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Notifications',
+  markAllRead: 'Tout marquer comme lu',
+  unread: 'Non lue',
+  timeSensitive: 'Urgent',
+  empty: 'Aucune notification',
+  emptyHint: 'Nouvelles tâches, modifications, échéances et questions s’affichent ici.',
+  types: {
+    assigned: '%{name} vous a confié une tâche',
+    changed: '%{name} a modifié une tâche',
+    due_soon: 'Une échéance approche',
+    overdue: 'Une tâche est en retard',
+    input_requested: '%{name} demande votre avis',
+    input_answered: '%{name} a répondu à votre question',
+    plan_reminder: 'C’est l’heure de planifier votre journée',
+    reminder: '%{name} vous a envoyé une relance',
+    subscription: 'L’abonnement a changé',
+  },
+  topics: {
+    edited: '%{name} a modifié une tâche',
+    completed: '%{name} a terminé une tâche',
+    cancelled: '%{name} a annulé une tâche',
+    reassigned: '%{name} a confié une tâche à quelqu’un d’autre',
+    commented: '%{name} a commenté une tâche',
+    ends_in_7_days: 'L’offre de votre entreprise prend fin dans 7 jours',
+    ends_in_3_days: 'L’offre de votre entreprise prend fin dans 3 jours',
+    ends_in_1_day: 'L’offre de votre entreprise prend fin d’ici un jour',
+    expired: 'L’offre de votre entreprise a expiré',
+    renewal_failed: 'L’abonnement n’a pas pu être renouvelé',
+    seats_full: 'Quelqu’un n’a pas pu vous rejoindre, faute de place',
+    subscription_requested: '%{name} vous demande de vous abonner',
+  },
+};

@@ -1,0 +1,42 @@
+import { type Catalogue } from '../../catalogue';
+
+export const sync: Catalogue['sync'] = {
+  offline: 'Hors ligne. Les modifications sont enregistrées sur cet appareil.',
+  offlineWithUnsent: {
+    one: 'Hors ligne. %{count} modification non envoyée.',
+    many: 'Hors ligne. %{count} modifications non envoyées.',
+    other: 'Hors ligne. %{count} modifications non envoyées.',
+  },
+  unsent: {
+    one: '%{count} modification non envoyée.',
+    many: '%{count} modifications non envoyées.',
+    other: '%{count} modifications non envoyées.',
+  },
+  refused: {
+    one: '%{count} modification a été refusée.',
+    many: '%{count} modifications ont été refusées.',
+    other: '%{count} modifications ont été refusées.',
+  },
+  updatedElsewhere:
+    '« %{title} » a été modifiée ailleurs. Votre modification a été enregistrée par-dessus.',
+  review: 'Voir',
+  title: 'Non envoyé',
+  allSent: 'Tout est envoyé',
+  waiting: 'En attente du serveur.',
+  blocked: 'En attente de la modification ci-dessus.',
+  discardTitle: 'Abandonner cette modification ?',
+  discardMessage: 'Son texte et les modifications qui en dépendent seront perdus définitivement.',
+  newTask: 'Nouvelle tâche',
+  taskChange: 'Modification de tâche',
+  taskDeletion: 'Suppression de tâche',
+  reminder: 'Relance',
+  question: 'Question',
+  answer: 'Réponse',
+  comment: 'Commentaire',
+  timer: 'Chrono',
+  attachment: 'Retrait de pièce jointe',
+  project: 'Projet',
+  team: 'Modification de l’équipe',
+  notifications: 'Notifications lues',
+  profile: 'Vos réglages',
+};

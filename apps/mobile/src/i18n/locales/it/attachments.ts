@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Allegati',
+  add: 'Aggiungi un file',
+  uploading: 'Caricamento di %{name}',
+  size: '%{megabytes} MB',
+  remove: 'Rimuovi %{name}',
+  removeTitle: 'Rimuovere «%{name}»?',
+  uploadFailed: 'Il file non è stato allegato',
+  openFailed: 'Impossibile aprire il file',
+};

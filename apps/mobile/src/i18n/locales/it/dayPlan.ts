@@ -1,0 +1,28 @@
+import { type Catalogue } from '../../catalogue';
+
+export const dayPlan: Catalogue['dayPlan'] = {
+  title: 'Piano del giorno',
+  drafting: 'Riordino del lavoro',
+  needsConnection: 'Per pianificare serve una connessione',
+  failed: 'Impossibile creare il piano',
+  empty: 'Niente da pianificare',
+  emptyHint: 'Non hai attività aperte.',
+  confirm: 'Conferma',
+  regenerate: 'Rigenera',
+  planAgain: 'Ripianifica',
+  confirmed: 'Piano confermato. «Inizia ora» segue questo ordine.',
+  moveUp: 'Sposta su «%{title}»',
+  moveDown: 'Sposta giù «%{title}»',
+  dayIsFull: 'Qui la giornata è piena',
+  guessed: 'circa %{duration}',
+  reasons: {
+    overdue: 'Scaduta',
+    due_today: 'Scade oggi',
+    deadline_needs_today: 'Da iniziare oggi per rispettare la scadenza',
+    urgent: 'Urgente',
+    in_progress: 'Già iniziata',
+    high_priority: 'Priorità alta',
+    due_later: 'Scade più avanti',
+    no_deadline: 'Senza scadenza',
+  },
+};

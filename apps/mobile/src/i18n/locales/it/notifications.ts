@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Notifiche',
+  markAllRead: 'Segna tutte come lette',
+  unread: 'Da leggere',
+  timeSensitive: 'Urgente',
+  empty: 'Ancora nessuna notifica',
+  emptyHint: 'Qui trovi nuove attività, modifiche, scadenze e domande per te.',
+  types: {
+    assigned: '%{name} ti ha assegnato un’attività',
+    changed: '%{name} ha modificato un’attività',
+    due_soon: 'Un’attività scade a breve',
+    overdue: 'Un’attività è scaduta',
+    input_requested: '%{name} ha chiesto il tuo parere',
+    input_answered: '%{name} ha risposto alla tua domanda',
+    plan_reminder: 'È ora di pianificare la giornata',
+    reminder: '%{name} ti ha inviato un promemoria',
+    subscription: 'L’abbonamento è cambiato',
+  },
+  topics: {
+    edited: '%{name} ha modificato un’attività',
+    completed: '%{name} ha completato un’attività',
+    cancelled: '%{name} ha annullato un’attività',
+    reassigned: '%{name} ha passato un’attività a un’altra persona',
+    commented: '%{name} ha commentato un’attività',
+    ends_in_7_days: 'Il piano aziendale termina tra 7 giorni',
+    ends_in_3_days: 'Il piano aziendale termina tra 3 giorni',
+    ends_in_1_day: 'Il piano aziendale termina entro un giorno',
+    expired: 'Il piano aziendale è scaduto',
+    renewal_failed: 'Impossibile rinnovare l’abbonamento',
+    seats_full: 'Qualcuno non ha potuto unirsi: i posti sono esauriti',
+    subscription_requested: '%{name} ti ha chiesto di abbonarti',
+  },
+};

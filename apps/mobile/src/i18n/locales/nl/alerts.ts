@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const alerts: Catalogue['alerts'] = {
+  offer: 'Krijg een melding bij nieuw werk of een vraag.',
+  allow: 'Toestaan',
+  denied: 'Meldingen voor Baton staan uit. Deze lijst wordt wel bijgewerkt.',
+  openSettings: 'Instellingen openen',
+  planReminder: 'Herinnering dagplanning',
+  planReminderTime: 'Tijdstip',
+  planReminderHint: 'De herinnering verschijnt op je telefoon, ook als Baton gesloten is.',
+  channel: 'Taken en deadlines',
+};

@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Bijlagen',
+  add: 'Bestand toevoegen',
+  uploading: '%{name} uploaden',
+  size: '%{megabytes} MB',
+  remove: '%{name} verwijderen',
+  removeTitle: '“%{name}” verwijderen?',
+  uploadFailed: 'Het bestand is niet bijgevoegd',
+  openFailed: 'Het bestand kon niet worden geopend',
+};

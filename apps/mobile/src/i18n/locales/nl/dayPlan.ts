@@ -1,0 +1,28 @@
+import { type Catalogue } from '../../catalogue';
+
+export const dayPlan: Catalogue['dayPlan'] = {
+  title: 'Dagplanning',
+  drafting: 'Je werk wordt geordend',
+  needsConnection: 'Plannen vereist verbinding',
+  failed: 'De planning kon niet worden gemaakt',
+  empty: 'Niets te plannen',
+  emptyHint: 'Je hebt zelf geen open taken.',
+  confirm: 'Bevestigen',
+  regenerate: 'Opnieuw maken',
+  planAgain: 'Opnieuw plannen',
+  confirmed: 'Planning bevestigd. Nu starten volgt deze volgorde.',
+  moveUp: '“%{title}” omhoog',
+  moveDown: '“%{title}” omlaag',
+  dayIsFull: 'Hier is de dag vol',
+  guessed: 'ongeveer %{duration}',
+  reasons: {
+    overdue: 'Te laat',
+    due_today: 'Deadline vandaag',
+    deadline_needs_today: 'Vandaag starten om de deadline te halen',
+    urgent: 'Urgent',
+    in_progress: 'Al gestart',
+    high_priority: 'Hoge prioriteit',
+    due_later: 'Latere deadline',
+    no_deadline: 'Geen deadline',
+  },
+};

@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Meldingen',
+  markAllRead: 'Alles gelezen',
+  unread: 'Ongelezen',
+  timeSensitive: 'Dringend',
+  empty: 'Nog geen meldingen',
+  emptyHint: 'Nieuw werk, wijzigingen, deadlines en vragen voor jou verschijnen hier.',
+  types: {
+    assigned: '%{name} heeft je een taak toegewezen',
+    changed: '%{name} heeft een taak gewijzigd',
+    due_soon: 'Een deadline nadert',
+    overdue: 'Een taak is te laat',
+    input_requested: '%{name} vraagt om je input',
+    input_answered: '%{name} heeft je vraag beantwoord',
+    plan_reminder: 'Tijd om je dag te plannen',
+    reminder: '%{name} stuurt je een herinnering',
+    subscription: 'Het abonnement is gewijzigd',
+  },
+  topics: {
+    edited: '%{name} heeft een taak gewijzigd',
+    completed: '%{name} heeft een taak afgerond',
+    cancelled: '%{name} heeft een taak geannuleerd',
+    reassigned: '%{name} heeft een taak overgedragen',
+    commented: '%{name} heeft op een taak gereageerd',
+    ends_in_7_days: 'Het bedrijfsabonnement eindigt over 7 dagen',
+    ends_in_3_days: 'Het bedrijfsabonnement eindigt over 3 dagen',
+    ends_in_1_day: 'Het bedrijfsabonnement eindigt binnen een dag',
+    expired: 'Het bedrijfsabonnement is verlopen',
+    renewal_failed: 'Het abonnement kon niet worden verlengd',
+    seats_full: 'Iemand kon geen lid worden: alle plaatsen zijn bezet',
+    subscription_requested: '%{name} vraagt je een abonnement te nemen',
+  },
+};

@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const alerts: Catalogue['alerts'] = {
+  offer: 'Otrzymuj powiadomienia o nowych zadaniach i pytaniach.',
+  allow: 'Zezwól',
+  denied: 'Powiadomienia Baton są wyłączone. Ta lista nadal się aktualizuje.',
+  openSettings: 'Otwórz ustawienia',
+  planReminder: 'Przypomnienie o planie dnia',
+  planReminderTime: 'Godzina przypomnienia',
+  planReminderHint: 'Przypomnienie pojawi się na telefonie także po zamknięciu aplikacji.',
+  channel: 'Zadania i terminy',
+};

@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Załączniki',
+  add: 'Dodaj plik',
+  uploading: 'Przesyłanie: %{name}',
+  size: '%{megabytes} MB',
+  remove: 'Usuń %{name}',
+  removeTitle: 'Usunąć „%{name}”?',
+  uploadFailed: 'Nie załączono pliku',
+  openFailed: 'Nie udało się otworzyć pliku',
+};

@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Powiadomienia',
+  markAllRead: 'Oznacz jako przeczytane',
+  unread: 'Nieprzeczytane',
+  timeSensitive: 'Pilne',
+  empty: 'Brak powiadomień',
+  emptyHint: 'Tu pojawią się nowe zadania, zmiany, terminy i pytania do Ciebie.',
+  types: {
+    assigned: '%{name} przydziela Ci zadanie',
+    changed: '%{name} zmienia zadanie',
+    due_soon: 'Zbliża się termin zadania',
+    overdue: 'Minął termin zadania',
+    input_requested: '%{name} prosi o Twoją opinię',
+    input_answered: '%{name} odpowiada na Twoje pytanie',
+    plan_reminder: 'Czas zaplanować dzień',
+    reminder: '%{name} wysyła Ci przypomnienie',
+    subscription: 'Zmieniono subskrypcję',
+  },
+  topics: {
+    edited: '%{name} zmienia zadanie',
+    completed: '%{name} kończy zadanie',
+    cancelled: '%{name} anuluje zadanie',
+    reassigned: '%{name} przekazuje zadanie innej osobie',
+    commented: '%{name} komentuje zadanie',
+    ends_in_7_days: 'Plan firmy kończy się za 7 dni',
+    ends_in_3_days: 'Plan firmy kończy się za 3 dni',
+    ends_in_1_day: 'Plan firmy kończy się w ciągu doby',
+    expired: 'Plan firmy wygasł',
+    renewal_failed: 'Nie udało się odnowić subskrypcji',
+    seats_full: 'Ktoś nie mógł dołączyć z braku wolnych miejsc',
+    subscription_requested: '%{name} prosi o zakup subskrypcji',
+  },
+};

@@ -1,0 +1,23 @@
+import { type Catalogue } from '../../catalogue';
+
+export const projects: Catalogue['projects'] = {
+  heading: 'Projekty',
+  create: 'Nowy projekt',
+  edit: 'Edytuj projekt',
+  name: 'Nazwa projektu',
+  openTasks: {
+    one: '%{count} otwarte zadanie',
+    few: '%{count} otwarte zadania',
+    many: '%{count} otwartych zadań',
+    other: '%{count} otwartego zadania',
+  },
+  archived: 'W archiwum',
+  archivedNotice: 'Projekt jest w archiwum. Jego otwarte zadania zostają w widoku Dziś.',
+  archive: 'Archiwizuj projekt',
+  restore: 'Przywróć projekt',
+  missing: 'Ten projekt już nie istnieje',
+  allOpen: 'Wszystkie otwarte',
+  empty: 'Brak zadań',
+  emptyHint: 'Wybierz inny status lub użyj nazwy „%{name}” w zdaniu, aby dodać zadanie.',
+  recentlyClosed: 'Zadania zamknięte ponad 30 dni temu mogą być niewidoczne.',
+};

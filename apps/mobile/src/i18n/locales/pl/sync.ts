@@ -1,0 +1,45 @@
+import { type Catalogue } from '../../catalogue';
+
+export const sync: Catalogue['sync'] = {
+  offline: 'Offline. Zmiany są zapisywane na tym urządzeniu.',
+  offlineWithUnsent: {
+    one: 'Offline. %{count} niewysłana zmiana.',
+    few: 'Offline. %{count} niewysłane zmiany.',
+    many: 'Offline. %{count} niewysłanych zmian.',
+    other: 'Offline. %{count} niewysłanej zmiany.',
+  },
+  unsent: {
+    one: '%{count} niewysłana zmiana.',
+    few: '%{count} niewysłane zmiany.',
+    many: '%{count} niewysłanych zmian.',
+    other: '%{count} niewysłanej zmiany.',
+  },
+  refused: {
+    one: 'Nie przyjęto %{count} zmiany.',
+    few: 'Nie przyjęto %{count} zmian.',
+    many: 'Nie przyjęto %{count} zmian.',
+    other: 'Nie przyjęto %{count} zmiany.',
+  },
+  updatedElsewhere:
+    'Zadanie „%{title}” zmieniono gdzie indziej. Twoją zmianę zapisano na nowej wersji.',
+  review: 'Przejrzyj',
+  title: 'Niewysłane zmiany',
+  allSent: 'Wszystko wysłane',
+  waiting: 'Czeka na serwer.',
+  blocked: 'Czeka na zmianę powyżej.',
+  discardTitle: 'Odrzucić tę zmianę?',
+  discardMessage: 'Jej treść i zależne od niej zmiany przepadną na zawsze.',
+  newTask: 'Nowe zadanie',
+  taskChange: 'Zmiana zadania',
+  taskDeletion: 'Usunięcie zadania',
+  reminder: 'Przypomnienie',
+  question: 'Pytanie',
+  answer: 'Odpowiedź',
+  comment: 'Komentarz',
+  timer: 'Stoper',
+  attachment: 'Usunięcie załącznika',
+  project: 'Projekt',
+  team: 'Zmiana w zespole',
+  notifications: 'Przeczytane powiadomienia',
+  profile: 'Twoje ustawienia',
+};

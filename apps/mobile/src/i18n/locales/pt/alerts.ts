@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const alerts: Catalogue['alerts'] = {
+  offer: 'Receba um alerta quando lhe chegar trabalho ou uma pergunta.',
+  allow: 'Permitir',
+  denied: 'Os alertas do Baton estão desativados. Esta lista continua a ser atualizada.',
+  openSettings: 'Abrir definições',
+  planReminder: 'Lembrete do plano diário',
+  planReminderTime: 'Hora do lembrete',
+  planReminderHint: 'O lembrete aparece no telemóvel, mesmo com o Baton fechado.',
+  channel: 'Tarefas e prazos',
+};

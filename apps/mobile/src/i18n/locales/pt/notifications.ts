@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Notificações',
+  markAllRead: 'Marcar todas como lidas',
+  unread: 'Por ler',
+  timeSensitive: 'Urgente',
+  empty: 'Ainda sem notificações',
+  emptyHint: 'Aqui aparecem novas tarefas, alterações, prazos e perguntas para si.',
+  types: {
+    assigned: '%{name} atribuiu-lhe uma tarefa',
+    changed: '%{name} alterou uma tarefa',
+    due_soon: 'Uma tarefa está perto do prazo',
+    overdue: 'Uma tarefa está atrasada',
+    input_requested: '%{name} pediu a sua opinião',
+    input_answered: '%{name} respondeu à sua pergunta',
+    plan_reminder: 'É hora de planear o dia',
+    reminder: '%{name} enviou-lhe um lembrete',
+    subscription: 'A subscrição foi alterada',
+  },
+  topics: {
+    edited: '%{name} alterou uma tarefa',
+    completed: '%{name} concluiu uma tarefa',
+    cancelled: '%{name} cancelou uma tarefa',
+    reassigned: '%{name} passou uma tarefa a outra pessoa',
+    commented: '%{name} comentou uma tarefa',
+    ends_in_7_days: 'O plano da empresa termina em 7 dias',
+    ends_in_3_days: 'O plano da empresa termina em 3 dias',
+    ends_in_1_day: 'O plano da empresa termina em menos de um dia',
+    expired: 'O plano da empresa expirou',
+    renewal_failed: 'Não foi possível renovar a subscrição',
+    seats_full: 'Alguém não conseguiu entrar porque não há lugares livres',
+    subscription_requested: '%{name} pediu-lhe que subscreva',
+  },
+};

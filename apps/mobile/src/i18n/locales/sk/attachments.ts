@@ -1,0 +1,12 @@
+import { type Catalogue } from '../../catalogue';
+
+export const attachments: Catalogue['attachments'] = {
+  title: 'Prílohy',
+  add: 'Pridať súbor',
+  uploading: 'Nahráva sa %{name}',
+  size: '%{megabytes} MB',
+  remove: 'Odobrať %{name}',
+  removeTitle: 'Odobrať „%{name}“?',
+  uploadFailed: 'Súbor nebol priložený',
+  openFailed: 'Súbor sa nedá otvoriť',
+};

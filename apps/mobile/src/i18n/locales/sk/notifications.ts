@@ -1,0 +1,35 @@
+import { type Catalogue } from '../../catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  heading: 'Oznámenia',
+  markAllRead: 'Označiť všetko ako prečítané',
+  unread: 'Neprečítané',
+  timeSensitive: 'Naliehavé',
+  empty: 'Zatiaľ žiadne oznámenia',
+  emptyHint: 'Tu uvidíte novú prácu, zmeny, termíny a otázky.',
+  types: {
+    assigned: '%{name} vám prideľuje úlohu',
+    changed: '%{name} upravuje úlohu',
+    due_soon: 'Blíži sa termín úlohy',
+    overdue: 'Úloha je po termíne',
+    input_requested: '%{name} vás žiada o vyjadrenie',
+    input_answered: '%{name} odpovedá na vašu otázku',
+    plan_reminder: 'Čas naplánovať si deň',
+    reminder: '%{name} vám posiela pripomienku',
+    subscription: 'Predplatné sa zmenilo',
+  },
+  topics: {
+    edited: '%{name} upravuje úlohu',
+    completed: '%{name}: úloha dokončená',
+    cancelled: '%{name}: úloha zrušená',
+    reassigned: '%{name} odovzdáva úlohu niekomu inému',
+    commented: '%{name} komentuje úlohu',
+    ends_in_7_days: 'Firemný plán končí o 7 dní',
+    ends_in_3_days: 'Firemný plán končí o 3 dni',
+    ends_in_1_day: 'Firemný plán končí do 24 hodín',
+    expired: 'Firemný plán vypršal',
+    renewal_failed: 'Predplatné sa nepodarilo obnoviť',
+    seats_full: 'Niekto sa nemohol pridať, všetky miesta sú obsadené',
+    subscription_requested: '%{name} vás žiada o kúpu predplatného',
+  },
+};

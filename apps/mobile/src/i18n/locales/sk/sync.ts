@@ -1,0 +1,41 @@
+import { type Catalogue } from '../../catalogue';
+
+export const sync: Catalogue['sync'] = {
+  offline: 'Offline. Zmeny sa ukladajú do zariadenia.',
+  offlineWithUnsent: {
+    one: 'Offline. %{count} neodoslaná zmena.',
+    few: 'Offline. %{count} neodoslané zmeny.',
+    other: 'Offline. %{count} neodoslaných zmien.',
+  },
+  unsent: {
+    one: '%{count} neodoslaná zmena.',
+    few: '%{count} neodoslané zmeny.',
+    other: '%{count} neodoslaných zmien.',
+  },
+  refused: {
+    one: '%{count} zmena nebola prijatá.',
+    few: '%{count} zmeny neboli prijaté.',
+    other: '%{count} zmien nebolo prijatých.',
+  },
+  updatedElsewhere: 'Úloha „%{title}“ bola upravená inde. Vaša zmena sa uložila do novej verzie.',
+  review: 'Skontrolovať',
+  title: 'Neodoslané zmeny',
+  allSent: 'Všetko je odoslané',
+  waiting: 'Čaká na server.',
+  blocked: 'Čaká na predchádzajúcu zmenu.',
+  discardTitle: 'Zahodiť túto zmenu?',
+  discardMessage: 'Jej text aj zmeny, ktoré od nej závisia, sa nenávratne stratia.',
+  newTask: 'Nová úloha',
+  taskChange: 'Zmena úlohy',
+  taskDeletion: 'Vymazanie úlohy',
+  reminder: 'Pripomienka',
+  question: 'Otázka',
+  answer: 'Odpoveď',
+  comment: 'Komentár',
+  timer: 'Časovač',
+  attachment: 'Odobratie prílohy',
+  project: 'Projekt',
+  team: 'Zmena v tíme',
+  notifications: 'Prečítané oznámenia',
+  profile: 'Vaše nastavenia',
+};
