@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { type AddressInfo } from 'node:net';
 
 import closeWithGrace from 'close-with-grace';
@@ -28,8 +29,8 @@ function reportCopy(missingFiles: string[], summary: string): void {
 const program = new Command('baton');
 
 program
-  .command('serve')
-  .description('serve the API and the web app')
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app (the default)')
   .action(async () => {
     const config = readConfig(process.env);
     const { app } = await buildServer({ config });

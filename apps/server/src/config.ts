@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { type PriceList, priceListSchema } from '@baton/domain';
 import * as z from 'zod';
@@ -20,6 +21,9 @@ export interface Config {
   /** The local store's packs and prices, in place of the default ones. */
   priceList?: PriceList;
 }
+
+// The packed command sits in dist/, as deep as this file, so the path holds for both.
+const WEB_BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
 function parseJson(text: string, context: z.RefinementCtx): unknown {
   try {
@@ -48,7 +52,7 @@ const environmentSchema = z.object({
     )
     .optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  WEB_DIR: z.string().default('apps/mobile/dist'),
+  WEB_DIR: z.string().default(WEB_BUILD),
   RATE_LIMIT: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   PRICE_LIST: z.string().transform(parseJson).pipe(priceListSchema).optional(),
