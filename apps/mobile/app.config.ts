@@ -1,5 +1,7 @@
 import { type ExpoConfig } from 'expo/config';
 
+import permissionPrompts from './permissionPrompts.json';
+
 const APP_ID = 'app.baton.mobile';
 const BRAND_COLOUR = '#111114';
 
@@ -13,13 +15,21 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: permissionPrompts,
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: { ...permissionPrompts.en.ios },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
+    // Expo's template asks for these. Files come through the system's picker, which needs none.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -30,7 +40,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
     'expo-secure-store',
     'expo-notifications',
     '@react-native-community/datetimepicker',
@@ -38,14 +48,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND_COLOUR },
     ],
-    ['expo-local-authentication', { faceIDPermission: 'Baton uses Face ID to sign you back in.' }],
-    [
-      'expo-speech-recognition',
-      {
-        microphonePermission: 'Baton listens while you dictate a task.',
-        speechRecognitionPermission: 'Baton turns what you dictate into a task.',
-      },
-    ],
+    'expo-local-authentication',
+    'expo-speech-recognition',
     [
       'expo-build-properties',
       { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic } },
