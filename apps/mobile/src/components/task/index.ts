@@ -15,4 +15,5 @@ export * from './useDayShortcuts';
 export * from './useDueLabel';
 export * from './useEditTask';
 export * from './useMemberName';
+export * from './useProjectName';
 export * from './useRiskSentence';

@@ -19,4 +19,5 @@ export const projects: Catalogue['projects'] = {
   empty: 'Žádné úkoly',
   emptyHint: 'Zvolte jiný stav, nebo přidejte úkol větou, ve které uvedete „%{name}“.',
   recentlyClosed: 'Úkoly uzavřené před více než 30 dny se nemusí zobrazit.',
+  general: 'Obecné',
 };

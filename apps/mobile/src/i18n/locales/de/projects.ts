@@ -16,4 +16,5 @@ export const projects: Catalogue['projects'] = {
   emptyHint:
     'Wählen Sie einen anderen Status oder nennen Sie „%{name}“ in einem Satz, um eine Aufgabe hinzuzufügen.',
   recentlyClosed: 'Vor über 30 Tagen geschlossene Aufgaben können fehlen.',
+  general: 'Allgemein',
 };

@@ -13,4 +13,5 @@ export const projects = {
   empty: 'No tasks here',
   emptyHint: 'Choose another status, or name “%{name}” in a sentence to add a task to it.',
   recentlyClosed: 'Tasks closed more than 30 days ago may not be listed.',
+  general: 'General',
 };

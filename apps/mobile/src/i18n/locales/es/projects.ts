@@ -19,4 +19,5 @@ export const projects: Catalogue['projects'] = {
   empty: 'No hay tareas',
   emptyHint: 'Elige otro estado o menciona «%{name}» en una frase para añadirle una tarea.',
   recentlyClosed: 'Las tareas cerradas hace más de 30 días pueden no aparecer.',
+  general: 'General',
 };

@@ -26,7 +26,7 @@ export const errors: Catalogue['errors'] = {
   file_too_large: 'Un fichier ne peut pas dépasser 25 Mo.',
   unknown_member: 'Cette personne ne fait plus partie de l’entreprise.',
   unknown_project: 'Ce projet n’existe plus.',
-  general_project_stays: 'Le projet General ne peut pas être archivé.',
+  general_project_stays: 'Le projet Général ne peut pas être archivé.',
   rate_limited: 'Trop de requêtes. Patientez, puis réessayez.',
   server_error: 'Une erreur est survenue sur le serveur. Réessayez.',
   storage_full: 'Le serveur n’a plus d’espace. Prévenez votre administrateur.',

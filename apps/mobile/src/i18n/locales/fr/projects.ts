@@ -20,4 +20,5 @@ export const projects: Catalogue['projects'] = {
   emptyHint:
     'Choisissez un autre statut, ou citez « %{name} » dans une phrase pour y ajouter une tâche.',
   recentlyClosed: 'Les tâches closes depuis plus de 30 jours peuvent manquer.',
+  general: 'Général',
 };

@@ -19,4 +19,5 @@ export const projects: Catalogue['projects'] = {
   empty: 'Nessuna attività',
   emptyHint: 'Scegli un altro stato o cita «%{name}» in una frase per aggiungervi un’attività.',
   recentlyClosed: 'Le attività chiuse da oltre 30 giorni potrebbero non comparire.',
+  general: 'Generale',
 };

@@ -16,4 +16,5 @@ export const projects: Catalogue['projects'] = {
   emptyHint:
     'Kies een andere status of noem “%{name}” in een zin om er een taak aan toe te voegen.',
   recentlyClosed: 'Taken die meer dan 30 dagen geleden zijn gesloten, ontbreken mogelijk.',
+  general: 'Algemeen',
 };

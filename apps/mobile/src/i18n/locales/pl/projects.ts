@@ -20,4 +20,5 @@ export const projects: Catalogue['projects'] = {
   empty: 'Brak zadań',
   emptyHint: 'Wybierz inny status lub użyj nazwy „%{name}” w zdaniu, aby dodać zadanie.',
   recentlyClosed: 'Zadania zamknięte ponad 30 dni temu mogą być niewidoczne.',
+  general: 'Ogólne',
 };

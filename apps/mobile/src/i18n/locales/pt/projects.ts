@@ -19,4 +19,5 @@ export const projects: Catalogue['projects'] = {
   empty: 'Sem tarefas',
   emptyHint: 'Escolha outro estado ou mencione «%{name}» numa frase para lhe adicionar uma tarefa.',
   recentlyClosed: 'As tarefas fechadas há mais de 30 dias podem não aparecer.',
+  general: 'Geral',
 };

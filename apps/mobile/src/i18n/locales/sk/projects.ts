@@ -19,4 +19,5 @@ export const projects: Catalogue['projects'] = {
   empty: 'Žiadne úlohy',
   emptyHint: 'Zvoľte iný stav alebo pridajte úlohu vetou, v ktorej uvediete „%{name}“.',
   recentlyClosed: 'Úlohy uzavreté pred viac ako 30 dňami sa nemusia zobraziť.',
+  general: 'Všeobecné',
 };
