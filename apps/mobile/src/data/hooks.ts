@@ -1,6 +1,6 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { preferenceKey, remember } from './device/device';
+import { draftKey, preferenceKey, remember } from './device/device';
 import { type AppState } from './state';
 import { type AppDispatch, type AppStore } from './store';
 
@@ -26,6 +26,6 @@ export function usePreference<Value>(
 /** Half-typed text: on disk after each key, and shown only to the person who typed it. */
 export function useDraft(key: string): [string, (text: string) => void] {
   const userId = useAppSelector((state) => state.session.current?.user.id);
-  const [text, setText] = useRemembered<string>(`draft/${userId}/${key}`);
+  const [text, setText] = useRemembered<string>(draftKey(userId, key));
   return [text ?? '', (next) => setText(next || undefined)];
 }

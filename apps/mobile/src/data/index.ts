@@ -12,7 +12,7 @@ export { type OutboxEntry, taskIdOf, type Write } from './outbox/writes';
 export * from './risk';
 export * from './selectors';
 export { type DeviceServices } from './services';
-export { linkDevice, refreshAccount, signIn, signOut } from './session/session';
+export { eraseAccount, linkDevice, refreshAccount, signIn, signOut } from './session/session';
 export { enterCompany } from './session/sessionSlice';
 export { type AppState, type AppThunk } from './state';
 export { type AppDispatch, type AppStore, createAppStore } from './store';

@@ -21,6 +21,10 @@ export function preferenceKey(name: string): string {
   return `preference/${name}`;
 }
 
+export function draftKey(userId: string | undefined, name = ''): string {
+  return `draft/${userId}/${name}`;
+}
+
 /** Keeps a value across restarts; `undefined` forgets it. */
 export function remember(key: string, value: unknown): AppThunk {
   return (dispatch, _getState, { settingsStorage }) => {

@@ -6,8 +6,12 @@ import { outboxRead } from './outboxSlice';
 import { type OutboxEntry, setAsideAmong, type Write } from './writes';
 
 // The disk is the truth and each entry has its own key, so two tabs never overwrite each other.
-function keyOf({ session }: AppState, entryId = ''): string {
-  return `${session.current?.user.id}/${entryId}`;
+export function outboxKey(userId: string | undefined, entryId = ''): string {
+  return `${userId}/${entryId}`;
+}
+
+function keyOf({ session }: AppState, entryId?: string): string {
+  return outboxKey(session.current?.user.id, entryId);
 }
 
 export function readOutbox(): AppThunk<OutboxEntry[]> {

@@ -1,6 +1,8 @@
 import { type Company, pickLanguage, type Session, type User } from '@baton/domain';
 
+import { draftKey, remember } from '../device/device';
 import { callServer } from '../http';
+import { outboxKey } from '../outbox/outbox';
 import { type DeviceServices } from '../services';
 import { type AppThunk } from '../state';
 import { companiesReceived, sessionEnded, sessionStarted, userReceived } from './sessionSlice';
@@ -49,6 +51,19 @@ export function signOut({ forgetDevice }: { forgetDevice: boolean }): AppThunk<P
     await Promise.allSettled([dispatch(callServer(request))]);
     if (forgetDevice) await secrets.remove(DEVICE_KEY);
     dispatch(sessionEnded());
+  };
+}
+
+/** After the account is deleted: nothing the person typed stays on this device. */
+export function eraseAccount(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { settingsStorage, outboxStorage }) => {
+    await dispatch(signOut({ forgetDevice: true }));
+    for (const key of settingsStorage.keys()) {
+      if (key.startsWith(draftKey(userId))) dispatch(remember(key, undefined));
+    }
+    for (const key of outboxStorage.keys()) {
+      if (key.startsWith(outboxKey(userId))) outboxStorage.remove(key);
+    }
   };
 }
 

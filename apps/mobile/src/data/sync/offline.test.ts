@@ -4,6 +4,7 @@ import { successorIdOf, type Task, toInstant } from '@baton/domain';
 import { startTestServer } from '@baton/server/testing';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 
+import { draftKey } from '../device/device';
 import * as data from '../index';
 import { startCompany, type TestDevice, until } from '../testing/testDevice';
 
@@ -124,6 +125,19 @@ test("one person's outbox and cache do not reach the next person on the device",
   expect(titlesOn(petr)).toEqual([]);
   expect(petr.cacheDisk.keys()).toEqual([]);
   expect(titlesOn(alena)).toEqual(['Private']);
+});
+
+test('erasing an account leaves none of its unsent or half-typed text on the device', async () => {
+  const { outboxStorage, settingsStorage } = petr.services;
+  petr.network.cut();
+  petr.create('Queued');
+  settingsStorage.set(draftKey(petr.userId, 'capture'), '"Half a sent"');
+  settingsStorage.set(draftKey(alena.userId, 'capture'), '"Not his"');
+  await petr.dispatch(data.eraseAccount(petr.userId));
+
+  expect(petr.select(data.selectUser)).toBeNull();
+  expect(outboxStorage.keys()).toEqual([]);
+  await until(() => expect(settingsStorage.keys()).toEqual([draftKey(alena.userId, 'capture')]));
 });
 
 test('edits of different fields both survive, and the later editor is told', async () => {

@@ -73,6 +73,9 @@ export async function startTestDevice(serverUrl: string) {
     call,
     restart,
     companyLoaded,
+    get store() {
+      return store;
+    },
     get dispatch() {
       return store.dispatch;
     },
