@@ -72,6 +72,7 @@ const ACCESS: Record<string, Row> = {
   'DELETE /me/devices/{id}': ['owner only'],
   'POST /me/device-links': ['signed in'],
   'POST /me/recovery-code': ['signed in'],
+  'GET /me/subscriptions': ['signed in'],
   'GET /companies': ['signed in'],
   'POST /companies': [
     'signed in',

@@ -2,6 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+import { type PriceList } from '@baton/domain';
+
 import { type ServerContext } from '../context';
 import { buildServer } from '../server';
 import { createScratchDatabase } from './scratchDatabase';
@@ -21,6 +23,7 @@ export async function startTestServer(
     webDir?: string;
     rateLimit?: boolean;
     trustedProxies?: string[];
+    priceList?: PriceList;
   } = {},
 ): Promise<TestServer> {
   let now = options.now;
@@ -35,6 +38,7 @@ export async function startTestServer(
       dataDir,
       databaseUrl: database?.url,
       trustedProxies: options.trustedProxies,
+      priceList: options.priceList,
       publicUrl: null,
       webDir: options.webDir ? resolve(options.webDir) : null,
       rateLimit: options.rateLimit ?? false,

@@ -1,6 +1,7 @@
 import { DAY_MS, type Instant } from '../time/zones';
 import { type CompanySubscription } from './companyFields';
 import { type Subscription } from './fold';
+import { type Plan } from './plans';
 
 export const GRACE_DAYS = 16;
 
@@ -17,6 +18,11 @@ export function hasAccess(subscription: Subscription, now: number): boolean {
 
 export function willRenew(subscription: Subscription): boolean {
   return subscription.autoRenews && subscription.graceUntil === null;
+}
+
+/** The plan that is running, or null in a trial, under an override and after the end. */
+export function livePlanOf(subscription: Subscription, now: number): Plan | null {
+  return willRenew(subscription) || hasAccess(subscription, now) ? subscription.plan : null;
 }
 
 /** What the company may do at this moment. Renewals that have come due must be in the log. */

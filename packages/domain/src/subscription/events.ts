@@ -16,7 +16,9 @@ const billingFactSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('change_booked'), ...order }),
   z.object({ type: z.literal('renewal_failed'), graceUntil: instantSchema }),
   z.object({ type: z.literal('recovered'), ...paidPeriod, cycleStart: instantSchema }),
-  z.object({ type: z.enum(['cancelled', 'resumed', 'refunded', 'declined']) }),
+  // Whoever turns renewal on is who pays for it.
+  z.object({ type: z.literal('resumed'), buyerId: z.string().optional() }),
+  z.object({ type: z.enum(['cancelled', 'refunded', 'approved', 'declined']) }),
   z.object({
     type: z.literal('overridden'),
     status: companySubscriptionSchema.shape.subscriptionStatus,

@@ -4,7 +4,7 @@ import { instantSchema } from '../schemas/fields';
 import { DAY_MS, type Instant, toInstant } from '../time/zones';
 import { TRIAL_DAYS } from './companyFields';
 import { type BillingEvent } from './events';
-import { isSamePlan, planSchema } from './plans';
+import { isSamePlan, type Plan, planSchema } from './plans';
 
 export const subscriptionSchema = z.object({
   isTrial: z.boolean(),
@@ -19,7 +19,9 @@ export const subscriptionSchema = z.object({
   plan: planSchema.nullable(),
   bookedPlan: planSchema.nullable(),
   buyerId: z.string().nullable(),
-  pendingOrder: z.object({ plan: planSchema, buyerId: z.string() }).nullable(),
+  pendingOrder: z
+    .object({ plan: planSchema, buyerId: z.string(), placedAt: instantSchema })
+    .nullable(),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
@@ -38,10 +40,30 @@ function unpaidPeriod(start: Instant, end: Instant, isTrial: boolean): Subscript
   };
 }
 
+/** A period that is paid late still starts where the last one ended, unless the cycle restarted. */
+function paidUpTo(
+  before: Subscription,
+  plan: Plan,
+  paidUntil: Instant,
+  cycleStart: Instant,
+): Subscription {
+  const nextStart = cycleStart > before.periodEnd ? cycleStart : before.periodEnd;
+  return {
+    ...before,
+    periodStart: paidUntil === before.periodEnd ? before.periodStart : nextStart,
+    periodEnd: paidUntil,
+    cycleStart,
+    graceUntil: null,
+    plan,
+    bookedPlan: isSamePlan(plan, before.bookedPlan) ? null : before.bookedPlan,
+  };
+}
+
 function applyEvent(before: Subscription, { at, fact }: BillingEvent): Subscription {
   switch (fact.type) {
     case 'purchase_pending':
-      return { ...before, pendingOrder: { plan: fact.plan, buyerId: fact.buyerId } };
+      return { ...before, pendingOrder: { plan: fact.plan, buyerId: fact.buyerId, placedAt: at } };
+    case 'approved':
     case 'declined':
       return { ...before, pendingOrder: null };
     case 'purchased':
@@ -52,16 +74,9 @@ function applyEvent(before: Subscription, { at, fact }: BillingEvent): Subscript
         buyerId: fact.buyerId,
       };
     case 'renewed':
+      return paidUpTo(before, fact.plan, fact.paidUntil, before.cycleStart);
     case 'recovered':
-      return {
-        ...before,
-        periodStart: at,
-        periodEnd: fact.paidUntil,
-        cycleStart: fact.type === 'recovered' ? fact.cycleStart : before.cycleStart,
-        graceUntil: null,
-        plan: fact.plan,
-        bookedPlan: isSamePlan(fact.plan, before.bookedPlan) ? null : before.bookedPlan,
-      };
+      return paidUpTo(before, fact.plan, fact.paidUntil, fact.cycleStart);
     case 'changed':
       return {
         ...before,
@@ -81,7 +96,7 @@ function applyEvent(before: Subscription, { at, fact }: BillingEvent): Subscript
     case 'cancelled':
       return { ...before, autoRenews: false };
     case 'resumed':
-      return { ...before, autoRenews: true };
+      return { ...before, autoRenews: true, buyerId: fact.buyerId ?? before.buyerId };
     case 'renewal_failed':
       return { ...before, graceUntil: fact.graceUntil };
     case 'refunded':

@@ -16,6 +16,10 @@ export const planSchema = z.object({
 export type Plan = z.infer<typeof planSchema>;
 
 const priceSchema = z.number().nonnegative();
+const linkSchema = z
+  .url({ protocol: /^https?$/ })
+  .nullable()
+  .default(null);
 
 export const packSchema = z.object({
   seats: planSchema.shape.seats,
@@ -30,9 +34,13 @@ export const priceListSchema = z.object({
   packs: z
     .array(packSchema)
     .min(1)
+    .refine(
+      (packs) => new Set(packs.map(({ seats }) => seats)).size === packs.length,
+      'Two packs have the same number of seats.',
+    )
     .overwrite((packs) => [...packs].sort((a, b) => a.seats - b.seats)),
-  termsUrl: z.url().nullable().default(null),
-  privacyUrl: z.url().nullable().default(null),
+  termsUrl: linkSchema,
+  privacyUrl: linkSchema,
 });
 export type PriceList = z.infer<typeof priceListSchema>;
 
@@ -40,13 +48,21 @@ export function smallestPackFor(packs: readonly Pack[], seats: number): Pack | u
   return packs.find((pack) => pack.seats >= seats);
 }
 
+/** Undefined for a pack that is no longer sold. */
+export function priceOf({ seats, period }: Plan, { packs }: PriceList): number | undefined {
+  return packs.find((pack) => pack.seats === seats)?.[period];
+}
+
 export function isSamePlan(plan: Plan, other: Plan | null): boolean {
   return plan.seats === other?.seats && plan.period === other.period;
 }
 
-/** More seats start at once. Any other change waits for the renewal, so no paid time is lost. */
-export function startsAtOnce(wanted: Plan, current: Plan): boolean {
-  return wanted.seats > current.seats;
+/**
+ * The part of a wanted plan that starts at once: its added seats. Fewer seats and another billing
+ * period wait for the renewal, so that paid time is neither lost nor stretched.
+ */
+export function upgradeOf(wanted: Plan, current: Plan): Plan | null {
+  return wanted.seats > current.seats ? { seats: wanted.seats, period: current.period } : null;
 }
 
 const MONTHS_IN: Record<BillingPeriod, number> = { monthly: 1, yearly: 12 };

@@ -29,6 +29,10 @@ export const restoreResultSchema = z.object({
 });
 export type RestoreResult = z.infer<typeof restoreResultSchema>;
 
+/** The companies whose plan renews on one person's store account. */
+export const ownPlansSchema = z.array(z.object({ companyId: z.string(), companyName: z.string() }));
+export type OwnPlans = z.infer<typeof ownPlansSchema>;
+
 export const renewalChoiceSchema = z.object({ renews: z.boolean() });
 
 export const EXPORT_KINDS = ['tasks', 'time-entries'] as const;

@@ -2,19 +2,10 @@ import IconCheck from '@tabler/icons-react-native/IconCheck';
 import { type ReactNode } from 'react';
 
 import { Button, Notice } from '@/components/ui';
-import { api, selectMe, selectToday, useAppSelector, usePreference } from '@/data';
+import { selectMe, selectToday, useAppSelector, usePreference } from '@/data';
 import { errorKey, useT } from '@/i18n';
 
-const { useRequestSubscriptionMutation } = api.injectEndpoints({
-  endpoints: (build) => ({
-    requestSubscription: build.mutation<unknown, string>({
-      query: (companyId) => ({
-        method: 'POST',
-        url: `/companies/${companyId}/subscription/requests`,
-      }),
-    }),
-  }),
-});
+import { useRequestSubscriptionMutation } from './subscriptionApi';
 
 export function NotifyAdminsButton(): ReactNode {
   const t = useT();

@@ -1,51 +1,64 @@
-import { daysLeftUntil, endWarningOf, isAdmin } from '@baton/domain';
+import { dayAt, daysLeftUntil, endWarningOf, isAdmin, phaseOf } from '@baton/domain';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { Notice } from '@/components/ui';
 import {
-  type AppState,
   selectCompany,
+  selectIsOnline,
   selectMe,
-  selectNotifications,
   selectNow,
+  selectTimeZone,
   useAppSelector,
   usePreference,
 } from '@/data';
-import { useT } from '@/i18n';
+import { useFormat, useT } from '@/i18n';
 
-/** The company's row shows grace only as an end date, so the notification tells it apart. */
-function selectHasUnreadFailure(state: AppState): boolean {
-  if (selectCompany(state).subscriptionRenews) return false;
-  return [...selectNotifications(state).values()].some(
-    ({ topic, read }) => topic === 'renewal_failed' && !read,
+import { useBillingStatusQuery } from './subscriptionApi';
+
+function EndNotice({ end }: { end: string }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const me = useAppSelector(selectMe);
+  const company = useAppSelector(selectCompany);
+  const now = useAppSelector(selectNow);
+  const timeZone = useAppSelector(selectTimeZone);
+  const isOnline = useAppSelector(selectIsOnline);
+  const [dismissed, dismiss] = usePreference(`subscriptionNotice/${me.id}`, '');
+  // Every member reads the company's row, so it shows a failed payment only as an end date.
+  const { currentData: status } = useBillingStatusQuery(company.id, {
+    skip: !isOnline || company.subscriptionStatus !== 'active',
+  });
+  const hasFailed = status && phaseOf(status.subscription, now) === 'payment_problem';
+  const warning = endWarningOf(company, now) ?? (hasFailed ? 'renewal_failed' : null);
+  const noticeKey = `${warning}/${end}`;
+  if (!warning || dismissed === noticeKey) return null;
+
+  function message(): string {
+    if (warning === 'expired') return t('subscription.notice.expired');
+    if (!hasFailed) return t('subscription.notice.ending', { count: daysLeftUntil(end, now) });
+    const date = format.day(dayAt(Date.parse(end), timeZone), 'short');
+    return t('subscription.notice.renewalFailed', { date });
+  }
+
+  return (
+    <Notice
+      testID="subscription-notice"
+      tone={hasFailed ? 'danger' : 'warning'}
+      message={message()}
+      action={{
+        label: t(hasFailed ? 'subscription.notice.review' : 'subscription.notice.open'),
+        onPress: () => router.push('/subscription'),
+      }}
+      onDismiss={() => dismiss(noticeKey)}
+    />
   );
 }
 
 /** Tells an administrator what will stop. Once dismissed, it returns with the next warning. */
 export function SubscriptionNotice(): ReactNode {
-  const t = useT();
   const me = useAppSelector(selectMe);
-  const company = useAppSelector(selectCompany);
-  const now = useAppSelector(selectNow);
-  const [dismissed, dismiss] = usePreference(`subscriptionNotice/${me.id}`, '');
-  const hasUnreadFailure = useAppSelector(selectHasUnreadFailure);
-  const warning = endWarningOf(company, now) ?? (hasUnreadFailure ? 'renewal_failed' : null);
-  const end = company.subscriptionExpiresAt;
-  const noticeKey = `${warning}/${end}`;
-  if (!isAdmin(me) || !warning || !end || dismissed === noticeKey) return null;
-
-  return (
-    <Notice
-      testID="subscription-notice"
-      tone="warning"
-      message={
-        warning === 'expired'
-          ? t('subscription.notice.expired')
-          : t('subscription.notice.ending', { count: daysLeftUntil(end, now) })
-      }
-      action={{ label: t('subscription.notice.open'), onPress: () => router.push('/subscription') }}
-      onDismiss={() => dismiss(noticeKey)}
-    />
-  );
+  const { subscriptionRenews, subscriptionExpiresAt: end } = useAppSelector(selectCompany);
+  if (!isAdmin(me) || subscriptionRenews || !end) return null;
+  return <EndNotice key={end} end={end} />;
 }

@@ -1,9 +1,9 @@
-import { type BillingStatus, phaseOf } from '@baton/domain';
+import { type BillingStatus, livePlanOf } from '@baton/domain';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import { type ReactNode } from 'react';
 
 import { Button, Loading, Notice } from '@/components/ui';
-import { selectIsOnline, selectNow, useAppSelector } from '@/data';
+import { selectIsOnline, selectMe, selectNow, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
 import { CurrentPlan } from './CurrentPlan';
@@ -18,28 +18,30 @@ import { type Billing, useBilling } from './useBilling';
 function PlanSections({ billing, status }: { billing: Billing; status: BillingStatus }): ReactNode {
   const t = useT();
   const { subscription, mayManage } = status;
-  const phase = phaseOf(subscription, useAppSelector(selectNow));
-  const current = phase === 'expired' ? null : subscription.plan;
-  const mayChange = mayManage && phase !== 'pending';
-  const renewal = current && mayChange && (
+  const { autoRenews, bookedPlan, buyerId, graceUntil, pendingOrder } = subscription;
+  const me = useAppSelector(selectMe);
+  const current = livePlanOf(subscription, useAppSelector(selectNow));
+  const mayOrder = mayManage && !pendingOrder;
+  const isUnpaid = current !== null && graceUntil !== null;
+  const isOrphaned = current !== null && mayManage && autoRenews && buyerId !== me.userId;
+  const renewal = current && mayManage && (
     <RenewalButton billing={billing} subscription={subscription} />
   );
 
   return (
     <>
-      {phase === 'ending' && renewal}
-      {phase === 'payment_problem' && current && mayManage && (
+      {isOrphaned && <Notice tone="warning" message={t('subscription.current.buyerGone')} />}
+      {(isUnpaid || isOrphaned) && mayOrder && (
         <Button
-          label={t('subscription.actions.retryPayment')}
+          label={t(`subscription.actions.${isUnpaid ? 'retryPayment' : 'takeOver'}`)}
           disabled={!billing.canAct}
-          onPress={() => billing.subscribe(subscription.bookedPlan ?? current)}
+          onPress={() => billing.subscribe(bookedPlan ?? current)}
         />
       )}
+      {!autoRenews && !isUnpaid && renewal}
       {current && <CurrentPlan plan={current} status={status} />}
-      {mayChange && phase !== 'payment_problem' && (
-        <PlanChooser billing={billing} status={status} current={current} />
-      )}
-      {phase !== 'ending' && renewal}
+      {mayOrder && !isUnpaid && <PlanChooser billing={billing} status={status} current={current} />}
+      {autoRenews && renewal}
       <StoreFooter billing={billing} priceList={status.priceList} />
       <History events={status.history} />
     </>
@@ -66,6 +68,7 @@ export function AdminView(): ReactNode {
       {isOnline && !hasLoadFailed && !status && <Loading />}
       {status && <PlanSections billing={billing} status={status} />}
       <DataExport />
+      {billing.storeSheet}
     </>
   );
 }

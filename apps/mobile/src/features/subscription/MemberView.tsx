@@ -2,7 +2,7 @@ import { isAdmin } from '@baton/domain';
 import { type ReactNode } from 'react';
 
 import { NotifyAdminsButton } from '@/components/task/NotifyAdminsButton';
-import { Group, ListRow, Notice } from '@/components/ui';
+import { Avatar, Group, ListRow, Notice } from '@/components/ui';
 import { selectIsExpired, selectMembers, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
@@ -18,7 +18,11 @@ export function MemberView(): ReactNode {
       <Notice message={t('subscription.managed')} />
       <Group caption={t('subscription.administrators')}>
         {admins.map(({ userId, displayName }) => (
-          <ListRow key={userId} label={displayName} />
+          <ListRow
+            key={userId}
+            label={displayName}
+            leading={<Avatar id={userId} name={displayName} />}
+          />
         ))}
       </Group>
       {isExpired && <NotifyAdminsButton />}

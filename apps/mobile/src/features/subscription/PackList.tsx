@@ -6,7 +6,7 @@ import { Group, ListRow } from '@/components/ui';
 import { useT } from '@/i18n';
 import { sizes } from '@/theme';
 
-import { packsAround } from './offer';
+import { packsAround } from './packs';
 import { usePlanWords } from './usePlanWords';
 
 interface Props {

@@ -1,17 +1,23 @@
-import { type BillingStatus, type Plan, smallestPackFor } from '@baton/domain';
+import {
+  type BillingStatus,
+  isSamePlan,
+  offerFor,
+  type Plan,
+  smallestPackFor,
+} from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Group, ListRow, SegmentedControl, Text } from '@/components/ui';
+import { Button, SegmentedControl, Text } from '@/components/ui';
 import { selectMembers, selectNow, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { freeMonthsOf, offerFor } from './offer';
+import { OfferSummary } from './OfferSummary';
 import { PackList } from './PackList';
+import { freeMonthsOf } from './packs';
 import { SeatsRow } from './SeatsRow';
 import { type Billing } from './useBilling';
-import { usePlanWords } from './usePlanWords';
 
 interface Props {
   billing: Billing;
@@ -25,7 +31,6 @@ export function PlanChooser({
   current,
 }: Props): ReactNode {
   const t = useT();
-  const words = usePlanWords();
   const memberCount = useAppSelector(selectMembers).size;
   const now = useAppSelector(selectNow);
   const [picked, pick] = useState<Plan | null>(null);
@@ -33,11 +38,10 @@ export function PlanChooser({
     subscription.bookedPlan ??
     current ?? { seats: 1, period: 'monthly' };
   const seatsNeeded = Math.max(wanted.seats, memberCount);
-  const chosen = {
-    ...wanted,
-    seats: smallestPackFor(priceList.packs, seatsNeeded)?.seats ?? seatsNeeded,
-  };
-  const offer = offerFor(chosen, current, subscription, now);
+  const pack = smallestPackFor(priceList.packs, seatsNeeded);
+  const chosen = { ...wanted, seats: pack?.seats ?? seatsNeeded };
+  const isAgreed = current && isSamePlan(chosen, subscription.bookedPlan ?? current);
+  const offer = pack && !isAgreed && offerFor(chosen, { subscription, priceList }, now);
   const freeMonths = freeMonthsOf(priceList.packs);
   const yearly =
     freeMonths > 0
@@ -71,17 +75,13 @@ export function PlanChooser({
       </View>
       {offer && (
         <>
-          <Group caption={t('subscription.summary.caption')}>
+          <OfferSummary
+            offer={offer}
+            priceList={priceList}
+            caption={t('subscription.summary.caption')}
+          >
             <SeatsRow limit={chosen.seats} />
-            <ListRow
-              label={t('subscription.summary.starts')}
-              value={offer.startsAt ? words.date(offer.startsAt) : t('common.today')}
-            />
-            <ListRow
-              label={t('subscription.summary.renews')}
-              value={t('subscription.summary.untilCancelled', { date: words.date(offer.renewsAt) })}
-            />
-          </Group>
+          </OfferSummary>
           <Button
             label={t(`subscription.actions.${offer.action}`)}
             disabled={!billing.canAct}

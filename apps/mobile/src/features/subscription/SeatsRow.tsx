@@ -1,11 +1,12 @@
 import { isInviteOpen } from '@baton/domain';
+import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui';
 import { selectInvites, selectMembers, selectNow, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
-export function SeatsRow({ limit, onPress }: { limit: number; onPress?: () => void }): ReactNode {
+export function SeatsRow({ limit }: { limit: number }): ReactNode {
   const t = useT();
   const used = useAppSelector(selectMembers).size;
   const invites = useAppSelector(selectInvites);
@@ -16,7 +17,7 @@ export function SeatsRow({ limit, onPress }: { limit: number; onPress?: () => vo
     <ListRow
       label={t('subscription.summary.seatsInUse')}
       value={count ? t('subscription.summary.withInvited', { seats, count }) : seats}
-      onPress={onPress}
+      onPress={() => router.push('/team')}
     />
   );
 }

@@ -53,6 +53,8 @@ export function StateCard({ subscription }: { subscription?: Subscription }): Re
   // A pending order changes nothing yet, so the badge still tells where the company stands.
   const badge = badgeOf(phase === 'pending' ? publicPhaseOf(company, now) : phase, daysLeft);
   const comingPlan = subscription?.pendingOrder?.plan ?? subscription?.bookedPlan;
+  // The company's row does not tell a cancelled plan from a failed payment, so name neither.
+  const explained = !subscription && phase === 'ending' ? 'trial' : phase;
   const title = t(`subscription.state.${phase}`, { count: daysLeft });
 
   return (
@@ -68,10 +70,11 @@ export function StateCard({ subscription }: { subscription?: Subscription }): Re
           label={t('subscription.periodUsed')}
           value={now - start}
           max={Date.parse(end) - start}
+          color={phase === 'payment_problem' ? 'danger' : 'accent'}
         />
       )}
       <Text variant="detail" color="textMuted">
-        {t(`subscription.explain.${phase}`, {
+        {t(`subscription.explain.${explained}`, {
           date,
           plan: comingPlan ? words.plan(comingPlan) : '',
         })}

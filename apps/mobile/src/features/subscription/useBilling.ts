@@ -1,8 +1,9 @@
 import { type BillingStatus, type Plan } from '@baton/domain';
-import { useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { useToast } from '@/components/ui';
 import {
+  failureCodeOf,
   refresh,
   selectCompany,
   selectIsOnline,
@@ -30,6 +31,7 @@ export interface Billing {
   status: BillingStatus | null;
   hasLoadFailed: boolean;
   takesPayment: boolean;
+  storeSheet: ReactNode;
   /** False offline, and while another action runs. */
   canAct: boolean;
   reload(): void;
@@ -42,7 +44,7 @@ export function useBilling(): Billing {
   const t = useT();
   const toast = useToast();
   const dispatch = useAppDispatch();
-  const service = useBillingService();
+  const { service, storeSheet } = useBillingService();
   const company = useAppSelector(selectCompany);
   const isOnline = useAppSelector(selectIsOnline);
   const minute = useAppSelector(selectNow);
@@ -77,7 +79,11 @@ export function useBilling(): Billing {
     await action().then(
       (outcome) =>
         toast({ message: t(`subscription.outcome.${outcome}`), tone: OUTCOME_TONES[outcome] }),
-      (error: unknown) => toast({ message: t(errorKey(error)), tone: 'danger' }),
+      (error: unknown) => {
+        const isUnanswered = failureCodeOf(error) === 'offline';
+        const reason = isUnanswered ? 'subscription.outcome.no_answer' : errorKey(error);
+        toast({ message: t(reason), tone: 'danger' });
+      },
     );
     isRunning.current = false;
     setBusy(false);
@@ -90,6 +96,7 @@ export function useBilling(): Billing {
     status,
     hasLoadFailed,
     takesPayment: service.takesPayment,
+    storeSheet,
     canAct: isOnline && !isBusy,
     reload,
     subscribe: ({ seats, period }) => run(() => service.subscribe(seats, period)),

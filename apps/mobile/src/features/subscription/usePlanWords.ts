@@ -1,10 +1,8 @@
-import { dayAt, type Instant, type Plan, type PriceList } from '@baton/domain';
+import { dayAt, type Instant, type Plan, type PriceList, priceOf } from '@baton/domain';
 import { useMemo } from 'react';
 
 import { selectTimeZone, selectToday, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
-
-import { priceOf } from './offer';
 
 interface PlanWords {
   seats(count: number): string;

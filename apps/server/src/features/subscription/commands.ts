@@ -2,7 +2,9 @@ import { type Company, companySubscriptionSchema, TRIAL_DAYS } from '@baton/doma
 import { Argument, type Command, InvalidArgumentError } from 'commander';
 
 import { type ServerContext } from '../../context';
+import { findCompany } from '../../db/records';
 import { toRecord } from '../../db/rows';
+import { type Transaction } from '../../db/transaction';
 import { type ChargeAnswer } from './localStore';
 import {
   answerNextCharge,
@@ -26,6 +28,17 @@ function parseDays(text: string): number {
 }
 
 export function addSubscriptionCommands(program: Command, withContext: WithContext): void {
+  const changeCompany = (
+    id: string,
+    change: (transaction: Transaction) => Promise<Company>,
+  ): Promise<void> =>
+    withContext(async ({ db, commit }) => {
+      if (!(await findCompany(db, id))) {
+        throw new Error(`No company has the id ${JSON.stringify(id)}. "companies" lists them.`);
+      }
+      printCompany(await commit(change));
+    });
+
   program
     .command('companies')
     .description('list every company with its subscription')
@@ -45,11 +58,7 @@ export function addSubscriptionCommands(program: Command, withContext: WithConte
     )
     .option('--days <days>', 'how long a trial or active status lasts', parseDays, TRIAL_DAYS)
     .action((id: string, status: Company['subscriptionStatus'], { days }: { days: number }) =>
-      withContext(async ({ commit }) => {
-        printCompany(
-          await commit((transaction) => overrideSubscription(transaction, id, status, days)),
-        );
-      }),
+      changeCompany(id, (transaction) => overrideSubscription(transaction, id, status, days)),
     );
 
   program
@@ -57,9 +66,7 @@ export function addSubscriptionCommands(program: Command, withContext: WithConte
     .description("make the local store decline or hold the company's next purchase")
     .addArgument(new Argument('<answer>').choices(['declined', 'pending']))
     .action((id: string, answer: ChargeAnswer) =>
-      withContext(({ commit }) =>
-        commit((transaction) => answerNextCharge(transaction, id, answer)),
-      ),
+      changeCompany(id, (transaction) => answerNextCharge(transaction, id, answer)),
     );
 
   program
@@ -67,8 +74,6 @@ export function addSubscriptionCommands(program: Command, withContext: WithConte
     .description('feed the local store an event')
     .addArgument(new Argument('<event>').choices(Object.keys(STORE_EVENTS)))
     .action((id: string, event: StoreEvent) =>
-      withContext(async ({ commit }) => {
-        printCompany(await commit((transaction) => feedStoreEvent(transaction, id, event)));
-      }),
+      changeCompany(id, (transaction) => feedStoreEvent(transaction, id, event)),
     );
 }

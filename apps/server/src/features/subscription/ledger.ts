@@ -12,7 +12,7 @@ import {
 import { type Database } from '../../db/database';
 import { requireCompany } from '../../db/records';
 import { type Transaction } from '../../db/transaction';
-import { dueRenewal } from './localStore';
+import { dueEvent } from './localStore';
 import { warnOfEnd } from './warnings';
 
 export interface Ledger {
@@ -64,9 +64,9 @@ async function project(transaction: Transaction, ledger: Ledger): Promise<Ledger
 export async function settleLedger(transaction: Transaction, companyId: string): Promise<Ledger> {
   let ledger = await readLedger(transaction.db, companyId);
   for (;;) {
-    const renewal = dueRenewal(ledger.subscription, transaction.now);
-    if (!renewal) return project(transaction, ledger);
-    ledger = await append(transaction.db, ledger, renewal);
+    const due = dueEvent(ledger.subscription, transaction.now);
+    if (!due) return project(transaction, ledger);
+    ledger = await append(transaction.db, ledger, due);
   }
 }
 

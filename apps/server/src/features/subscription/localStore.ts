@@ -5,27 +5,25 @@ import {
   GRACE_DAYS,
   hasAccess,
   isSamePlan,
+  livePlanOf,
   periodEnd,
   type Plan,
   type PurchaseResult,
-  startsAtOnce,
   type Subscription,
   toInstant,
+  upgradeOf,
   willRenew,
 } from '@baton/domain';
 
 // The local store's decisions. It takes no payment; in all else it acts as an app store does.
 
 const PAYMENT_RETRY_DAYS = 60;
+const PENDING_ORDER_DAYS = 3;
 
 export type Order = { plan: Plan; buyerId: string };
 
 /** What the operator has told the store to answer to the next charge. */
 export type ChargeAnswer = 'declined' | 'pending';
-
-export function ownsLivePlan(subscription: Subscription, now: number): boolean {
-  return subscription.plan !== null && (willRenew(subscription) || hasAccess(subscription, now));
-}
 
 function nextPeriod(subscription: Subscription, plan: Plan): { plan: Plan; paidUntil: string } {
   const next = subscription.bookedPlan ?? plan;
@@ -33,17 +31,29 @@ function nextPeriod(subscription: Subscription, plan: Plan): { plan: Plan; paidU
   return { plan: next, paidUntil };
 }
 
-/** The next renewal, dated when it fell due and not when it was noticed. */
-export function dueRenewal(
-  subscription: Subscription,
-  now: number,
-): Omit<BillingEvent, 'sequence'> | null {
+type DatedFact = Omit<BillingEvent, 'sequence'>;
+
+function dueRenewal(subscription: Subscription, now: number): DatedFact | null {
   const { plan } = subscription;
   if (!plan || !willRenew(subscription) || hasAccess(subscription, now)) return null;
   return {
     at: subscription.periodEnd,
     fact: { type: 'renewed', ...nextPeriod(subscription, plan) },
   };
+}
+
+/** An order that nobody approves must not block other purchases for ever. */
+function lapsedOrder({ pendingOrder }: Subscription, now: number): DatedFact | null {
+  if (!pendingOrder) return null;
+  const lapse = Date.parse(pendingOrder.placedAt) + PENDING_ORDER_DAYS * DAY_MS;
+  return now < lapse ? null : { at: toInstant(lapse), fact: { type: 'declined' } };
+}
+
+/** The next thing that time alone has brought, dated when it fell due and not when it was noticed. */
+export function dueEvent(subscription: Subscription, now: number): DatedFact | undefined {
+  return [dueRenewal(subscription, now), lapsedOrder(subscription, now)]
+    .filter((event) => event !== null)
+    .sort((a, b) => a.at.localeCompare(b.at))[0];
 }
 
 /** Grace follows the paid time, so a failure reported early takes none of it. */
@@ -69,22 +79,33 @@ export function recovery(subscription: Subscription, now: number): BillingFact |
 
 export type Sale = PurchaseResult & { facts: BillingFact[] };
 
-/** What an order leads to when its payment goes through. */
-export function sell(subscription: Subscription, order: Order, now: number): Sale {
-  const current = subscription.plan;
-  if (!current || !ownsLivePlan(subscription, now)) {
-    const paidUntil = periodEnd(order.plan.period, toInstant(now));
-    return { outcome: 'purchased', facts: [{ type: 'purchased', ...order, paidUntil }] };
+/** What must change for a running plan to renew as ordered, on the orderer's account. */
+function changesFor(subscription: Subscription, current: Plan, order: Order): BillingFact[] {
+  const booking: BillingFact = { type: 'change_booked', ...order };
+  const upgrade = upgradeOf(order.plan, current);
+  if (upgrade) {
+    const change: BillingFact = { type: 'changed', ...order, plan: upgrade };
+    return isSamePlan(upgrade, order.plan) ? [change] : [change, booking];
   }
-  const recovered = recovery({ ...subscription, autoRenews: true }, now);
-  const arrears = recovered ? [recovered] : [];
-  if (startsAtOnce(order.plan, current)) {
-    return { outcome: 'purchased', facts: [...arrears, { type: 'changed', ...order }] };
+  if (!isSamePlan(order.plan, subscription.bookedPlan ?? current)) return [booking];
+  const isAsOrdered = subscription.autoRenews && subscription.buyerId === order.buyerId;
+  return isAsOrdered ? [] : [{ type: 'resumed', buyerId: order.buyerId }];
+}
+
+/** What an order leads to when its payment goes through. Only "purchased" involves a charge. */
+export function sell(subscription: Subscription, { plan, buyerId }: Order, now: number): Sale {
+  const current = livePlanOf(subscription, now);
+  if (!current) {
+    const paidUntil = periodEnd(plan.period, toInstant(now));
+    return { outcome: 'purchased', facts: [{ type: 'purchased', plan, buyerId, paidUntil }] };
   }
-  if (isSamePlan(order.plan, subscription.bookedPlan ?? current) && subscription.autoRenews) {
-    return { outcome: recovered ? 'purchased' : 'already_owned', facts: arrears };
-  }
-  return { outcome: 'scheduled', facts: [...arrears, { type: 'change_booked', ...order }] };
+  const facts = changesFor(subscription, current, { plan, buyerId });
+  const upgrade = upgradeOf(plan, current);
+  const changed = { ...subscription, plan: upgrade ?? current, bookedPlan: plan, autoRenews: true };
+  const arrears = recovery(changed, now);
+  if (arrears) return { outcome: 'purchased', facts: [...facts, arrears] };
+  if (upgrade) return { outcome: 'purchased', facts };
+  return { outcome: facts.length > 0 ? 'scheduled' : 'already_owned', facts };
 }
 
 export function unpaidSale(answer: ChargeAnswer, order: Order): Sale {

@@ -27,13 +27,14 @@ export async function answerNextCharge(
   transaction: Transaction,
   companyId: string,
   answer: ChargeAnswer,
-): Promise<void> {
-  await settleLedger(transaction, companyId);
+): Promise<Company> {
+  const { company } = await settleLedger(transaction, companyId);
   await transaction.db
     .insertInto('chargeAnswers')
     .values({ companyId, answer })
     .onConflict((conflict) => conflict.column('companyId').doUpdateSet({ answer }))
     .execute();
+  return company;
 }
 
 const only = (fact: BillingFact | null): BillingFact[] | null => fact && [fact];
@@ -41,7 +42,10 @@ const only = (fact: BillingFact | null): BillingFact[] | null => fact && [fact];
 /** Each gives null when the subscription is in no state for it. */
 export const STORE_EVENTS = {
   approve: (subscription, now) =>
-    subscription.pendingOrder && sell(subscription, subscription.pendingOrder, now).facts,
+    subscription.pendingOrder && [
+      { type: 'approved' },
+      ...sell(subscription, subscription.pendingOrder, now).facts,
+    ],
   decline: ({ pendingOrder }) => pendingOrder && [{ type: 'declined' }],
   'fail-renewal': (subscription) => only(failedRenewal(subscription)),
   recover: (subscription, now) => only(recovery(subscription, now)),

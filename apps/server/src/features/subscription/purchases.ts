@@ -1,6 +1,8 @@
 import {
   type BillingStatus,
   isAdmin,
+  livePlanOf,
+  type OwnPlans,
   type Plan,
   type PriceList,
   type PurchaseResult,
@@ -9,11 +11,12 @@ import {
 } from '@baton/domain';
 
 import { findMember, requireAdmin } from '../../db/access';
+import { type Database } from '../../db/database';
 import { listRecords } from '../../db/records';
 import { type Transaction, type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
 import { type Ledger, readLedger, recordFacts, settleLedger } from './ledger';
-import { type ChargeAnswer, ownsLivePlan, sell, unpaidSale } from './localStore';
+import { type ChargeAnswer, sell, unpaidSale } from './localStore';
 
 async function openLedger(
   transaction: Transaction,
@@ -31,7 +34,7 @@ async function mayManage(
   userId: string,
 ): Promise<boolean> {
   const { buyerId } = subscription;
-  if (!buyerId || buyerId === userId || !ownsLivePlan(subscription, now)) return true;
+  if (!buyerId || buyerId === userId || !livePlanOf(subscription, now)) return true;
   const buyer = await findMember(db, company.id, buyerId);
   return !buyer || !isAdmin(buyer);
 }
@@ -73,13 +76,19 @@ export async function placeOrder(
   const ledger = await openLedger(write, companyId, buyerId);
   const pack = smallestPackFor(priceList.packs, wanted.seats);
   const members = await listRecords(write.db, 'members', { companyId });
-  if (!pack || pack.seats < members.length) throw new Refusal('pack_unavailable');
-  if (ledger.subscription.pendingOrder || !(await mayManage(write, ledger, buyerId))) {
+  const { subscription } = ledger;
+  // A company that has outgrown the pack it booked can still pay for it.
+  const agreed =
+    livePlanOf(subscription, write.now) && (subscription.bookedPlan ?? subscription.plan);
+  if (!pack || (pack.seats < members.length && pack.seats !== agreed?.seats)) {
+    throw new Refusal('pack_unavailable');
+  }
+  if (subscription.pendingOrder || !(await mayManage(write, ledger, buyerId))) {
     return { outcome: 'already_owned' };
   }
 
   const order = { plan: { seats: pack.seats, period: wanted.period }, buyerId };
-  const paidSale = sell(ledger.subscription, order, write.now);
+  const paidSale = sell(subscription, order, write.now);
   const answer = paidSale.outcome === 'purchased' && (await takeChargeAnswer(write, companyId));
   const { outcome, facts } = answer ? unpaidSale(answer, order) : paidSale;
   await recordFacts(write, ledger, facts);
@@ -89,27 +98,39 @@ export async function placeOrder(
 export async function setRenewal(write: Write, companyId: string, renews: boolean): Promise<void> {
   const { userId } = write.author;
   const ledger = await openLedger(write, companyId, userId);
-  if (!ownsLivePlan(ledger.subscription, write.now)) throw new Refusal('nothing_to_renew');
+  if (!livePlanOf(ledger.subscription, write.now)) throw new Refusal('nothing_to_renew');
   if (!(await mayManage(write, ledger, userId))) throw new Refusal('not_the_buyer');
   if (ledger.subscription.autoRenews === renews) return;
-  await recordFacts(write, ledger, [{ type: renews ? 'resumed' : 'cancelled' }]);
+  await recordFacts(write, ledger, [
+    renews ? { type: 'resumed', buyerId: userId } : { type: 'cancelled' },
+  ]);
 }
 
-/** Looks up what this person's store account owns. It records nothing. */
-export async function restorePurchases(write: Write, companyId: string): Promise<RestoreResult> {
-  const { userId } = write.author;
-  const isOwned = ({ subscription }: Ledger): boolean =>
-    subscription.buyerId === userId && ownsLivePlan(subscription, write.now);
-  if (isOwned(await openLedger(write, companyId, userId))) return { outcome: 'restored' };
-
-  const boughtFor = await write.db
+/** The running plans that are on this person's store account, in any company. */
+async function ledgersPaidBy(db: Database, userId: string, now: number): Promise<Ledger[]> {
+  const boughtFor = await db
     .selectFrom('billingEvents')
     .select('companyId')
     .distinct()
     .where('buyerId', '=', userId)
     .execute();
-  for (const other of boughtFor) {
-    if (isOwned(await readLedger(write.db, other.companyId))) return { outcome: 'other_company' };
-  }
-  return { outcome: 'nothing_found' };
+  const ledgers = await Promise.all(boughtFor.map(({ companyId }) => readLedger(db, companyId)));
+  return ledgers.filter(
+    ({ subscription }) => subscription.buyerId === userId && livePlanOf(subscription, now),
+  );
+}
+
+export async function listOwnPlans(db: Database, userId: string, now: number): Promise<OwnPlans> {
+  return (await ledgersPaidBy(db, userId, now))
+    .filter(({ subscription }) => subscription.autoRenews)
+    .map(({ company }) => ({ companyId: company.id, companyName: company.name }));
+}
+
+/** Looks up what this person's store account owns. It records nothing. */
+export async function restorePurchases(write: Write, companyId: string): Promise<RestoreResult> {
+  const { userId } = write.author;
+  await openLedger(write, companyId, userId);
+  const owned = await ledgersPaidBy(write.db, userId, write.now);
+  if (owned.some(({ company }) => company.id === companyId)) return { outcome: 'restored' };
+  return { outcome: owned.length > 0 ? 'other_company' : 'nothing_found' };
 }

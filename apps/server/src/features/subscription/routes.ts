@@ -2,6 +2,7 @@ import {
   billingStatusSchema,
   EXPORT_KINDS,
   orderSchema,
+  ownPlansSchema,
   purchaseResultSchema,
   renewalChoiceSchema,
   restoreResultSchema,
@@ -10,11 +11,18 @@ import * as z from 'zod';
 
 import { type ServerContext } from '../../context';
 import { requireAdmin } from '../../db/access';
+import { requireUser } from '../../db/records';
 import { type Api, idParams } from '../../http/api';
 import { runWrite } from '../../http/pipeline';
 import { exportCsv } from './csvExport';
 import { DEFAULT_PRICE_LIST } from './priceList';
-import { placeOrder, readBillingStatus, restorePurchases, setRenewal } from './purchases';
+import {
+  listOwnPlans,
+  placeOrder,
+  readBillingStatus,
+  restorePurchases,
+  setRenewal,
+} from './purchases';
 import { scheduleSubscriptionSweep } from './sweep';
 import { requestSubscription } from './warnings';
 
@@ -30,6 +38,10 @@ export function subscriptionRoutes(api: Api, context: ServerContext): void {
       context.commit((transaction) =>
         readBillingStatus(transaction, params.id, caller.userId, priceList),
       ),
+  );
+
+  api.get('/me/subscriptions', { schema: { response: { 200: ownPlansSchema } } }, ({ caller }) =>
+    listOwnPlans(context.db, caller.userId, context.clock()),
   );
 
   api.post(
@@ -64,7 +76,12 @@ export function subscriptionRoutes(api: Api, context: ServerContext): void {
     { schema: { params: idParams.extend({ kind: z.enum(EXPORT_KINDS) }) } },
     async ({ params: { id, kind }, caller }, reply) => {
       await requireAdmin(context.db, id, caller.userId);
-      const csv = await exportCsv(context.db, id, kind);
+      const csv = await exportCsv(
+        context.db,
+        id,
+        kind,
+        await requireUser(context.db, caller.userId),
+      );
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="${kind}.csv"`)

@@ -12,6 +12,10 @@ export async function sweepSubscriptions({ db, clock, commit }: ServerContext): 
     .select('id')
     .where('subscriptionStatus', '!=', 'expired')
     .where('subscriptionExpiresAt', '<=', toInstant(clock() + FIRST_WARNING_DAYS * DAY_MS))
+    // A plan that renews needs no warning, only its renewal.
+    .where((where) =>
+      where('subscriptionRenews', '=', 0).or('subscriptionExpiresAt', '<=', toInstant(clock())),
+    )
     .execute();
   for (const { id } of nearTheirEnd) {
     await commit(async (transaction) => {

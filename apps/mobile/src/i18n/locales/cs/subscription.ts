@@ -24,6 +24,8 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Předplatné skončilo. Nové úkoly a pozvánky jsou pozastaveny.',
     open: 'Zobrazit tarify',
+    renewalFailed: 'Obnovení se nezdařilo. Nové úkoly a pozvánky se %{date} pozastaví.',
+    review: 'Vyřešit',
   },
   state: {
     trial: {
@@ -80,12 +82,19 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Začíná',
     renews: 'Obnoví se',
     untilCancelled: '%{date}, do zrušení',
+    dueToday: 'Dnes zaplatíte',
+    prorated: 'Dnes platíte jen rozdíl za zbytek tohoto období.',
+    terms:
+      'Další platba: %{price}, dne %{date}. Obnovuje se automaticky až do zrušení a zaplacené období vždy zůstává.',
   },
   current: {
     caption: 'Váš tarif',
     buyer: 'Kupující',
     seatsFull: 'Všechna místa jsou obsazena. Přidejte další, aby se pozvaní mohli připojit.',
     buyerOnly: 'Tarif má na svém účtu v obchodě %{name}. Nikdo jiný ho nemůže změnit ani zrušit.',
+    buyerGone: 'Kupující už není správcem, ale tarif se dál obnovuje na účtu této osoby.',
+    bookedTooSmall:
+      'Naplánovaný tarif má méně míst, než je ve firmě lidí. Nikdo nebude odebrán, ale po změně se nikdo nový nepřipojí.',
   },
   actions: {
     subscribe: 'Předplatit',
@@ -95,6 +104,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Zopakovat platbu',
     cancel: 'Zrušit předplatné',
     resume: 'Obnovit předplatné',
+    takeOver: 'Převzít tarif',
   },
   cancelSheet: {
     title: 'Zrušit předplatné?',
@@ -119,6 +129,7 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Váš nákup patří jiné firmě a zůstává u ní.',
     renewal_off: 'Obnovování je vypnuto. Zaplacené období zůstává.',
     renewal_on: 'Obnovování je opět zapnuto.',
+    no_answer: 'Obchod neodpověděl. Pokud vše proběhlo, uvidíte to zde a dvakrát platit nebudete.',
   },
   history: {
     caption: 'Historie',
@@ -134,6 +145,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Peníze vráceny',
     declined: 'Nákup zamítnut',
     overridden: 'Nastaveno provozovatelem',
+    approved: 'Nákup schválen',
+  },
+  renewalWarning: {
+    own: 'Předplatné, které platíte za firmu %{company}, se bude dál obnovovat na vašem účtu v obchodě. Nechcete-li platit, nechte ho nejdřív zrušit. Zaplacené období firmě zůstane.',
+    other:
+      'Předplatné platí %{name}. Bude se dál obnovovat na účtu této osoby, dokud ho správce nezruší nebo nepřevezme. Zaplacené období firmě zůstane.',
   },
   export: {
     caption: 'Vaše data',

@@ -23,6 +23,9 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Das Abo ist beendet. Neue Aufgaben und Einladungen sind pausiert.',
     open: 'Tarife ansehen',
+    renewalFailed:
+      'Die Verlängerung ist fehlgeschlagen. Neue Aufgaben und Einladungen pausieren am %{date}.',
+    review: 'Prüfen',
   },
   state: {
     trial: { one: 'Testphase · noch %{count} Tag', other: 'Testphase · noch %{count} Tage' },
@@ -70,6 +73,10 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Beginn',
     renews: 'Verlängerung',
     untilCancelled: '%{date}, bis zur Kündigung',
+    dueToday: 'Heute fällig',
+    prorated: 'Heute zahlen Sie nur die Differenz für den Rest dieses Zeitraums.',
+    terms:
+      'Nächste Zahlung: %{price}, am %{date}. Das Abo verlängert sich automatisch bis zur Kündigung, bezahlte Zeit bleibt immer erhalten.',
   },
   current: {
     caption: 'Ihr Tarif',
@@ -78,6 +85,10 @@ export const subscription: Catalogue['subscription'] = {
       'Alle Plätze sind belegt. Fügen Sie Plätze hinzu, damit Eingeladene beitreten können.',
     buyerOnly:
       'Der Tarif läuft über das Store-Konto von %{name}. Nur diese Person kann ihn ändern oder kündigen.',
+    buyerGone:
+      'Wer den Tarif gekauft hat, ist nicht mehr Administrator. Er verlängert sich aber weiter über das Store-Konto dieser Person.',
+    bookedTooSmall:
+      'Das gebuchte Paket ist kleiner als die Firma. Niemand wird entfernt, aber ab dem Wechsel kann niemand mehr beitreten.',
   },
   actions: {
     subscribe: 'Abonnieren',
@@ -87,6 +98,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Zahlung wiederholen',
     cancel: 'Abo kündigen',
     resume: 'Abo fortsetzen',
+    takeOver: 'Tarif übernehmen',
   },
   cancelSheet: {
     title: 'Abo kündigen?',
@@ -111,6 +123,8 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Ihr Kauf gehört zu einer anderen Firma und bleibt dort.',
     renewal_off: 'Die Verlängerung ist aus. Die bezahlte Zeit bleibt.',
     renewal_on: 'Die Verlängerung ist wieder an.',
+    no_answer:
+      'Der Store hat nicht geantwortet. Falls es geklappt hat, erscheint es hier, und Sie zahlen nicht doppelt.',
   },
   history: {
     caption: 'Verlauf',
@@ -126,6 +140,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Erstattet',
     declined: 'Kauf abgelehnt',
     overridden: 'Vom Betreiber festgelegt',
+    approved: 'Kauf genehmigt',
+  },
+  renewalWarning: {
+    own: 'Das Abo, das Sie für %{company} gekauft haben, verlängert sich weiter über Ihr Store-Konto. Lassen Sie es zuerst kündigen, wenn Sie nicht weiter zahlen möchten. Die bezahlte Zeit bleibt der Firma.',
+    other:
+      '%{name} zahlt das Abo. Es verlängert sich weiter über das Store-Konto dieser Person, bis ein Administrator es kündigt oder übernimmt. Die bezahlte Zeit bleibt der Firma.',
   },
   export: {
     caption: 'Ihre Daten',

@@ -21,6 +21,8 @@ export const subscription = {
     },
     expired: 'The subscription has ended. New tasks and invitations are paused.',
     open: 'See plans',
+    renewalFailed: 'The renewal failed. New tasks and invitations pause on %{date}.',
+    review: 'Review',
   },
   state: {
     trial: { one: 'Trial · %{count} day left', other: 'Trial · %{count} days left' },
@@ -62,12 +64,20 @@ export const subscription = {
     starts: 'Starts',
     renews: 'Renews',
     untilCancelled: '%{date}, until cancelled',
+    dueToday: 'Due today',
+    prorated: 'Today you pay only the difference for the rest of this period.',
+    terms:
+      'Next payment: %{price}, on %{date}. It renews automatically until you cancel, and paid time always stays.',
   },
   current: {
     caption: 'Your plan',
     buyer: 'Bought by',
     seatsFull: 'Every seat is taken. Add seats so that invited colleagues can join.',
     buyerOnly: 'The plan is on the store account of %{name}, who alone can change or cancel it.',
+    buyerGone:
+      'The buyer is no longer an administrator, but the plan still renews on their store account.',
+    bookedTooSmall:
+      'The booked pack is smaller than the company. Nobody is removed, but once it starts nobody new can join.',
   },
   actions: {
     subscribe: 'Subscribe',
@@ -77,6 +87,7 @@ export const subscription = {
     retryPayment: 'Retry the payment',
     cancel: 'Cancel subscription',
     resume: 'Resume subscription',
+    takeOver: 'Take over the plan',
   },
   cancelSheet: {
     title: 'Cancel the subscription?',
@@ -101,6 +112,8 @@ export const subscription = {
     other_company: 'Your purchase belongs to another company, and it stays there.',
     renewal_off: 'Renewal is off. The paid time stays.',
     renewal_on: 'Renewal is on again.',
+    no_answer:
+      'The store did not answer. If it went through, it will show here, and you will not pay twice.',
   },
   history: {
     caption: 'History',
@@ -116,6 +129,12 @@ export const subscription = {
     refunded: 'Refunded',
     declined: 'Purchase declined',
     overridden: 'Set by the operator',
+    approved: 'Purchase approved',
+  },
+  renewalWarning: {
+    own: 'The subscription you bought for %{company} keeps renewing on your store account. To stop paying, have it cancelled first. The company keeps its paid time.',
+    other:
+      '%{name} pays for the subscription. It keeps renewing on their store account until an administrator cancels it or takes it over. The company keeps its paid time.',
   },
   export: {
     caption: 'Your data',

@@ -24,6 +24,9 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'La suscripción ha terminado. Las nuevas tareas e invitaciones están en pausa.',
     open: 'Ver planes',
+    renewalFailed:
+      'La renovación ha fallado. Las nuevas tareas e invitaciones se pausarán el %{date}.',
+    review: 'Revisar',
   },
   state: {
     trial: {
@@ -85,6 +88,10 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Empieza',
     renews: 'Se renueva',
     untilCancelled: '%{date}, hasta que se cancele',
+    dueToday: 'A pagar hoy',
+    prorated: 'Hoy solo pagas la diferencia por el resto de este periodo.',
+    terms:
+      'Próximo pago: %{price}, el %{date}. Se renueva automáticamente hasta que canceles, y siempre conservas el tiempo pagado.',
   },
   current: {
     caption: 'Tu plan',
@@ -92,6 +99,10 @@ export const subscription: Catalogue['subscription'] = {
     seatsFull: 'No quedan plazas. Añade más para que tus colegas invitados puedan unirse.',
     buyerOnly:
       'El plan está en la cuenta de la tienda de %{name}, la única persona que puede cambiarlo o cancelarlo.',
+    buyerGone:
+      'Quien compró el plan ya no es administrador, pero el plan sigue renovándose en su cuenta de la tienda.',
+    bookedTooSmall:
+      'El paquete programado tiene menos plazas que personas hay en la empresa. No se quita a nadie, pero tras el cambio nadie más podrá unirse.',
   },
   actions: {
     subscribe: 'Suscribirse',
@@ -101,6 +112,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Reintentar el pago',
     cancel: 'Cancelar suscripción',
     resume: 'Reanudar suscripción',
+    takeOver: 'Asumir el plan',
   },
   cancelSheet: {
     title: '¿Cancelar la suscripción?',
@@ -125,6 +137,7 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Tu compra pertenece a otra empresa y se queda allí.',
     renewal_off: 'Renovación desactivada. Conservas el tiempo pagado.',
     renewal_on: 'Renovación reactivada.',
+    no_answer: 'La tienda no ha respondido. Si se completó, aparecerá aquí y no pagarás dos veces.',
   },
   history: {
     caption: 'Historial',
@@ -140,6 +153,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Reembolsada',
     declined: 'Compra rechazada',
     overridden: 'Fijada por el operador',
+    approved: 'Compra aprobada',
+  },
+  renewalWarning: {
+    own: 'La suscripción que compraste para %{company} seguirá renovándose en tu cuenta de la tienda. Para dejar de pagar, haz que se cancele antes. La empresa conserva el tiempo pagado.',
+    other:
+      '%{name} paga la suscripción. Seguirá renovándose en su cuenta de la tienda hasta que un administrador la cancele o la asuma. La empresa conserva el tiempo pagado.',
   },
   export: {
     caption: 'Tus datos',

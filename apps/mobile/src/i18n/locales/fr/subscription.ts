@@ -24,6 +24,9 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'L’abonnement a pris fin. Les nouvelles tâches et invitations sont suspendues.',
     open: 'Voir les offres',
+    renewalFailed:
+      'Le renouvellement a échoué. Les nouvelles tâches et invitations seront suspendues le %{date}.',
+    review: 'Vérifier',
   },
   state: {
     trial: {
@@ -82,6 +85,10 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Début',
     renews: 'Renouvellement',
     untilCancelled: '%{date}, jusqu’à résiliation',
+    dueToday: 'À payer aujourd’hui',
+    prorated: 'Aujourd’hui, vous ne payez que la différence pour le reste de la période.',
+    terms:
+      'Prochain paiement : %{price}, le %{date}. Le renouvellement est automatique jusqu’à résiliation, et la période payée reste acquise.',
   },
   current: {
     caption: 'Votre offre',
@@ -89,6 +96,10 @@ export const subscription: Catalogue['subscription'] = {
     seatsFull: 'Toutes les places sont prises. Ajoutez-en pour accueillir vos invités.',
     buyerOnly:
       'L’offre dépend du compte boutique « %{name} », seul à pouvoir la modifier ou la résilier.',
+    buyerGone:
+      'La personne qui a acheté l’offre n’administre plus l’entreprise, mais l’offre se renouvelle toujours sur son compte boutique.',
+    bookedTooSmall:
+      'L’offre programmée compte moins de places que de membres. Personne n’est retiré, mais personne ne pourra plus vous rejoindre.',
   },
   actions: {
     subscribe: 'S’abonner',
@@ -98,6 +109,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Réessayer le paiement',
     cancel: 'Résilier l’abonnement',
     resume: 'Reprendre l’abonnement',
+    takeOver: 'Prendre l’offre en charge',
   },
   cancelSheet: {
     title: 'Résilier l’abonnement ?',
@@ -122,6 +134,8 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Votre achat appartient à une autre entreprise, et il y reste.',
     renewal_off: 'Le renouvellement est désactivé. La période payée reste acquise.',
     renewal_on: 'Le renouvellement est réactivé.',
+    no_answer:
+      'La boutique n’a pas répondu. Si l’opération a abouti, elle apparaîtra ici et vous ne paierez pas deux fois.',
   },
   history: {
     caption: 'Historique',
@@ -137,6 +151,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Remboursé',
     declined: 'Achat refusé',
     overridden: 'Défini par l’exploitant',
+    approved: 'Achat approuvé',
+  },
+  renewalWarning: {
+    own: 'L’abonnement que vous avez acheté pour %{company} continue de se renouveler sur votre compte boutique. Pour ne plus payer, faites-le d’abord résilier. La période payée reste acquise à l’entreprise.',
+    other:
+      '%{name} paie l’abonnement. Il se renouvelle sur son compte boutique jusqu’à ce qu’un administrateur le résilie ou le prenne en charge. La période payée reste acquise à l’entreprise.',
   },
   export: {
     caption: 'Vos données',

@@ -24,6 +24,9 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'L’abbonamento è terminato. Nuove attività e inviti sono sospesi.',
     open: 'Vedi i piani',
+    renewalFailed:
+      'Il rinnovo non è riuscito. Nuove attività e inviti saranno sospesi in data %{date}.',
+    review: 'Verifica',
   },
   state: {
     trial: {
@@ -81,6 +84,10 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Inizio',
     renews: 'Rinnovo',
     untilCancelled: '%{date}, fino a disdetta',
+    dueToday: 'Da pagare oggi',
+    prorated: 'Oggi paghi solo la differenza per il resto del periodo.',
+    terms:
+      'Prossimo pagamento: %{price}, in data %{date}. Si rinnova automaticamente fino alla disdetta e il periodo pagato resta sempre valido.',
   },
   current: {
     caption: 'Il tuo piano',
@@ -88,6 +95,10 @@ export const subscription: Catalogue['subscription'] = {
     seatsFull: 'Tutti i posti sono occupati. Aggiungine per far entrare i colleghi invitati.',
     buyerOnly:
       'Il piano è sull’account dello store di %{name}, l’unica persona che può cambiarlo o disdirlo.',
+    buyerGone:
+      'Chi ha acquistato il piano non è più amministratore, ma il piano si rinnova ancora sul suo account dello store.',
+    bookedTooSmall:
+      'Il pacchetto programmato ha meno posti delle persone in azienda. Nessuno viene rimosso, ma dopo il cambio nessun altro potrà entrare.',
   },
   actions: {
     subscribe: 'Abbonati',
@@ -97,6 +108,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Riprova il pagamento',
     cancel: 'Disdici abbonamento',
     resume: 'Riattiva abbonamento',
+    takeOver: 'Subentra nel piano',
   },
   cancelSheet: {
     title: 'Disdire l’abbonamento?',
@@ -122,6 +134,8 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Il tuo acquisto appartiene a un’altra azienda e resta lì.',
     renewal_off: 'Rinnovo disattivato. Il periodo pagato resta valido.',
     renewal_on: 'Rinnovo riattivato.',
+    no_answer:
+      'Lo store non ha risposto. Se l’operazione è riuscita, comparirà qui e non pagherai due volte.',
   },
   history: {
     caption: 'Cronologia',
@@ -137,6 +151,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Rimborsato',
     declined: 'Acquisto rifiutato',
     overridden: 'Impostato dal gestore',
+    approved: 'Acquisto approvato',
+  },
+  renewalWarning: {
+    own: 'L’abbonamento che hai acquistato per %{company} continua a rinnovarsi sul tuo account dello store. Per non pagare più, fallo prima disdire. Il periodo pagato resta all’azienda.',
+    other:
+      '%{name} paga l’abbonamento. Continua a rinnovarsi sul suo account dello store finché un amministratore non lo disdice o subentra. Il periodo pagato resta all’azienda.',
   },
   export: {
     caption: 'I tuoi dati',

@@ -23,6 +23,8 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Het abonnement is afgelopen. Nieuwe taken en uitnodigingen zijn gepauzeerd.',
     open: 'Abonnementen',
+    renewalFailed: 'De verlenging is mislukt. Nieuwe taken en uitnodigingen pauzeren op %{date}.',
+    review: 'Bekijken',
   },
   state: {
     trial: { one: 'Proefperiode · nog %{count} dag', other: 'Proefperiode · nog %{count} dagen' },
@@ -70,6 +72,10 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Begint',
     renews: 'Verlenging',
     untilCancelled: '%{date}, tot opzegging',
+    dueToday: 'Vandaag te betalen',
+    prorated: 'Vandaag betaal je alleen het verschil voor de rest van deze periode.',
+    terms:
+      'Volgende betaling: %{price}, op %{date}. Wordt automatisch verlengd tot je opzegt, en de betaalde periode blijft altijd.',
   },
   current: {
     caption: 'Je abonnement',
@@ -78,6 +84,10 @@ export const subscription: Catalogue['subscription'] = {
       'Alle plaatsen zijn bezet. Voeg plaatsen toe zodat uitgenodigde collega’s lid kunnen worden.',
     buyerOnly:
       'Het abonnement staat op het store-account van %{name}, die het als enige kan wijzigen of opzeggen.',
+    buyerGone:
+      'De koper is geen beheerder meer, maar het abonnement wordt nog via diens store-account verlengd.',
+    bookedTooSmall:
+      'Het geplande pakket is kleiner dan het bedrijf. Niemand wordt verwijderd, maar na de wijziging kan niemand meer lid worden.',
   },
   actions: {
     subscribe: 'Abonneren',
@@ -87,6 +97,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Opnieuw betalen',
     cancel: 'Abonnement opzeggen',
     resume: 'Abonnement hervatten',
+    takeOver: 'Abonnement overnemen',
   },
   cancelSheet: {
     title: 'Abonnement opzeggen?',
@@ -112,6 +123,8 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Je aankoop hoort bij een ander bedrijf en blijft daar.',
     renewal_off: 'Verlenging staat uit. De betaalde periode blijft.',
     renewal_on: 'Verlenging staat weer aan.',
+    no_answer:
+      'De store gaf geen antwoord. Als het is gelukt, zie je het hier en betaal je niet dubbel.',
   },
   history: {
     caption: 'Geschiedenis',
@@ -127,6 +140,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Terugbetaald',
     declined: 'Aankoop geweigerd',
     overridden: 'Ingesteld door de aanbieder',
+    approved: 'Aankoop goedgekeurd',
+  },
+  renewalWarning: {
+    own: 'Het abonnement dat je voor %{company} hebt gekocht, wordt nog steeds via je store-account verlengd. Laat het eerst opzeggen als je niet meer wilt betalen. Het bedrijf houdt de betaalde periode.',
+    other:
+      '%{name} betaalt het abonnement. Het wordt via dat store-account verlengd totdat een beheerder het opzegt of overneemt. Het bedrijf houdt de betaalde periode.',
   },
   export: {
     caption: 'Je gegevens',

@@ -30,6 +30,9 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Subskrypcja wygasła. Nowe zadania i zaproszenia są wstrzymane.',
     open: 'Zobacz plany',
+    renewalFailed:
+      'Odnowienie się nie powiodło. Nowe zadania i zaproszenia zostaną wstrzymane %{date}.',
+    review: 'Sprawdź',
   },
   state: {
     trial: {
@@ -91,6 +94,10 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Początek',
     renews: 'Odnowienie',
     untilCancelled: '%{date}, do odwołania',
+    dueToday: 'Do zapłaty dziś',
+    prorated: 'Dziś płacisz tylko różnicę za resztę tego okresu.',
+    terms:
+      'Następna płatność: %{price}, dnia %{date}. Odnawia się automatycznie do anulowania, a opłacony okres zawsze pozostaje.',
   },
   current: {
     caption: 'Twój plan',
@@ -98,6 +105,10 @@ export const subscription: Catalogue['subscription'] = {
     seatsFull: 'Wszystkie miejsca są zajęte. Dodaj kolejne, aby zaproszone osoby mogły dołączyć.',
     buyerOnly:
       'Plan jest na koncie sklepu, które ma %{name}. Tylko ta osoba może go zmienić lub anulować.',
+    buyerGone:
+      'Osoba kupująca nie jest już administratorem, ale plan nadal odnawia się na jej koncie sklepu.',
+    bookedTooSmall:
+      'Zaplanowany pakiet ma mniej miejsc, niż jest osób w firmie. Nikt nie zostanie usunięty, ale po zmianie nikt nowy nie dołączy.',
   },
   actions: {
     subscribe: 'Subskrybuj',
@@ -107,6 +118,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Ponów płatność',
     cancel: 'Anuluj subskrypcję',
     resume: 'Wznów subskrypcję',
+    takeOver: 'Przejmij plan',
   },
   cancelSheet: {
     title: 'Anulować subskrypcję?',
@@ -131,6 +143,8 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Twój zakup należy do innej firmy i tam pozostanie.',
     renewal_off: 'Odnawianie wyłączone. Opłacony okres pozostaje.',
     renewal_on: 'Odnawianie jest znów włączone.',
+    no_answer:
+      'Sklep nie odpowiedział. Jeśli operacja się udała, pojawi się tutaj i nie zapłacisz dwa razy.',
   },
   history: {
     caption: 'Historia',
@@ -146,6 +160,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Zwrócono środki',
     declined: 'Odrzucono zakup',
     overridden: 'Ustawione przez operatora',
+    approved: 'Zakup zatwierdzony',
+  },
+  renewalWarning: {
+    own: 'Subskrypcja kupiona przez Ciebie dla firmy %{company} będzie nadal odnawiana na Twoim koncie sklepu. Aby nie płacić, zadbaj najpierw o jej anulowanie. Firma zachowa opłacony okres.',
+    other:
+      'Subskrypcję opłaca %{name}. Będzie odnawiana na koncie sklepu tej osoby, dopóki administrator jej nie anuluje lub nie przejmie. Firma zachowa opłacony okres.',
   },
   export: {
     caption: 'Twoje dane',

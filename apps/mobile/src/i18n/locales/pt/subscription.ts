@@ -24,6 +24,8 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'A subscrição terminou. Novas tarefas e convites estão suspensos.',
     open: 'Ver planos',
+    renewalFailed: 'A renovação falhou. Novas tarefas e convites ficam suspensos a %{date}.',
+    review: 'Rever',
   },
   state: {
     trial: {
@@ -81,6 +83,10 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Início',
     renews: 'Renovação',
     untilCancelled: '%{date}, até ser cancelada',
+    dueToday: 'A pagar hoje',
+    prorated: 'Hoje paga apenas a diferença pelo resto deste período.',
+    terms:
+      'Próximo pagamento: %{price}, a %{date}. Renova-se automaticamente até cancelar, e o tempo pago mantém-se sempre.',
   },
   current: {
     caption: 'O seu plano',
@@ -89,6 +95,10 @@ export const subscription: Catalogue['subscription'] = {
       'Todos os lugares estão ocupados. Adicione mais para que os colegas convidados possam entrar.',
     buyerOnly:
       'O plano está na conta da loja de %{name}, a única pessoa que o pode alterar ou cancelar.',
+    buyerGone:
+      'Quem comprou o plano já não é administrador, mas o plano continua a renovar-se na conta da loja dessa pessoa.',
+    bookedTooSmall:
+      'O pacote agendado tem menos lugares do que pessoas na empresa. Ninguém é removido, mas após a mudança mais ninguém pode entrar.',
   },
   actions: {
     subscribe: 'Subscrever',
@@ -98,6 +108,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Repetir o pagamento',
     cancel: 'Cancelar subscrição',
     resume: 'Retomar subscrição',
+    takeOver: 'Assumir o plano',
   },
   cancelSheet: {
     title: 'Cancelar a subscrição?',
@@ -122,6 +133,8 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'A sua compra pertence a outra empresa e permanece lá.',
     renewal_off: 'Renovação desativada. O tempo pago mantém-se.',
     renewal_on: 'Renovação reativada.',
+    no_answer:
+      'A loja não respondeu. Se a operação foi concluída, aparece aqui e não paga duas vezes.',
   },
   history: {
     caption: 'Histórico',
@@ -137,6 +150,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Reembolsada',
     declined: 'Compra recusada',
     overridden: 'Definida pelo operador',
+    approved: 'Compra aprovada',
+  },
+  renewalWarning: {
+    own: 'A subscrição que comprou para %{company} continua a renovar-se na sua conta da loja. Para deixar de pagar, trate primeiro do cancelamento. A empresa mantém o tempo pago.',
+    other:
+      '%{name} paga a subscrição. Continua a renovar-se na conta da loja dessa pessoa até um administrador a cancelar ou assumir. A empresa mantém o tempo pago.',
   },
   export: {
     caption: 'Os seus dados',

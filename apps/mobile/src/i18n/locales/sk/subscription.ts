@@ -24,6 +24,8 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Predplatné sa skončilo. Nové úlohy a pozvánky sú pozastavené.',
     open: 'Zobraziť plány',
+    renewalFailed: 'Obnovenie zlyhalo. Nové úlohy a pozvánky sa %{date} pozastavia.',
+    review: 'Vyriešiť',
   },
   state: {
     trial: {
@@ -81,12 +83,19 @@ export const subscription: Catalogue['subscription'] = {
     starts: 'Začína',
     renews: 'Obnoví sa',
     untilCancelled: '%{date}, do zrušenia',
+    dueToday: 'Dnes zaplatíte',
+    prorated: 'Dnes platíte len rozdiel za zvyšok tohto obdobia.',
+    terms:
+      'Ďalšia platba: %{price}, dňa %{date}. Obnovuje sa automaticky až do zrušenia a zaplatené obdobie vždy zostáva.',
   },
   current: {
     caption: 'Váš plán',
     buyer: 'Kupujúci',
     seatsFull: 'Všetky miesta sú obsadené. Pridajte ďalšie, aby sa pozvaní mohli pripojiť.',
     buyerOnly: 'Plán má na svojom účte v obchode %{name}. Nikto iný ho nemôže zmeniť ani zrušiť.',
+    buyerGone: 'Kupujúci už nie je správcom, ale plán sa ďalej obnovuje na účte tejto osoby.',
+    bookedTooSmall:
+      'Objednaný plán má menej miest, než je vo firme ľudí. Nikto nebude odobratý, ale po zmene sa nikto nový nepripojí.',
   },
   actions: {
     subscribe: 'Predplatiť',
@@ -96,6 +105,7 @@ export const subscription: Catalogue['subscription'] = {
     retryPayment: 'Zopakovať platbu',
     cancel: 'Zrušiť predplatné',
     resume: 'Obnoviť predplatné',
+    takeOver: 'Prevziať plán',
   },
   cancelSheet: {
     title: 'Zrušiť predplatné?',
@@ -120,6 +130,7 @@ export const subscription: Catalogue['subscription'] = {
     other_company: 'Váš nákup patrí inej firme a zostáva jej.',
     renewal_off: 'Obnovovanie je vypnuté. Zaplatené obdobie zostáva.',
     renewal_on: 'Obnovovanie je opäť zapnuté.',
+    no_answer: 'Obchod neodpovedal. Ak všetko prebehlo, uvidíte to tu a dvakrát platiť nebudete.',
   },
   history: {
     caption: 'História',
@@ -135,6 +146,12 @@ export const subscription: Catalogue['subscription'] = {
     refunded: 'Peniaze vrátené',
     declined: 'Nákup zamietnutý',
     overridden: 'Nastavené prevádzkovateľom',
+    approved: 'Nákup schválený',
+  },
+  renewalWarning: {
+    own: 'Predplatné, ktoré platíte za firmu %{company}, sa bude ďalej obnovovať na vašom účte v obchode. Ak nechcete platiť, dajte ho najprv zrušiť. Zaplatené obdobie firme zostane.',
+    other:
+      'Predplatné platí %{name}. Bude sa ďalej obnovovať na účte tejto osoby, kým ho správca nezruší alebo neprevezme. Zaplatené obdobie firme zostane.',
   },
   export: {
     caption: 'Vaše údaje',
