@@ -6,14 +6,18 @@ import {
   type ChangeSet,
   continueEffects,
   dayPlanIdOf,
+  editedTask,
   editEffects,
   fitTitle,
+  type InputRequest,
   type NewTask,
+  retractEffects,
   stoppedEntry,
   successorIdOf,
   type Task,
   type TaskSurroundings,
   timerStartEffects,
+  unsettleEffects,
 } from '@baton/domain';
 
 import { type Tables } from '../cache/tables';
@@ -21,6 +25,10 @@ import { createdIdOf, type Write } from './writes';
 
 function where<Item>(table: ReadonlyMap<string, Item>, fits: (item: Item) => boolean): Item[] {
   return [...table.values()].filter(fits);
+}
+
+function requestsOn(task: Task, tables: Tables): InputRequest[] {
+  return where(tables.inputRequests, ({ taskId }) => taskId === task.id);
 }
 
 function surroundingsOf(task: Task, tables: Tables): TaskSurroundings {
@@ -32,7 +40,7 @@ function surroundingsOf(task: Task, tables: Tables): TaskSurroundings {
     tables.timeEntries,
   ];
   return {
-    requests: where(tables.inputRequests, ({ taskId }) => taskId === task.id),
+    requests: requestsOn(task, tables),
     successor,
     successorHasActivity:
       !!successor &&
@@ -53,13 +61,15 @@ function changesOnTask(
 ): ChangeSet {
   switch (write.type) {
     case 'task.edit':
-      return editEffects(task, write.changes, surroundingsOf(task, tables), author);
+      return write.changes.status
+        ? editEffects(task, write.changes, surroundingsOf(task, tables), author)
+        : { tasks: [editedTask(task, write.changes, author)] };
     case 'task.delete':
       return { deleted: [{ kind: 'tasks', id: task.id }] };
     case 'task.see':
       return { tasks: [{ ...task, seenAt: task.seenAt ?? author.madeAt }] };
     case 'task.continue':
-      return continueEffects(task, surroundingsOf(task, tables).requests, author);
+      return continueEffects(task, requestsOn(task, tables), author);
     case 'task.remind':
       return { tasks: [{ ...task, remindedAt: author.madeAt }] };
     case 'request.ask':
@@ -74,6 +84,28 @@ function changesOnTask(
       const own = where(tables.timeEntries, ({ userId }) => userId === author.userId);
       return { timeEntries: timerStartEffects(task, write.entry, author.userId, own) };
     }
+  }
+}
+
+function changesOnRequest(
+  write: Extract<Write, { requestId: string }>,
+  tables: Tables,
+  author: Author,
+): ChangeSet {
+  const request = tables.inputRequests.get(write.requestId);
+  const task = request && tables.tasks.get(request.taskId);
+  if (!task) return {};
+  switch (write.type) {
+    case 'request.answer':
+      return request.status === 'open' ? answerEffects(task, request, write.answer, author) : {};
+    case 'request.retract':
+      return request.status === 'answered' && !request.settledAt
+        ? retractEffects(task, request, author)
+        : {};
+    case 'request.unsettle':
+      return request.settledAt ? unsettleEffects(task, request, author) : {};
+    case 'request.withdraw':
+      return { deleted: [{ kind: 'inputRequests', id: request.id }] };
   }
 }
 
@@ -93,6 +125,7 @@ export function expectedChanges(
     const task = tables.tasks.get(write.taskId);
     return task ? changesOnTask(write, task, tables, author) : {};
   }
+  if ('requestId' in write) return changesOnRequest(write, tables, author);
   switch (write.type) {
     case 'task.create':
       return taskCreation(write.task, tables, author);
@@ -101,13 +134,6 @@ export function expectedChanges(
       const input = { id, companyId, ...fitTitle(text, text), rawInput: text, unparsed: true };
       return taskCreation(input, tables, author);
     }
-    case 'request.answer': {
-      const request = tables.inputRequests.get(write.requestId);
-      const task = request?.status === 'open' && tables.tasks.get(request.taskId);
-      return task ? answerEffects(task, request, write.answer, author) : {};
-    }
-    case 'request.withdraw':
-      return { deleted: [{ kind: 'inputRequests', id: write.requestId }] };
     case 'timer.stop': {
       const entry = tables.timeEntries.get(write.entryId);
       return entry ? { timeEntries: [stoppedEntry(entry, write.endedAt)] } : {};

@@ -1,6 +1,7 @@
 import { toInstant } from '@baton/domain';
 
 import { newId } from '../ids';
+import { keepingUnchanged } from '../keepingUnchanged';
 import { type AppState, type AppThunk } from '../state';
 import { outboxRead } from './outboxSlice';
 import { type OutboxEntry, setAsideAmong, type Write } from './writes';
@@ -14,55 +15,77 @@ function keyOf({ session }: AppState, entryId?: string): string {
   return outboxKey(session.current?.user.id, entryId);
 }
 
-export function readOutbox(): AppThunk<OutboxEntry[]> {
+/** Copies those entries from the disk into the store, in one update. The others stay as they are. */
+function readEntries(ids: string[]): AppThunk {
   return (dispatch, getState, { outboxStorage }) => {
-    const prefix = keyOf(getState());
-    const entries = outboxStorage
-      .keys()
-      .flatMap((key) => (key.startsWith(prefix) && outboxStorage.get(key)) || [])
-      .map((stored) => JSON.parse(stored) as OutboxEntry)
-      .sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
-    dispatch(outboxRead(entries));
-    return entries;
+    if (ids.length === 0) return;
+    const state = getState();
+    const entries = new Map(state.outbox.entries.map((entry) => [entry.id, entry]));
+    for (const id of ids) {
+      const stored = outboxStorage.get(keyOf(state, id));
+      if (stored) entries.set(id, keepingUnchanged(entries.get(id), JSON.parse(stored)));
+      else entries.delete(id);
+    }
+    const inOrder = [...entries.values()].sort(
+      (a, b) => a.position - b.position || (a.id < b.id ? -1 : 1),
+    );
+    dispatch(outboxRead(inOrder));
   };
 }
 
-/** Puts a write on disk, and only then shows and sends it. */
-export function queueWrite(write: Write): AppThunk {
+export function readOutbox(): AppThunk {
+  return (dispatch, getState, { outboxStorage }) => {
+    const prefix = keyOf(getState());
+    const stored = outboxStorage.keys().filter((key) => key.startsWith(prefix));
+    const known = getState().outbox.entries.map(({ id }) => id);
+    dispatch(
+      readEntries([...new Set([...known, ...stored.map((key) => key.slice(prefix.length))])]),
+    );
+  };
+}
+
+/** Puts writes on disk, and only then shows and sends them. */
+export function queueWrite(...writes: Write[]): AppThunk {
   return (dispatch, getState, { outboxStorage, now }) => {
     const state = getState();
-    const edited =
-      write.type === 'task.edit' ? state.cache?.tables.tasks.get(write.taskId) : undefined;
-    const entry: OutboxEntry = {
-      id: dispatch(newId()),
-      position: Math.max(now(), (state.outbox.entries.at(-1)?.position ?? 0) + 1),
-      companyId: write.type === 'profile.edit' ? null : (state.session.current?.companyId ?? null),
-      madeAt: toInstant(now()),
-      write,
-      baseUpdatedAt: edited?.updatedAt,
-    };
-    outboxStorage.set(keyOf(state, entry.id), JSON.stringify(entry));
-    dispatch(readOutbox());
+    const firstPosition = Math.max(now(), (state.outbox.entries.at(-1)?.position ?? 0) + 1);
+    const entries = writes.map((write, index): OutboxEntry => {
+      const edited =
+        write.type === 'task.edit' ? state.cache?.tables.tasks.get(write.taskId) : undefined;
+      return {
+        id: dispatch(newId()),
+        position: firstPosition + index,
+        companyId:
+          write.type === 'profile.edit' ? null : (state.session.current?.companyId ?? null),
+        madeAt: toInstant(now()),
+        write,
+        baseUpdatedAt: edited?.updatedAt,
+      };
+    });
+    try {
+      for (const entry of entries) outboxStorage.set(keyOf(state, entry.id), JSON.stringify(entry));
+    } finally {
+      // A full disk may have taken only some, and those will be sent.
+      dispatch(readEntries(entries.map(({ id }) => id)));
+    }
   };
 }
 
 export function amendEntries(entries: OutboxEntry[], changes: Partial<OutboxEntry>): AppThunk {
   return (dispatch, getState, { outboxStorage }) => {
-    if (entries.length === 0) return;
     for (const { id } of entries) {
       const key = keyOf(getState(), id);
       const stored = outboxStorage.get(key);
       if (stored) outboxStorage.set(key, JSON.stringify({ ...JSON.parse(stored), ...changes }));
     }
-    dispatch(readOutbox());
+    dispatch(readEntries(entries.map(({ id }) => id)));
   };
 }
 
 export function removeEntries(entries: OutboxEntry[]): AppThunk {
   return (dispatch, getState, { outboxStorage }) => {
-    if (entries.length === 0) return;
     for (const { id } of entries) outboxStorage.remove(keyOf(getState(), id));
-    dispatch(readOutbox());
+    dispatch(readEntries(entries.map(({ id }) => id)));
   };
 }
 

@@ -37,6 +37,10 @@ export function requestFor(entry: OutboxEntry, later: OutboxEntry[]): Request {
       return ['POST', `/tasks/${write.taskId}/input-requests`, write.request];
     case 'request.answer':
       return ['POST', `/input-requests/${write.requestId}/answer`, { answer: write.answer }];
+    case 'request.retract':
+      return ['DELETE', `/input-requests/${write.requestId}/answer`];
+    case 'request.unsettle':
+      return ['DELETE', `/input-requests/${write.requestId}/settlement`];
     case 'request.withdraw':
       return ['DELETE', `/input-requests/${write.requestId}`];
     case 'comment.add':

@@ -26,6 +26,8 @@ export type Write =
   | { type: 'task.remind'; taskId: string; userId: string }
   | { type: 'request.ask'; taskId: string; request: NewInputRequest }
   | { type: 'request.answer'; requestId: string; answer: string }
+  | { type: 'request.retract'; requestId: string }
+  | { type: 'request.unsettle'; requestId: string }
   | { type: 'request.withdraw'; requestId: string }
   | { type: 'comment.add'; taskId: string; comment: NewComment }
   | { type: 'timer.start'; taskId: string; entry: TimerStart }

@@ -11,6 +11,8 @@ export const WRITE_LABELS: Record<Write['type'], TranslationKey> = {
   'task.remind': 'sync.reminder',
   'request.ask': 'sync.question',
   'request.answer': 'sync.answer',
+  'request.retract': 'common.undo',
+  'request.unsettle': 'common.undo',
   'request.withdraw': 'sync.question',
   'comment.add': 'sync.comment',
   'timer.start': 'sync.timer',
