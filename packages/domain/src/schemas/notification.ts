@@ -1,6 +1,9 @@
 import * as z from 'zod';
 
+import { isClosed } from '../tasks/status';
+import { isDueByEndOfToday, isPastDue } from '../time/deadlines';
 import { idSchema, instantSchema } from './fields';
+import { type Task } from './task';
 
 export const NOTIFICATION_TYPES = [
   'assigned',
@@ -48,5 +51,17 @@ export const notificationSchema = z.object({
   createdAt: instantSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+/** Only an urgent task that is overdue, and a question on a task due today, may interrupt. */
+export function isTimeSensitive(
+  type: NotificationType,
+  task: Task | undefined,
+  now: number,
+  timeZone: string,
+): boolean {
+  if (!task || isClosed(task)) return false;
+  if (type === 'input_requested') return isDueByEndOfToday(task, now, timeZone);
+  return type === 'overdue' && task.priority === 'urgent' && isPastDue(task, now);
+}
 
 export const readNotificationsSchema = z.object({ ids: z.array(idSchema).max(10_000) });

@@ -1,6 +1,6 @@
 import { type Due, type Task } from '../schemas/task';
 import { type Day, plusDays } from './days';
-import { dayAt, type Instant, momentOf, toInstant, wallClockAt } from './zones';
+import { DAY_MS, dayAt, type Instant, momentOf, toInstant, wallClockAt } from './zones';
 
 type Dated = Pick<Task, 'due' | 'dueAt'>;
 
@@ -19,6 +19,18 @@ export function dueSeenFrom({ due, dueAt }: Dated, timeZone: string): Due | null
 
 export function isPastDue({ dueAt }: Dated, now: number): boolean {
   return dueAt !== null && Date.parse(dueAt) < now;
+}
+
+/** How long before its deadline a task is announced as due soon. */
+export const DUE_SOON_MS = DAY_MS;
+
+/** Null without a deadline, and for a task created so close to it that it is no news. */
+export function dueSoonMomentOf({
+  dueAt,
+  createdAt,
+}: Pick<Task, 'dueAt' | 'createdAt'>): number | null {
+  const moment = dueAt === null ? null : Date.parse(dueAt) - DUE_SOON_MS;
+  return moment !== null && moment >= Date.parse(createdAt) ? moment : null;
 }
 
 export function isDueByEndOfToday(task: Dated, now: number, timeZone: string): boolean {

@@ -1,5 +1,6 @@
 import { type ReactNode } from 'react';
 
+import { SystemAlertRelay } from '@/features/notifications/SystemAlertRelay';
 import { CompanyPages } from '@/features/shell/CompanyPages';
 import { SyncBanners } from '@/features/sync/SyncBanners';
 
@@ -7,6 +8,7 @@ export default function CompanyLayout(): ReactNode {
   return (
     <SyncBanners>
       <CompanyPages />
+      <SystemAlertRelay />
     </SyncBanners>
   );
 }

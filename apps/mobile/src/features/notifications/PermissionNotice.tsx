@@ -1,36 +1,32 @@
 import IconBell from '@tabler/icons-react-native/IconBell';
 import IconBellOff from '@tabler/icons-react-native/IconBellOff';
-import { type ReactNode, useEffect, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui';
-import { queueWrite, useAppDispatch } from '@/data';
+import { queueWrite, useAppStore } from '@/data';
 import { useT } from '@/i18n';
-import { type PushPermission, systemAlerts } from '@/native/push';
+import { systemAlerts } from '@/native/push';
 import { spacing } from '@/theme';
 
-import { usePushService } from './usePushService';
+import { pushServiceFor } from './pushService';
+import { usePermission } from './usePermission';
 
 /** Says what alerts are for before the system asks, and how to undo a refusal. */
 export function PermissionNotice(): ReactNode {
   const t = useT();
-  const dispatch = useAppDispatch();
-  const push = usePushService();
-  const [permission, setPermission] = useState<PushPermission>();
+  const store = useAppStore();
+  const [permission, setPermission] = usePermission();
   const { openSettings } = systemAlerts;
 
-  useEffect(() => {
-    const read = (): void => void systemAlerts.readPermission().then(setPermission);
-    const subscription = AppState.addEventListener('change', read);
-    read();
-    return () => subscription.remove();
-  }, []);
-
   async function allow(): Promise<void> {
+    const push = pushServiceFor(store);
     const answer = await push.requestPermission();
     setPermission(answer);
     if (answer !== 'granted') return;
-    dispatch(queueWrite({ type: 'profile.edit', changes: { pushToken: await push.getToken() } }));
+    store.dispatch(
+      queueWrite({ type: 'profile.edit', changes: { pushToken: await push.getToken() } }),
+    );
   }
 
   if (!permission || permission === 'granted') return null;

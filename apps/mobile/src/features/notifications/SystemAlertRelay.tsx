@@ -1,58 +1,30 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useMemberName } from '@/components/task';
-import { selectUser, useAppSelector } from '@/data';
+import { selectIsCompanyLoaded, useAppSelector, useAppStore } from '@/data';
 import { useT } from '@/i18n';
 import { systemAlerts } from '@/native/push';
 
-import { usePushService } from './usePushService';
-import { headlineKeyOf, pathOf } from './wording';
+import { relayAlerts } from './relayAlerts';
+import { usePermission } from './usePermission';
 
-/** Shows arriving notifications and the daily plan reminder in the system's notification centre. */
+/** Connects the app to the system's notification centre. */
 export function SystemAlertRelay(): null {
   const t = useT();
-  const nameOf = useMemberName();
-  const push = usePushService();
-  const reminderTime = useAppSelector((state) => {
-    const user = selectUser(state);
-    return user?.mutedNotificationTypes.includes('plan_reminder') ? null : user?.planReminderTime;
-  });
+  const store = useAppStore();
+  const [permission] = usePermission();
+  const canNavigate = useAppSelector(selectIsCompanyLoaded);
 
-  useEffect(() => systemAlerts.onOpen((path) => router.navigate(path)), []);
+  // Nothing can be scheduled without permission, so a new answer starts it over.
+  useEffect(() => {
+    const running = new AbortController();
+    relayAlerts(store, t, running.signal);
+    return () => running.abort();
+  }, [store, t, permission]);
 
   useEffect(() => {
-    void systemAlerts.nameChannels({
-      usual: t('alerts.channel'),
-      timeSensitive: t('notifications.timeSensitive'),
-    });
-  }, [t]);
-
-  useEffect(
-    () =>
-      push.onReceive((notification) => {
-        const { id, actorId, taskTitle, timeSensitive } = notification;
-        const title = t(headlineKeyOf(notification), { name: nameOf(actorId) });
-        void systemAlerts.show({
-          id,
-          title,
-          body: taskTitle ?? undefined,
-          path: pathOf(notification),
-          timeSensitive,
-        });
-      }),
-    [push, t, nameOf],
-  );
-
-  useEffect(() => {
-    if (!reminderTime) return;
-    const alert = {
-      id: 'plan-reminder',
-      title: t('notifications.types.plan_reminder'),
-      path: '/plan',
-    };
-    return systemAlerts.repeatDaily?.(alert, reminderTime);
-  }, [reminderTime, t]);
+    if (canNavigate) return systemAlerts.onOpen((path) => router.navigate(path));
+  }, [canNavigate]);
 
   return null;
 }

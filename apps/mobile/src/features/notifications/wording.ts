@@ -6,7 +6,7 @@ export function headlineKeyOf({ type, topic }: Notification): TranslationKey {
   return topic ? `notifications.topics.${topic}` : `notifications.types.${type}`;
 }
 
-export function pathOf({ type, taskId }: Notification): string {
+export function pathOf({ type, taskId }: Pick<Notification, 'type' | 'taskId'>): string {
   if (taskId) return `/task/${taskId}`;
-  return type === 'subscription' ? '/subscription' : '/';
+  return type === 'plan_reminder' ? '/plan' : '/subscription';
 }

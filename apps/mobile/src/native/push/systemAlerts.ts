@@ -1,9 +1,9 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 
-import { type Alert, type SystemAlerts } from './types';
-
-const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
+import { requestFor } from './alertRequest';
+import { alertScheduler } from './alertScheduler';
+import { type SystemAlerts } from './types';
 
 // Without a handler, the system hides alerts while the app is in front.
 Notifications.setNotificationHandler({
@@ -15,22 +15,6 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function schedule(
-  { id, title, body, path, timeSensitive }: Alert,
-  trigger: Notifications.NotificationTriggerInput,
-): Promise<void> {
-  await Notifications.scheduleNotificationAsync({
-    identifier: id,
-    content: {
-      title,
-      body,
-      data: { path },
-      interruptionLevel: timeSensitive ? 'timeSensitive' : 'active',
-    },
-    trigger,
-  });
-}
-
 export const systemAlerts: SystemAlerts = {
   readPermission: async () => (await Notifications.getPermissionsAsync()).status,
   requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
@@ -38,28 +22,26 @@ export const systemAlerts: SystemAlerts = {
   async nameChannels({ usual, timeSensitive }) {
     await Notifications.setNotificationChannelAsync('usual', {
       name: usual,
-      importance: AndroidImportance.DEFAULT,
+      importance: Notifications.AndroidImportance.DEFAULT,
     });
     await Notifications.setNotificationChannelAsync('timeSensitive', {
       name: timeSensitive,
-      importance: AndroidImportance.HIGH,
+      importance: Notifications.AndroidImportance.HIGH,
     });
   },
-  show: (alert) => schedule(alert, { channelId: alert.timeSensitive ? 'timeSensitive' : 'usual' }),
-  repeatDaily(alert, time) {
-    const [hour = 0, minute = 0] = time.split(':').map(Number);
-    void schedule(alert, {
-      type: SchedulableTriggerInputTypes.DAILY,
-      channelId: 'usual',
-      hour,
-      minute,
-    });
-    return () => void Notifications.cancelScheduledNotificationAsync(alert.id);
+  async show(alert) {
+    await Notifications.scheduleNotificationAsync(requestFor(alert));
   },
+  scheduler: alertScheduler,
   onOpen(listener) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-      listener(String(notification.request.content.data?.path ?? '/')),
-    );
+    const open = ({ notification }: Notifications.NotificationResponse): void => {
+      Notifications.clearLastNotificationResponse();
+      listener(String(notification.request.content.data?.path ?? '/'));
+    };
+    // The tap that launched the app came before anybody listened.
+    const launchingTap = Notifications.getLastNotificationResponse();
+    if (launchingTap) open(launchingTap);
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
     return () => subscription.remove();
   },
 };

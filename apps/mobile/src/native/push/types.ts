@@ -19,6 +19,18 @@ export interface Alert {
   timeSensitive?: boolean;
 }
 
+export interface AlertSchedule {
+  daily?: Alert & { time: TimeOfDay };
+  timed: (Alert & { at: number })[];
+}
+
+/** Alerts that the system fires by itself, also while the app is closed. */
+export interface AlertScheduler {
+  replace(schedule: AlertSchedule, now: number): Promise<void>;
+  /** Also takes away those already shown. */
+  clear(): Promise<void>;
+}
+
 /** The system's notification centre. */
 export interface SystemAlerts {
   readPermission(): Promise<PushPermission>;
@@ -27,7 +39,7 @@ export interface SystemAlerts {
   openSettings?: () => void;
   nameChannels(names: { usual: string; timeSensitive: string }): Promise<void>;
   show(alert: Alert): Promise<void>;
-  /** Absent where alerts cannot fire while the app is closed. Returns a way to cancel. */
-  repeatDaily?: (alert: Alert, time: TimeOfDay) => Unsubscribe;
+  /** Absent in a browser. */
+  scheduler?: AlertScheduler;
   onOpen(listener: (path: string) => void): Unsubscribe;
 }

@@ -1,7 +1,6 @@
 import { type ReactNode } from 'react';
 
 import { CaptureBar } from '@/features/capture/CaptureBar';
-import { SystemAlertRelay } from '@/features/notifications/SystemAlertRelay';
 import { TabPages } from '@/features/shell/TabPages';
 import { LongTimerPrompt } from '@/features/task/LongTimerPrompt';
 
@@ -9,7 +8,6 @@ export default function TabsLayout(): ReactNode {
   return (
     <>
       <TabPages floating={<CaptureBar />} />
-      <SystemAlertRelay />
       <LongTimerPrompt />
     </>
   );
