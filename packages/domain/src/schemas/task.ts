@@ -83,3 +83,10 @@ export const newTaskSchema = taskChangesSchema.extend({
 export type NewTask = z.infer<typeof newTaskSchema>;
 
 export const reminderSchema = z.object({ userId: idSchema });
+
+export const olderTasksPageSchema = z.object({
+  tasks: z.array(taskSchema),
+  /** Where the next page starts; null on the last. */
+  cursor: z.string().nullable(),
+});
+export type OlderTasksPage = z.infer<typeof olderTasksPageSchema>;

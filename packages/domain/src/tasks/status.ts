@@ -7,6 +7,9 @@ export function isClosed({ status }: Pick<Task, 'status'>): boolean {
   return status === 'done' || status === 'cancelled';
 }
 
+/** A first sync brings this much closed work. What is older loads on demand. */
+export const HISTORY_DAYS = 30;
+
 export const REMINDER_PAUSE_HOURS = 4;
 
 export function mayRemindAgain({ remindedAt }: Pick<Task, 'remindedAt'>, now: number): boolean {

@@ -1,6 +1,7 @@
 import { foldText, LIMITS, type Project } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
+import { useProjectName } from '@/components/task';
 import { Button, Sheet, TextField } from '@/components/ui';
 import {
   newId,
@@ -22,12 +23,16 @@ export function ProjectEditor({ project, onClose }: Props): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const projects = useAppSelector(selectProjects);
+  const nameOf = useProjectName();
+  const shownName = project ? nameOf(project.id) : '';
   const [draft, setDraft] = useDraft(`project/${project?.id ?? 'new'}`);
-  const [typed, setTyped] = useState(draft || (project?.name ?? ''));
+  const [typed, setTyped] = useState(draft || shownName);
   const name = typed.trim();
   const isTaken = [...projects.values()].some(
     (other) =>
-      !other.archived && other.id !== project?.id && foldText(other.name) === foldText(name),
+      !other.archived &&
+      other.id !== project?.id &&
+      [other.name, nameOf(other.id)].map(foldText).includes(foldText(name)),
   );
   const canSave = name !== '' && !isTaken;
 
@@ -35,7 +40,7 @@ export function ProjectEditor({ project, onClose }: Props): ReactNode {
     if (!canSave) return;
     if (!project)
       dispatch(queueWrite({ type: 'project.create', project: { id: dispatch(newId()), name } }));
-    else if (name !== project.name)
+    else if (name !== shownName)
       dispatch(queueWrite({ type: 'project.edit', projectId: project.id, changes: { name } }));
     setDraft('');
     onClose();

@@ -6,12 +6,13 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GroupedList, Screen } from '@/components/layout';
-import { compareListedTasks, TaskListRow } from '@/components/task';
-import { Chip, EmptyState, IconButton, Notice, Text } from '@/components/ui';
+import { compareListedTasks, TaskListRow, useProjectName } from '@/components/task';
+import { Chip, EmptyState, IconButton, Notice } from '@/components/ui';
 import { selectMe, selectProjects, selectTasks, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { spacing } from '@/theme';
 
+import { OlderTasks } from './OlderTasks';
 import { ProjectEditor } from './ProjectEditor';
 
 /** Null stands for every status that is not closed. */
@@ -21,14 +22,25 @@ function withStatus(tasks: Task[], filter: Filter): Task[] {
   return tasks.filter((task) => (filter ? task.status === filter : !isClosed(task)));
 }
 
+function isClosedFilter(filter: Filter): filter is TaskStatus {
+  return filter !== null && isClosed({ status: filter });
+}
+
 export function ProjectScreen(): ReactNode {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const canManage = isAdmin(useAppSelector(selectMe));
   const project = useAppSelector((state) => selectProjects(state).get(id));
+  const name = useProjectName()(id);
   const tasks = [...useAppSelector(selectTasks).values()].filter((task) => task.projectId === id);
   const [filter, setFilter] = useState<Filter>(null);
   const [isEditing, setIsEditing] = useState(false);
+
+  function labelOf(status: Filter): string {
+    const label = t(status ? `taskFields.statuses.${status}` : 'projects.allOpen');
+    // The device holds only some of the closed tasks, so their number would mislead.
+    return isClosedFilter(status) ? label : `${label} ${withStatus(tasks, status).length}`;
+  }
 
   if (!project)
     return (
@@ -38,7 +50,7 @@ export function ProjectScreen(): ReactNode {
     );
   return (
     <Screen
-      title={project.name}
+      title={name}
       back
       mode="list"
       actions={
@@ -66,7 +78,7 @@ export function ProjectScreen(): ReactNode {
           {[null, ...TASK_STATUSES].map((status) => (
             <Chip
               key={status ?? 'all'}
-              label={`${t(status ? `taskFields.statuses.${status}` : 'projects.allOpen')} ${withStatus(tasks, status).length}`}
+              label={labelOf(status)}
               selected={status === filter}
               onPress={() => setFilter(status)}
             />
@@ -78,18 +90,13 @@ export function ProjectScreen(): ReactNode {
         items={withStatus(tasks, filter).sort(compareListedTasks)}
         renderRow={(task) => <TaskListRow task={task} />}
         empty={
-          <EmptyState
-            title={t('projects.empty')}
-            message={t('projects.emptyHint', { name: project.name })}
-          />
+          isClosedFilter(filter) ? (
+            <EmptyState title={t('projects.noneRecent')} />
+          ) : (
+            <EmptyState title={t('projects.empty')} message={t('projects.emptyHint', { name })} />
+          )
         }
-        footer={
-          filter && isClosed({ status: filter }) ? (
-            <Text variant="detail" color="textMuted" centered style={styles.note}>
-              {t('projects.recentlyClosed')}
-            </Text>
-          ) : undefined
-        }
+        footer={isClosedFilter(filter) ? <OlderTasks projectId={id} status={filter} /> : undefined}
       />
       {isEditing && <ProjectEditor project={project} onClose={() => setIsEditing(false)} />}
     </Screen>
@@ -98,5 +105,4 @@ export function ProjectScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   gutter: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  note: { padding: spacing.lg },
 });

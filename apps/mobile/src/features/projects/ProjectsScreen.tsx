@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { GroupedList, Screen } from '@/components/layout';
-import { compareProjects } from '@/components/task';
+import { compareProjects, useProjectName } from '@/components/task';
 import { IconButton, ListRow } from '@/components/ui';
 import { selectMe, selectProjects, selectTasks, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
@@ -23,6 +23,7 @@ function openCountsByProject(tasks: ReadonlyMap<string, Task>): Map<string, numb
 
 export function ProjectsScreen(): ReactNode {
   const t = useT();
+  const nameOf = useProjectName();
   const canManage = isAdmin(useAppSelector(selectMe));
   const projects = [...useAppSelector(selectProjects).values()].sort(compareProjects);
   const openCounts = openCountsByProject(useAppSelector(selectTasks));
@@ -45,10 +46,10 @@ export function ProjectsScreen(): ReactNode {
       <GroupedList
         tab
         items={projects}
-        renderRow={({ id, name, archived }) => (
+        renderRow={({ id, archived }) => (
           <ListRow
             icon={archived ? IconArchive : IconFolder}
-            label={name}
+            label={nameOf(id)}
             subtitle={t('projects.openTasks', { count: openCounts.get(id) ?? 0 })}
             value={archived ? t('projects.archived') : undefined}
             onPress={() => router.push(`/project/${id}`)}

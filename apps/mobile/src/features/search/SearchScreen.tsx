@@ -4,7 +4,7 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupedList, Screen } from '@/components/layout';
-import { compareListedTasks, TaskListRow } from '@/components/task';
+import { compareListedTasks, TaskListRow, useProjectName } from '@/components/task';
 import { EmptyState, IconButton, TextField } from '@/components/ui';
 import { selectMembers, selectProjects, selectTasks, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
@@ -43,9 +43,10 @@ function Results({ query }: { query: string }): ReactNode {
   const tasks = useAppSelector(selectTasks);
   const members = useAppSelector(selectMembers);
   const projects = useAppSelector(selectProjects);
+  const projectNameOf = useProjectName();
   const namesById = new Map([
     ...[...members.values()].map(({ userId, displayName }) => [userId, displayName] as const),
-    ...[...projects.values()].map(({ id, name }) => [id, name] as const),
+    ...[...projects.keys()].map((id) => [id, projectNameOf(id)] as const),
   ]);
   return (
     <GroupedList

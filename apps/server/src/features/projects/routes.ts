@@ -1,18 +1,20 @@
 import {
   foldText,
   newProjectSchema,
+  olderTasksPageSchema,
   type Project,
   projectChangesSchema,
   projectSchema,
 } from '@baton/domain';
 
 import { type ServerContext } from '../../context';
-import { requireAdmin } from '../../db/access';
+import { requireAdmin, requireMember } from '../../db/access';
 import { listRecords, requireFreeId, requireRecord } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { type Api, idParams } from '../../http/api';
 import { runWrite } from '../../http/pipeline';
 import { Refusal } from '../../refusal';
+import { olderTasksQuerySchema, readOlderTasks } from './olderTasks';
 
 /** Active projects have distinct names, or a sentence could not say which one it means. */
 async function saveProject(write: Write, project: Project): Promise<Project> {
@@ -45,6 +47,22 @@ export function projectRoutes(api: Api, context: ServerContext): void {
           createdAt: write.author.madeAt,
         });
       }),
+  );
+
+  api.get(
+    '/projects/:id/older-tasks',
+    {
+      schema: {
+        params: idParams,
+        querystring: olderTasksQuerySchema,
+        response: { 200: olderTasksPageSchema },
+      },
+    },
+    async ({ params, query, caller }) => {
+      const project = await requireRecord(context.db, 'projects', params.id);
+      await requireMember(context.db, project.companyId, caller.userId);
+      return readOlderTasks(context.db, project, query, context.clock());
+    },
   );
 
   api.patch(

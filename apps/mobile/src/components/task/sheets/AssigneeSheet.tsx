@@ -4,6 +4,7 @@ import { type ReactNode } from 'react';
 import { Avatar, ChoiceSheet } from '@/components/ui';
 import { selectMe, selectMembers, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
+import { compareNames } from '@/lib/compareNames';
 
 import { type FieldSheetProps } from './types';
 
@@ -29,7 +30,7 @@ function People({ title, candidates = [], except, subtitleOf, ...sheet }: Props)
     first.includes(userId) ? first.indexOf(userId) : first.length;
   const options = [...members.values()]
     .filter((member) => member.userId !== except)
-    .sort((a, b) => rank(a) - rank(b) || a.displayName.localeCompare(b.displayName))
+    .sort((a, b) => rank(a) - rank(b) || compareNames(a.displayName, b.displayName))
     .map((member) => ({
       value: member.userId,
       label:

@@ -1,4 +1,4 @@
-import { LIMITS, type Task } from '@baton/domain';
+import { LIMITS, newInputRequestSchema, type Task } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
 import { Button, Group, ListRow, Notice, Sheet, TextField, useToast } from '@/components/ui';
@@ -12,6 +12,7 @@ import {
   useDraft,
 } from '@/data';
 import { useT } from '@/i18n';
+import { haptics } from '@/native/haptics';
 
 import { AssigneeSheet } from './AssigneeSheet';
 
@@ -48,7 +49,16 @@ function RequestForm({ task, onClose }: Props): ReactNode {
     dispatch(queueWrite({ type: 'request.ask', taskId: task.id, request }));
     setQuestion('');
     onClose();
-    toast({ message: t('taskFields.asked', { name: addressee.displayName }), detail: task.title });
+    haptics.tap();
+    const undo = (): void => {
+      dispatch(queueWrite({ type: 'request.withdraw', requestId: request.id }));
+      setQuestion(request.question);
+    };
+    toast({
+      message: t('taskFields.asked', { name: addressee.displayName }),
+      detail: task.title,
+      action: { label: t('common.undo'), onPress: undo },
+    });
   };
   return (
     <Sheet title={t('taskFields.requestInput')} onClose={onClose}>
@@ -66,13 +76,15 @@ function RequestForm({ task, onClose }: Props): ReactNode {
           <TextField
             label={t('taskFields.question')}
             multiline
-            maxLength={LIMITS.question}
+            limit={LIMITS.question}
             value={question}
             onChangeText={setQuestion}
           />
           <Button
             label={t('common.send')}
-            disabled={!addressee || !question.trim()}
+            disabled={
+              !addressee || !newInputRequestSchema.shape.question.safeParse(question).success
+            }
             onPress={ask}
           />
         </>

@@ -13,14 +13,16 @@ import { selectProjects, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
 import { compareProjects } from '../projectOrder';
+import { useProjectName } from '../useProjectName';
 import { type FieldSheetProps } from './types';
 
 export function ProjectSheet(props: FieldSheetProps<string>): ReactNode {
   const t = useT();
+  const nameOf = useProjectName();
   const options = [...useAppSelector(selectProjects).values()]
     .filter((project) => !project.archived || project.id === props.value)
     .sort(compareProjects)
-    .map((project) => ({ value: project.id, label: project.name }));
+    .map((project) => ({ value: project.id, label: nameOf(project.id) }));
   return <ChoiceSheet {...props} title={t('taskFields.project')} options={options} searchable />;
 }
 

@@ -18,6 +18,8 @@ export const projects: Catalogue['projects'] = {
   allOpen: 'Vše otevřené',
   empty: 'Žádné úkoly',
   emptyHint: 'Zvolte jiný stav, nebo přidejte úkol větou, ve které uvedete „%{name}“.',
-  recentlyClosed: 'Úkoly uzavřené před více než 30 dny se nemusí zobrazit.',
   general: 'Obecné',
+  showOlder: 'Zobrazit starší úkoly',
+  noOlder: 'Žádné starší úkoly nejsou.',
+  noneRecent: 'Za posledních 30 dní žádné',
 };

@@ -15,6 +15,8 @@ export const projects: Catalogue['projects'] = {
   empty: 'Keine Aufgaben',
   emptyHint:
     'Wählen Sie einen anderen Status oder nennen Sie „%{name}“ in einem Satz, um eine Aufgabe hinzuzufügen.',
-  recentlyClosed: 'Vor über 30 Tagen geschlossene Aufgaben können fehlen.',
   general: 'Allgemein',
+  showOlder: 'Ältere Aufgaben anzeigen',
+  noOlder: 'Es gibt keine älteren Aufgaben.',
+  noneRecent: 'Keine in den letzten 30 Tagen',
 };

@@ -12,6 +12,8 @@ export const projects = {
   allOpen: 'All open',
   empty: 'No tasks here',
   emptyHint: 'Choose another status, or name “%{name}” in a sentence to add a task to it.',
-  recentlyClosed: 'Tasks closed more than 30 days ago may not be listed.',
   general: 'General',
+  showOlder: 'Show older tasks',
+  noOlder: 'There are no older tasks.',
+  noneRecent: 'None in the last 30 days',
 };

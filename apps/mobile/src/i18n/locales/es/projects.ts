@@ -18,6 +18,8 @@ export const projects: Catalogue['projects'] = {
   allOpen: 'Todas las abiertas',
   empty: 'No hay tareas',
   emptyHint: 'Elige otro estado o menciona «%{name}» en una frase para añadirle una tarea.',
-  recentlyClosed: 'Las tareas cerradas hace más de 30 días pueden no aparecer.',
   general: 'General',
+  showOlder: 'Mostrar tareas anteriores',
+  noOlder: 'No hay tareas anteriores.',
+  noneRecent: 'Ninguna en los últimos 30 días',
 };

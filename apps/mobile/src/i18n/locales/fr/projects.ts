@@ -19,6 +19,8 @@ export const projects: Catalogue['projects'] = {
   empty: 'Aucune tâche ici',
   emptyHint:
     'Choisissez un autre statut, ou citez « %{name} » dans une phrase pour y ajouter une tâche.',
-  recentlyClosed: 'Les tâches closes depuis plus de 30 jours peuvent manquer.',
   general: 'Général',
+  showOlder: 'Afficher les tâches plus anciennes',
+  noOlder: 'Il n’y a pas de tâches plus anciennes.',
+  noneRecent: 'Aucune ces 30 derniers jours',
 };

@@ -18,6 +18,8 @@ export const projects: Catalogue['projects'] = {
   allOpen: 'Tutte le aperte',
   empty: 'Nessuna attività',
   emptyHint: 'Scegli un altro stato o cita «%{name}» in una frase per aggiungervi un’attività.',
-  recentlyClosed: 'Le attività chiuse da oltre 30 giorni potrebbero non comparire.',
   general: 'Generale',
+  showOlder: 'Mostra le attività meno recenti',
+  noOlder: 'Non ci sono attività meno recenti.',
+  noneRecent: 'Nessuna negli ultimi 30 giorni',
 };

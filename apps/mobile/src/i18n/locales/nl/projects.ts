@@ -15,6 +15,8 @@ export const projects: Catalogue['projects'] = {
   empty: 'Geen taken',
   emptyHint:
     'Kies een andere status of noem “%{name}” in een zin om er een taak aan toe te voegen.',
-  recentlyClosed: 'Taken die meer dan 30 dagen geleden zijn gesloten, ontbreken mogelijk.',
   general: 'Algemeen',
+  showOlder: 'Oudere taken tonen',
+  noOlder: 'Er zijn geen oudere taken.',
+  noneRecent: 'Geen in de laatste 30 dagen',
 };

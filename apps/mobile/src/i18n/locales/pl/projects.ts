@@ -19,6 +19,8 @@ export const projects: Catalogue['projects'] = {
   allOpen: 'Wszystkie otwarte',
   empty: 'Brak zadań',
   emptyHint: 'Wybierz inny status lub użyj nazwy „%{name}” w zdaniu, aby dodać zadanie.',
-  recentlyClosed: 'Zadania zamknięte ponad 30 dni temu mogą być niewidoczne.',
   general: 'Ogólne',
+  showOlder: 'Pokaż starsze zadania',
+  noOlder: 'Nie ma starszych zadań.',
+  noneRecent: 'Brak w ostatnich 30 dniach',
 };

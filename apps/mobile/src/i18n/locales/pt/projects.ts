@@ -18,6 +18,8 @@ export const projects: Catalogue['projects'] = {
   allOpen: 'Todas as abertas',
   empty: 'Sem tarefas',
   emptyHint: 'Escolha outro estado ou mencione «%{name}» numa frase para lhe adicionar uma tarefa.',
-  recentlyClosed: 'As tarefas fechadas há mais de 30 dias podem não aparecer.',
   general: 'Geral',
+  showOlder: 'Mostrar tarefas mais antigas',
+  noOlder: 'Não há tarefas mais antigas.',
+  noneRecent: 'Nenhuma nos últimos 30 dias',
 };

@@ -18,6 +18,8 @@ export const projects: Catalogue['projects'] = {
   allOpen: 'Všetky otvorené',
   empty: 'Žiadne úlohy',
   emptyHint: 'Zvoľte iný stav alebo pridajte úlohu vetou, v ktorej uvediete „%{name}“.',
-  recentlyClosed: 'Úlohy uzavreté pred viac ako 30 dňami sa nemusia zobraziť.',
   general: 'Všeobecné',
+  showOlder: 'Zobraziť staršie úlohy',
+  noOlder: 'Žiadne staršie úlohy nie sú.',
+  noneRecent: 'Za posledných 30 dní žiadne',
 };
