@@ -15,6 +15,7 @@ interface Props {
 /** A field with a send button, whose text survives leaving the screen. */
 export function Composer({ draftKey, label, sendLabel, maxLength, onSend }: Props): ReactNode {
   const [text, setText] = useDraft(draftKey);
+  const { length } = text.trim();
   const send = (): void => {
     onSend(text.trim());
     setText('');
@@ -25,11 +26,16 @@ export function Composer({ draftKey, label, sendLabel, maxLength, onSend }: Prop
       hideLabel
       multiline
       ground="fill"
-      maxLength={maxLength}
+      limit={maxLength}
       value={text}
       onChangeText={setText}
       trailing={
-        <IconButton icon={IconArrowUp} label={sendLabel} disabled={!text.trim()} onPress={send} />
+        <IconButton
+          icon={IconArrowUp}
+          label={sendLabel}
+          disabled={length === 0 || length > maxLength}
+          onPress={send}
+        />
       }
     />
   );

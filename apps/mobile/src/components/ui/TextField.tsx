@@ -1,9 +1,13 @@
 import { type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useFormat, useT } from '@/i18n';
 import { radii, sizes, spacing, typography, useTheme } from '@/theme';
 
 import { Text } from './Text';
+
+/** The length is shown once this share of the limit is used. */
+const COUNTED_FROM = 0.8;
 
 interface Props extends TextInputProps {
   label: string;
@@ -11,6 +15,8 @@ interface Props extends TextInputProps {
   hideLabel?: boolean;
   hint?: string;
   error?: string | null;
+  /** Unlike `maxLength` it cuts nothing off a pasted text, but says when there is too much. */
+  limit?: number;
   /** Use "fill" on a card. */
   ground?: 'card' | 'fill';
   trailing?: ReactNode;
@@ -21,13 +27,19 @@ export function TextField({
   label,
   hideLabel,
   hint,
-  error,
+  error: givenError,
+  limit,
   ground = 'card',
   trailing,
   style,
   ...rest
 }: Props): ReactNode {
   const { colors, scheme } = useTheme();
+  const t = useT();
+  const format = useFormat();
+  const max = limit ?? rest.maxLength ?? Infinity;
+  const length = rest.value?.trim().length ?? 0;
+  const error = length > max ? t('common.tooLong', { max: format.number(max) }) : givenError;
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -52,6 +64,11 @@ export function TextField({
         />
         {trailing}
       </View>
+      {length >= max * COUNTED_FROM && (
+        <Text variant="caption" color="textMuted" tabular style={[styles.aside, styles.count]}>
+          {`${format.number(length)} / ${format.number(max)}`}
+        </Text>
+      )}
       {error ? (
         <Text role="alert" variant="detail" color="danger" style={styles.aside}>
           {error}
@@ -69,6 +86,7 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   aside: { paddingHorizontal: spacing.xs },
+  count: { textAlign: 'right' },
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radii.list },
   input: {
     ...typography.body,

@@ -85,10 +85,18 @@ function AttachmentRow({ task, attachment }: { task: Task; attachment: Attachmen
   const dispatch = useAppDispatch();
   const canRemove = mayRemoveAttachment(useAppSelector(selectMe), task, attachment);
   const { id, fileName: name, mimeType, sizeBytes } = attachment;
+  const [percent, setPercent] = useState<number | null>(null);
 
   function open(): void {
-    const request = { url: `/attachments/${id}`, timeout: TRANSFER_TIMEOUT_MS };
-    dispatch(callServer<ArrayBuffer>({ ...request, responseType: 'arraybuffer' }))
+    const fetching = callServer<ArrayBuffer>({
+      url: `/attachments/${id}`,
+      responseType: 'arraybuffer',
+      timeout: TRANSFER_TIMEOUT_MS,
+      onDownloadProgress: ({ progress = 0 }) => setPercent(Math.round(progress * 100)),
+    });
+    setPercent(0);
+    dispatch(fetching)
+      .finally(() => setPercent(null))
       .then(({ data }) => handOverFile(name, mimeType, new Uint8Array(data)))
       .catch((failure: unknown) =>
         toast({
@@ -110,9 +118,12 @@ function AttachmentRow({ task, attachment }: { task: Task; attachment: Attachmen
     <ListRow
       icon={IconFile}
       label={name}
-      subtitle={t('attachments.size', {
-        megabytes: format.number(Math.max(0.1, sizeBytes / MEGABYTE)),
-      })}
+      subtitle={
+        percent === null
+          ? t('attachments.size', { megabytes: format.number(Math.max(0.1, sizeBytes / MEGABYTE)) })
+          : t('attachments.opening', { percent })
+      }
+      disabled={percent !== null}
       onPress={open}
       trailing={
         canRemove && (

@@ -19,9 +19,9 @@ import {
   useDueLabel,
   useEditTask,
   useMemberName,
+  useProjectName,
 } from '@/components/task';
 import { Group, ListRow, Notice } from '@/components/ui';
-import { selectProjects, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
 type Field = 'status' | 'assignee' | 'due' | 'priority' | 'project' | 'recurrence' | 'estimate';
@@ -32,7 +32,7 @@ export function TaskProperties({ task, canEdit }: { task: Task; canEdit: boolean
   const edit = useEditTask();
   const nameOf = useMemberName();
   const due = useDueLabel()(task);
-  const project = useAppSelector((state) => selectProjects(state).get(task.projectId));
+  const project = useProjectName()(task.projectId);
   const [editing, setEditing] = useState<Field | null>(null);
 
   const row = (field: Field): { label: string; onPress?: () => void } => ({
@@ -72,7 +72,7 @@ export function TaskProperties({ task, canEdit }: { task: Task; canEdit: boolean
           value={t(`taskFields.priorities.${task.priority}`)}
           valueColor={task.priority === 'urgent' ? 'danger' : undefined}
         />
-        <ListRow {...row('project')} icon={IconFolder} value={project?.name} />
+        <ListRow {...row('project')} icon={IconFolder} value={project} />
         <ListRow
           {...row('recurrence')}
           icon={IconRepeat}

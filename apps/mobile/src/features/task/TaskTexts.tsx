@@ -33,7 +33,7 @@ function EditableTexts({ task }: { task: Task }): ReactNode {
         hideLabel
         multiline
         submitBehavior="blurAndSubmit"
-        maxLength={LIMITS.title}
+        limit={LIMITS.title}
         value={title.text}
         onChangeText={(typed) => title.change(typed.replaceAll('\n', ' '))}
         onBlur={title.save}
@@ -46,7 +46,7 @@ function EditableTexts({ task }: { task: Task }): ReactNode {
         hideLabel
         placeholder={t('task.addNotes')}
         multiline
-        maxLength={LIMITS.notes}
+        limit={LIMITS.notes}
         value={notes.text}
         onChangeText={notes.change}
         onBlur={notes.save}

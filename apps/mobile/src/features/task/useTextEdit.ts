@@ -22,7 +22,8 @@ export function useTextEdit(task: Task, field: 'title' | 'notes'): TextEdit {
   const { data: changes } = taskChangesSchema.safeParse({ [field]: text });
 
   const save = (): void => {
-    if (!draft) return;
+    // Text that is too long stays a draft until it is shortened. An emptied title is put back.
+    if (!draft || (!changes && text.trim())) return;
     if (changes && changes[field] !== task[field])
       dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes }));
     setDraft('');

@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: 'Odebrat „%{name}“?',
   uploadFailed: 'Soubor nebyl přiložen',
   openFailed: 'Soubor nelze otevřít',
+  opening: 'Otevírání, %{percent} %',
 };

@@ -40,4 +40,5 @@ export const common: Catalogue['common'] = {
     other: 'před %{count} hodinami',
   },
   daysAgo: { one: 'před %{count} dnem', few: 'před %{count} dny', other: 'před %{count} dny' },
+  tooLong: 'Text je příliš dlouhý. Nejvyšší počet znaků: %{max}.',
 };

@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: '„%{name}“ entfernen?',
   uploadFailed: 'Die Datei wurde nicht angehängt',
   openFailed: 'Die Datei ließ sich nicht öffnen',
+  opening: 'Wird geöffnet, %{percent} %',
 };

@@ -32,4 +32,5 @@ export const common: Catalogue['common'] = {
   minutesAgo: { one: 'vor %{count} Minute', other: 'vor %{count} Minuten' },
   hoursAgo: { one: 'vor %{count} Stunde', other: 'vor %{count} Stunden' },
   daysAgo: { one: 'vor %{count} Tag', other: 'vor %{count} Tagen' },
+  tooLong: 'Der Text ist zu lang. Erlaubt sind %{max} Zeichen.',
 };

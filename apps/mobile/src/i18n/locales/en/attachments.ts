@@ -7,4 +7,5 @@ export const attachments = {
   removeTitle: 'Remove “%{name}”?',
   uploadFailed: 'The file was not attached',
   openFailed: 'The file could not be opened',
+  opening: 'Opening, %{percent}%',
 };

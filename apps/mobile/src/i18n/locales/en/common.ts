@@ -30,4 +30,5 @@ export const common = {
   minutesAgo: { one: '%{count} minute ago', other: '%{count} minutes ago' },
   hoursAgo: { one: '%{count} hour ago', other: '%{count} hours ago' },
   daysAgo: { one: '%{count} day ago', other: '%{count} days ago' },
+  tooLong: 'This is too long. Shorten it to %{max} characters.',
 };

@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: '¿Quitar «%{name}»?',
   uploadFailed: 'No se adjuntó el archivo',
   openFailed: 'No se pudo abrir el archivo',
+  opening: 'Abriendo, %{percent} %',
 };

@@ -40,4 +40,5 @@ export const common: Catalogue['common'] = {
     other: 'hace %{count} horas',
   },
   daysAgo: { one: 'hace %{count} día', many: 'hace %{count} días', other: 'hace %{count} días' },
+  tooLong: 'El texto es demasiado largo. El límite es de %{max} caracteres.',
 };

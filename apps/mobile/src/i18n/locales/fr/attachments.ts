@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: 'Retirer « %{name} » ?',
   uploadFailed: 'Le fichier n’a pas été joint',
   openFailed: 'Impossible d’ouvrir le fichier',
+  opening: 'Ouverture, %{percent} %',
 };

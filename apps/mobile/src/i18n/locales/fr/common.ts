@@ -44,4 +44,5 @@ export const common: Catalogue['common'] = {
     many: 'il y a %{count} jours',
     other: 'il y a %{count} jours',
   },
+  tooLong: 'Ce texte est trop long. La limite est de %{max} caractères.',
 };

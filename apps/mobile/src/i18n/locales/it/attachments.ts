@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: 'Rimuovere «%{name}»?',
   uploadFailed: 'Il file non è stato allegato',
   openFailed: 'Impossibile aprire il file',
+  opening: 'Apertura, %{percent}%',
 };

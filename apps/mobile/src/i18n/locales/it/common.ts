@@ -36,4 +36,5 @@ export const common: Catalogue['common'] = {
   },
   hoursAgo: { one: '%{count} ora fa', many: '%{count} ore fa', other: '%{count} ore fa' },
   daysAgo: { one: '%{count} giorno fa', many: '%{count} giorni fa', other: '%{count} giorni fa' },
+  tooLong: 'Il testo è troppo lungo. Il limite è di %{max} caratteri.',
 };

@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: '“%{name}” verwijderen?',
   uploadFailed: 'Het bestand is niet bijgevoegd',
   openFailed: 'Het bestand kon niet worden geopend',
+  opening: 'Openen, %{percent}%',
 };

@@ -32,4 +32,5 @@ export const common: Catalogue['common'] = {
   minutesAgo: { one: '%{count} minuut geleden', other: '%{count} minuten geleden' },
   hoursAgo: { one: '%{count} uur geleden', other: '%{count} uur geleden' },
   daysAgo: { one: '%{count} dag geleden', other: '%{count} dagen geleden' },
+  tooLong: 'Deze tekst is te lang. Het maximum is %{max} tekens.',
 };

@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: 'Usunąć „%{name}”?',
   uploadFailed: 'Nie załączono pliku',
   openFailed: 'Nie udało się otworzyć pliku',
+  opening: 'Otwieranie, %{percent}%',
 };

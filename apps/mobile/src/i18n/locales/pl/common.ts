@@ -47,4 +47,5 @@ export const common: Catalogue['common'] = {
     many: '%{count} dni temu',
     other: '%{count} dnia temu',
   },
+  tooLong: 'Tekst jest za długi. Limit znaków: %{max}.',
 };

@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: 'Remover «%{name}»?',
   uploadFailed: 'O ficheiro não foi anexado',
   openFailed: 'Não foi possível abrir o ficheiro',
+  opening: 'A abrir, %{percent}%',
 };

@@ -36,4 +36,5 @@ export const common: Catalogue['common'] = {
   },
   hoursAgo: { one: 'há %{count} hora', many: 'há %{count} horas', other: 'há %{count} horas' },
   daysAgo: { one: 'há %{count} dia', many: 'há %{count} dias', other: 'há %{count} dias' },
+  tooLong: 'O texto é demasiado longo. O limite é de %{max} caracteres.',
 };

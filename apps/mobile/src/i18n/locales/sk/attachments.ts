@@ -9,4 +9,5 @@ export const attachments: Catalogue['attachments'] = {
   removeTitle: 'Odobrať „%{name}“?',
   uploadFailed: 'Súbor nebol priložený',
   openFailed: 'Súbor sa nedá otvoriť',
+  opening: 'Otváranie, %{percent} %',
 };

@@ -44,4 +44,5 @@ export const common: Catalogue['common'] = {
     few: 'pred %{count} dňami',
     other: 'pred %{count} dňami',
   },
+  tooLong: 'Text je príliš dlhý. Najvyšší počet znakov: %{max}.',
 };
