@@ -1,1 +1,8 @@
-export { OnboardingScreen as default } from '@/features/identity/OnboardingScreen';
+import { type ReactNode } from 'react';
+
+import { OnboardingScreen } from '@/features/identity/OnboardingScreen';
+import { AccountExits } from '@/features/settings/AccountExits';
+
+export default function Onboarding(): ReactNode {
+  return <OnboardingScreen exits={<AccountExits />} />;
+}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { goBack } from '@/components/layout';
 import { Button, SegmentedControl } from '@/components/ui';
-import { selectCompanyId, selectUser, signOut, useAppDispatch, useAppSelector } from '@/data';
+import { selectCompanyId, selectUser, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
 import { CodeForm } from './CodeForm';
@@ -12,9 +12,13 @@ import { WelcomePage } from './WelcomePage';
 
 const WAYS_IN = ['newCompany', 'haveCode'] as const;
 
-export function OnboardingScreen(): ReactNode {
+interface Props {
+  /** Ways to leave the account, shown to someone without a company. */
+  exits: ReactNode;
+}
+
+export function OnboardingScreen({ exits }: Props): ReactNode {
   const t = useT();
-  const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const hasCompany = useAppSelector(selectCompanyId) !== null;
   const [wayIn, setWayIn] = useState<(typeof WAYS_IN)[number]>('newCompany');
@@ -24,15 +28,7 @@ export function OnboardingScreen(): ReactNode {
       title={t(hasCompany ? 'identity.anotherCompany' : 'identity.welcome')}
       text={t('identity.onboardingText')}
       actions={
-        hasCompany ? (
-          <Button label={t('common.cancel')} variant="plain" onPress={goBack} />
-        ) : (
-          <Button
-            label={t('identity.signOut')}
-            variant="plain"
-            onPress={() => dispatch(signOut({ forgetDevice: false }))}
-          />
-        )
+        hasCompany ? <Button label={t('common.cancel')} variant="plain" onPress={goBack} /> : exits
       }
     >
       <SegmentedControl

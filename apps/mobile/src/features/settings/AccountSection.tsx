@@ -4,22 +4,20 @@ import IconLogout from '@tabler/icons-react-native/IconLogout';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { type ReactNode, useState } from 'react';
 
-import { Group, ListRow, Sheet, useConfirm, useToast } from '@/components/ui';
-import { failureCodeOf, signOut, useAppDispatch } from '@/data';
-import { errorKey, useT } from '@/i18n';
+import { useRenewalWarning } from '@/components/task';
+import { Group, ListRow, useConfirm } from '@/components/ui';
+import { useT } from '@/i18n';
 
-import { useDeleteAccountMutation } from './accountApi';
-import { SecretCode } from './SecretCode';
+import { RecoveryCodeSheet } from './RecoveryCodeSheet';
 import { SignOutSheet } from './SignOutSheet';
+import { useDeleteAccount } from './useDeleteAccount';
 import { useRecoveryCode } from './useRecoveryCode';
 
 export function AccountSection({ user }: { user: User }): ReactNode {
   const t = useT();
-  const toast = useToast();
   const confirm = useConfirm();
-  const dispatch = useAppDispatch();
   const recovery = useRecoveryCode();
-  const [deleteAccount, { isLoading: isDeleting }] = useDeleteAccountMutation();
+  const { askAndDelete, isDeleting } = useDeleteAccount(useRenewalWarning());
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function makeRecoveryCode(): Promise<void> {
@@ -29,20 +27,6 @@ export function AccountSection({ user }: { user: User }): ReactNode {
       confirmLabel: t('settings.replaceRecovery'),
     };
     if (!user.hasRecoveryCode || (await confirm(replace))) await recovery.make();
-  }
-
-  async function askAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('settings.deleteQuestion'),
-      message: t('settings.deleteText'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    const { error } = await deleteAccount(undefined);
-    if (!error) return dispatch(signOut({ forgetDevice: true }));
-    const reason = failureCodeOf(error) === 'last_admin' ? 'settings.lastAdmin' : errorKey(error);
-    toast({ message: t(reason), tone: 'danger' });
   }
 
   return (
@@ -68,12 +52,8 @@ export function AccountSection({ user }: { user: User }): ReactNode {
           onPress={askAndDelete}
         />
       </Group>
-      {recovery.code && (
-        <Sheet title={t('settings.recoveryCode')} onClose={recovery.hide}>
-          <SecretCode code={recovery.code} explanation={t('settings.recoveryText')} />
-        </Sheet>
-      )}
-      {isSigningOut && <SignOutSheet user={user} onClose={() => setIsSigningOut(false)} />}
+      {recovery.code && <RecoveryCodeSheet code={recovery.code} onClose={recovery.hide} />}
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </>
   );
 }

@@ -1,15 +1,15 @@
-import { type Language, NOTIFICATION_TYPES, type NotificationType, type User } from '@baton/domain';
+import { type Language, type User } from '@baton/domain';
 import IconBell from '@tabler/icons-react-native/IconBell';
 import IconContrast from '@tabler/icons-react-native/IconContrast';
 import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import { type ReactNode, useState } from 'react';
 
-import { ChoiceSheet, Group, ListRow, Sheet, Toggle } from '@/components/ui';
+import { ChoiceSheet, Group, ListRow } from '@/components/ui';
 import { queueWrite, selectLanguage, useAppDispatch, useAppSelector, usePreference } from '@/data';
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS, useT } from '@/i18n';
 import { type Appearance, APPEARANCES } from '@/theme';
 
-import { PlanReminder } from './PlanReminder';
+import { NotificationSheet } from './NotificationSheet';
 
 export function PreferenceSection({ user }: { user: User }): ReactNode {
   const t = useT();
@@ -17,18 +17,10 @@ export function PreferenceSection({ user }: { user: User }): ReactNode {
   const [appearance, setAppearance] = usePreference<Appearance>('appearance', 'system');
   const [sheet, setSheet] = useState<'language' | 'appearance' | 'notifications' | null>(null);
   const [language, setLanguage] = usePreference('language', useAppSelector(selectLanguage));
-  const muted = user.mutedNotificationTypes;
 
   function chooseLanguage(chosen: Language): void {
     setLanguage(chosen);
     dispatch(queueWrite({ type: 'profile.edit', changes: { language: chosen } }));
-  }
-
-  function setWanted(type: NotificationType, isWanted: boolean): void {
-    const mutedNotificationTypes = isWanted
-      ? muted.filter((other) => other !== type)
-      : [...muted, type];
-    dispatch(queueWrite({ type: 'profile.edit', changes: { mutedNotificationTypes } }));
   }
 
   return (
@@ -68,31 +60,9 @@ export function PreferenceSection({ user }: { user: User }): ReactNode {
         onSelect={setAppearance}
         onClose={() => setSheet(null)}
       />
-      <Sheet
-        visible={sheet === 'notifications'}
-        title={t('settings.notifications')}
-        onClose={() => setSheet(null)}
-      >
-        <Group>
-          {NOTIFICATION_TYPES.map((type) => {
-            const label = t(`settings.notificationTypes.${type}`);
-            return (
-              <ListRow
-                key={type}
-                label={label}
-                trailing={
-                  <Toggle
-                    label={label}
-                    value={!muted.includes(type)}
-                    onChange={(isWanted) => setWanted(type, isWanted)}
-                  />
-                }
-              />
-            );
-          })}
-        </Group>
-        <PlanReminder user={user} />
-      </Sheet>
+      {sheet === 'notifications' && (
+        <NotificationSheet user={user} onClose={() => setSheet(null)} />
+      )}
     </>
   );
 }

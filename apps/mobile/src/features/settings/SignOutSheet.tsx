@@ -1,25 +1,35 @@
-import { type User } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Button, Group, ListRow, Notice, Sheet } from '@/components/ui';
-import { selectUnsentCount, signOut, useAppDispatch, useAppSelector, usePreference } from '@/data';
+import {
+  selectCompanyId,
+  selectUnsentCount,
+  selectUser,
+  signOut,
+  useAppDispatch,
+  useAppSelector,
+  usePreference,
+} from '@/data';
 import { useT } from '@/i18n';
 import { useAttempt } from '@/lib/useAttempt';
 
 import { SecretCode } from './SecretCode';
 import { useRecoveryCode } from './useRecoveryCode';
 
-export function SignOutSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsentCount);
+  const wouldLoseWork = useAppSelector(
+    (state) => selectCompanyId(state) !== null && !selectUser(state)?.hasRecoveryCode,
+  );
   const recovery = useRecoveryCode();
   const { run, isBusy } = useAttempt();
   const [, setKeepsAccount] = usePreference('keepsAccount', false);
   // A browser is often shared, and has no lock to guard a kept account.
   const [forgetDevice, setForgetDevice] = useState(Platform.OS === 'web');
-  const needsCodeFirst = forgetDevice && !user.hasRecoveryCode && !recovery.code;
+  const needsCodeFirst = forgetDevice && wouldLoseWork && !recovery.code;
 
   function leave(): Promise<void> {
     setKeepsAccount(!forgetDevice);

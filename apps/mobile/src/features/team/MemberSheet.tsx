@@ -1,9 +1,11 @@
 import { isAdmin, LIMITS, type Member, type MemberChanges } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
+import { useRenewalWarning } from '@/components/task';
 import { Button, Notice, Sheet, TextField, useConfirm } from '@/components/ui';
 import { queueWrite, selectMe, selectMembers, useAppDispatch, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
+import { paragraphs } from '@/lib/paragraphs';
 
 export function MemberSheet({
   member,
@@ -20,6 +22,7 @@ export function MemberSheet({
   const isMe = useAppSelector(selectMe).userId === userId;
   const members = useAppSelector(selectMembers);
   const isLastAdmin = isMe && [...members.values()].filter(isAdmin).length === 1;
+  const renewalWarning = useRenewalWarning(member);
   const [typedNickname, setTypedNickname] = useState<string | null>(null);
 
   function edit(changes: MemberChanges): void {
@@ -36,7 +39,7 @@ export function MemberSheet({
   async function switchRole(): Promise<void> {
     const stepDown = {
       title: t('team.demoteSelfQuestion'),
-      message: t('team.demoteSelfText'),
+      message: paragraphs(t('team.demoteSelfText'), renewalWarning),
       confirmLabel: t('team.stepDown'),
     };
     if (isMe && !(await confirm(stepDown))) return;
@@ -47,7 +50,7 @@ export function MemberSheet({
   async function remove(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('team.removeQuestion', { name }),
-      message: t('team.removeText'),
+      message: paragraphs(t('team.removeText'), renewalWarning),
       confirmLabel: t('common.remove'),
       destructive: true,
     });

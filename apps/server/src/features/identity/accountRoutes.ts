@@ -11,7 +11,7 @@ import { listRecords, requireUser, upsertRecord } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { type Api } from '../../http/api';
 import { runWrite } from '../../http/pipeline';
-import { removeMember } from '../members/membership';
+import { deleteAccount } from './deleteAccount';
 
 async function editProfile({ db, author, save }: Write, changes: ProfileChanges): Promise<User> {
   const user = { ...(await requireUser(db, author.userId)), ...changes };
@@ -22,31 +22,6 @@ async function editProfile({ db, author, save }: Write, changes: ProfileChanges)
     await save(member.companyId, { members: [{ ...member, displayName, timeZone }] });
   }
   return user;
-}
-
-/** Returns the devices that were signed in. A sole member's company goes with the account. */
-async function deleteAccount(write: Write): Promise<{ id: string }[]> {
-  const {
-    db,
-    author: { userId },
-  } = write;
-  for (const member of await listRecords(db, 'members', { userId })) {
-    const everyone = await listRecords(db, 'members', { companyId: member.companyId });
-    if (everyone.length > 1) await removeMember(write, member);
-    else await db.deleteFrom('companies').where('id', '=', member.companyId).execute();
-  }
-  const devices = await db
-    .selectFrom('devices')
-    .select('id')
-    .where('userId', '=', userId)
-    .execute();
-  // A colleague's stored answer to a membership edit holds this person's name.
-  await db
-    .deleteFrom('replies')
-    .where('body', 'like', `%"userId":"${userId}"%"displayName"%`)
-    .execute();
-  await db.deleteFrom('users').where('id', '=', userId).execute();
-  return devices;
 }
 
 export function accountRoutes(api: Api, context: ServerContext): void {

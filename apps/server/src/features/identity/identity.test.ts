@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS, MINUTE_MS, type Session } from '@baton/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import {
+  type Client,
   clientOf,
   createCompany,
   createTask,
@@ -73,25 +76,37 @@ test('the latest recovery code gets the account back, and the lost phone can be 
   );
 });
 
-test('deleting an account leaves its tasks and nothing personal', async () => {
-  const { companyId, alena, eva } = await createTeam(server);
-  await eva.request(
-    'PATCH',
-    '/me',
-    { displayName: 'Evangelina', email: 'evangelina@example.com' },
-    { 'idempotency-key': 'profile' },
-  );
-  await alena.request(
-    'PATCH',
-    `/companies/${companyId}/members/${eva.id}`,
-    { nickname: 'Evie' },
-    { 'idempotency-key': 'nickname' },
-  );
-  await createCompany(eva, 'Evangelina alone');
-  await createTask(eva, companyId);
-  await eva.send('DELETE', '/me');
+test('deleting an account leaves its tasks and nothing personal in any table', async () => {
+  const { companyId, alena } = await createTeam(server);
+  // As the app sends its writes, so that the server keeps each answer.
+  const write = (person: Client, method: string, path: string, body?: object) =>
+    person.request(method, path, body, { 'idempotency-key': randomUUID() });
+  const inviteTo = async (email: string) =>
+    (await write(alena, 'POST', `/companies/${companyId}/invites`, { email })).body;
+  const { token, user } = await clientOf(server).send<Session>('POST', '/auth/session', {
+    deviceKey: newDeviceKey(),
+    deviceName: 'Zdislava’s phone',
+  });
+  const leaver = clientOf(server, token);
+  await write(leaver, 'PATCH', '/me', {
+    displayName: 'Zdislava',
+    email: 'zdislava@example.com',
+    pushToken: 'token-of-zdislava',
+    timeZone: 'Pacific/Chatham',
+  });
+  await inviteTo('Zdislava@example.com');
+  await write(leaver, 'POST', `/invites/${(await inviteTo('zdislava@work.example')).code}/accept`);
+  await write(alena, 'PATCH', `/companies/${companyId}/members/${user.id}`, { nickname: 'Zdisla' });
+  await leaver.send('POST', '/me/recovery-code');
+  await createCompany(leaver, 'Zdislava alone');
+  const { id } = await createTask(leaver, companyId);
+  await write(leaver, 'POST', `/tasks/${id}/comments`, { id: randomUUID(), body: 'Signed' });
+  const personal = new RegExp(`.{0,40}(zdisla|chatham|${user.authSubject})`, 'gi');
+  expect(await dumpDatabase()).toMatch(personal);
+
+  await leaver.send('DELETE', '/me');
   expect((await readChanges(alena, companyId)).tasks).toMatchObject([
-    { creatorId: eva.id, assigneeId: alena.id },
+    { creatorId: user.id, assigneeId: alena.id },
   ]);
-  expect((await dumpDatabase()).match(/evangelina/gi)).toBeNull();
+  expect((await dumpDatabase()).match(personal)).toBeNull();
 });

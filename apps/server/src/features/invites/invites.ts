@@ -92,6 +92,17 @@ export async function previewInvite(
   };
 }
 
+/** The stored answer to the invite's creation holds the address too. */
+export async function saveWithoutAddress({ db, save }: Write, invite: Invite): Promise<void> {
+  await save(invite.companyId, { invites: [{ ...invite, email: null }] });
+  if (!invite.email) return;
+  await db
+    .deleteFrom('replies')
+    .where('userId', '=', invite.createdBy)
+    .where('body', 'like', `%"id":"${invite.id}"%`)
+    .execute();
+}
+
 export async function acceptInvite(write: Write, code: string): Promise<Company> {
   const { invite, company, alreadyMember } = await openInvite(
     write.db,
@@ -106,7 +117,8 @@ export async function acceptInvite(write: Write, code: string): Promise<Company>
   const { seatLimit } = (await settleLedger(write, company.id)).company;
   if (seatLimit !== null && memberCount >= seatLimit) throw new Refusal('seats_full');
   await addMember(write, company.id, 'member');
-  await write.save(company.id, { invites: [{ ...invite, status: 'accepted' }] });
+  // Nothing ties the address to the account, so deleting the account could not find it later.
+  await saveWithoutAddress(write, { ...invite, status: 'accepted' });
   return company;
 }
 

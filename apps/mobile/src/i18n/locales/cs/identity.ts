@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Vložit',
   nothingToPaste: 'Nic se nepodařilo vložit. Vložte kód přímo do pole, nebo ho napište.',
   continue: 'Pokračovat',
-  signOut: 'Odhlásit se',
   invited: 'Máte pozvánku',
   invitedText: 'Přihlaste se, zjistěte, kdo vás zve, a přidejte se k firmě.',
   joinCompany: 'Přidejte se k firmě %{company}',

@@ -63,6 +63,10 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Smazat účet',
   deleteQuestion: 'Smazat váš účet?',
   deleteText:
-    'Vaše osobní údaje a členství budou trvale odstraněny. Vámi vytvořené úkoly zůstanou s autorem „Bývalý člen“. Firma bez dalších členů se smaže také. Vámi zakoupené předplatné se obnovuje, dokud ho správce nezruší.',
+    'Vaše osobní údaje a členství budou trvale odstraněny. Vámi vytvořené úkoly zůstanou s autorem „Bývalý člen“. Firma bez dalších členů se smaže také.',
   lastAdmin: 'Jste jediným správcem firmy. Nejprve v sekci Tým jmenujte dalšího.',
+  recoveryPrompt:
+    'Baton nemá heslo. Když toto zařízení ztratíte, ke své práci se vrátíte záchranným kódem.',
+  makeRecoveryCode: 'Získat záchranný kód',
+  declineRecovery: 'Ne, děkuji',
 };

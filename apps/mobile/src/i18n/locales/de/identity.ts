@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Einfügen',
   nothingToPaste: 'Nichts eingefügt. Fügen Sie den Code direkt ins Feld ein oder tippen Sie ihn.',
   continue: 'Weiter',
-  signOut: 'Abmelden',
   invited: 'Sie sind eingeladen',
   invitedText: 'Melden Sie sich an, um die Einladung zu sehen und der Firma beizutreten.',
   joinCompany: '%{company} beitreten',

@@ -64,7 +64,11 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Konto löschen',
   deleteQuestion: 'Ihr Konto löschen?',
   deleteText:
-    'Ihre persönlichen Daten und Mitgliedschaften werden endgültig entfernt. Von Ihnen erstellte Aufgaben bleiben unter „Ehemaliges Mitglied“ erhalten. Eine Firma ohne weitere Mitglieder wird ebenfalls gelöscht. Ein gekauftes Abo verlängert sich, bis ein Administrator es kündigt.',
+    'Ihre persönlichen Daten und Mitgliedschaften werden endgültig entfernt. Von Ihnen erstellte Aufgaben bleiben unter „Ehemaliges Mitglied“ erhalten. Eine Firma ohne weitere Mitglieder wird ebenfalls gelöscht.',
   lastAdmin:
     'Sie sind der einzige Admin einer Firma. Ernennen Sie zuerst unter „Team“ eine weitere Person.',
+  recoveryPrompt:
+    'Baton hat kein Passwort. Geht dieses Gerät verloren, führt ein Wiederherstellungscode zurück ins Konto.',
+  makeRecoveryCode: 'Code holen',
+  declineRecovery: 'Nein, danke',
 };

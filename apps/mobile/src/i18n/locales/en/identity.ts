@@ -29,7 +29,6 @@ export const identity = {
   paste: 'Paste',
   nothingToPaste: 'Nothing could be pasted. Paste into the field or type the code.',
   continue: 'Continue',
-  signOut: 'Sign out',
   invited: 'You’re invited',
   invitedText: 'Sign in to see who invited you and join their company.',
   joinCompany: 'Join %{company}',

@@ -60,6 +60,10 @@ export const settings = {
   deleteAccount: 'Delete account',
   deleteQuestion: 'Delete your account?',
   deleteText:
-    'Your personal data and memberships are removed for good. Tasks you created stay, from “Former member”. A company with no other member is deleted too. A subscription you bought keeps renewing until an administrator cancels it.',
+    'Your personal data and memberships are removed for good. Tasks you created stay, from “Former member”. A company with no other member is deleted too.',
   lastAdmin: 'You are the only administrator of a company. Promote a colleague in Team first.',
+  recoveryPrompt:
+    'Baton has no password. If you lose this device, a recovery code gets you back to your work.',
+  makeRecoveryCode: 'Get a recovery code',
+  declineRecovery: 'No, thanks',
 };

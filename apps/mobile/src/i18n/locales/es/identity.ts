@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Pegar',
   nothingToPaste: 'No se pudo pegar nada. Pega en el campo o escribe el código.',
   continue: 'Continuar',
-  signOut: 'Cerrar sesión',
   invited: 'Tienes una invitación',
   invitedText: 'Inicia sesión para ver quién te invitó y unirte a su empresa.',
   joinCompany: 'Únete a %{company}',

@@ -64,6 +64,10 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Eliminar cuenta',
   deleteQuestion: '¿Eliminar tu cuenta?',
   deleteText:
-    'Tus datos personales y membresías se eliminan para siempre. Las tareas que creaste quedan a nombre de «Antiguo miembro». Las empresas sin otros miembros también se eliminan. Una suscripción comprada se renueva hasta que un administrador la cancele.',
+    'Tus datos personales y membresías se eliminan para siempre. Las tareas que creaste quedan a nombre de «Antiguo miembro». Las empresas sin otros miembros también se eliminan.',
   lastAdmin: 'Nadie más administra una de tus empresas. Nombra antes a un colega en Equipo.',
+  recoveryPrompt:
+    'Baton no tiene contraseña. Si pierdes este dispositivo, un código de recuperación te devuelve tu trabajo.',
+  makeRecoveryCode: 'Obtener un código',
+  declineRecovery: 'No, gracias',
 };

@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Coller',
   nothingToPaste: 'Rien n’a pu être collé. Collez dans le champ ou saisissez le code.',
   continue: 'Continuer',
-  signOut: 'Se déconnecter',
   invited: 'Vous avez une invitation',
   invitedText: 'Connectez-vous pour voir qui vous invite et rejoindre son entreprise.',
   joinCompany: 'Rejoindre %{company}',

@@ -64,7 +64,11 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Supprimer le compte',
   deleteQuestion: 'Supprimer votre compte ?',
   deleteText:
-    'Vos données personnelles et vos adhésions sont supprimées définitivement. Les tâches que vous avez créées restent, au nom « Ancien membre ». Une entreprise sans autre membre est aussi supprimée. Un abonnement que vous avez acheté se renouvelle jusqu’à sa résiliation par un administrateur.',
+    'Vos données personnelles et vos adhésions sont supprimées définitivement. Les tâches que vous avez créées restent, au nom « Ancien membre ». Une entreprise sans autre membre est aussi supprimée.',
   lastAdmin:
     'Vous êtes le seul administrateur d’une entreprise. Nommez d’abord un collègue dans Équipe.',
+  recoveryPrompt:
+    'Baton n’a pas de mot de passe. Si vous perdez cet appareil, un code de récupération vous rend votre travail.',
+  makeRecoveryCode: 'Obtenir un code',
+  declineRecovery: 'Non, merci',
 };

@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Incolla',
   nothingToPaste: 'Niente da incollare. Incolla nel campo o digita il codice.',
   continue: 'Continua',
-  signOut: 'Esci',
   invited: 'Hai un invito',
   invitedText: 'Accedi per vedere da chi arriva l’invito e unirti alla sua azienda.',
   joinCompany: 'Unisciti a %{company}',

@@ -63,6 +63,10 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Elimina account',
   deleteQuestion: 'Eliminare il tuo account?',
   deleteText:
-    'I tuoi dati personali e le tue iscrizioni vengono rimossi per sempre. Le attività che hai creato restano, a nome di «Ex membro». Anche le aziende senza altri membri vengono eliminate. Un abbonamento che hai acquistato si rinnova finché un amministratore non lo disdice.',
+    'I tuoi dati personali e le tue iscrizioni vengono rimossi per sempre. Le attività che hai creato restano, a nome di «Ex membro». Anche le aziende senza altri membri vengono eliminate.',
   lastAdmin: 'Solo tu amministri una delle tue aziende. Promuovi prima un collega in Team.',
+  recoveryPrompt:
+    'Baton non ha password. Se perdi questo dispositivo, un codice di recupero ti riporta al tuo lavoro.',
+  makeRecoveryCode: 'Ottieni un codice',
+  declineRecovery: 'No, grazie',
 };

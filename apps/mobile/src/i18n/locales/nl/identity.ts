@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Plakken',
   nothingToPaste: 'Plakken is niet gelukt. Plak in het veld of typ de code.',
   continue: 'Doorgaan',
-  signOut: 'Uitloggen',
   invited: 'Je bent uitgenodigd',
   invitedText: 'Log in om te zien wie je uitnodigt en lid te worden van het bedrijf.',
   joinCompany: 'Word lid van %{company}',

@@ -62,7 +62,11 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Account verwijderen',
   deleteQuestion: 'Je account verwijderen?',
   deleteText:
-    'Je persoonsgegevens en lidmaatschappen worden definitief verwijderd. Je aangemaakte taken blijven staan onder “Voormalig lid”. Een bedrijf zonder andere leden wordt ook verwijderd. Een gekocht abonnement wordt verlengd totdat een beheerder het opzegt.',
+    'Je persoonsgegevens en lidmaatschappen worden definitief verwijderd. Je aangemaakte taken blijven staan onder “Voormalig lid”. Een bedrijf zonder andere leden wordt ook verwijderd.',
   lastAdmin:
     'Je bent de enige beheerder van een bedrijf. Maak eerst een collega beheerder in Team.',
+  recoveryPrompt:
+    'Baton heeft geen wachtwoord. Raak je dit apparaat kwijt, dan kom je met een herstelcode weer bij je werk.',
+  makeRecoveryCode: 'Herstelcode maken',
+  declineRecovery: 'Nee, bedankt',
 };

@@ -3,9 +3,8 @@ import { type Catalogue } from '../../catalogue';
 export const alerts: Catalogue['alerts'] = {
   offer: 'Otrzymuj powiadomienia o nowych zadaniach i pytaniach.',
   allow: 'Zezwól',
-  denied: 'Powiadomienia Baton są wyłączone. Ta lista nadal się aktualizuje.',
+  denied: 'Powiadomienia Baton są wyłączone. Nadal pojawiają się w aplikacji.',
   openSettings: 'Otwórz ustawienia',
-  planReminder: 'Przypomnienie o planie dnia',
   planReminderTime: 'Godzina przypomnienia',
   planReminderHint: 'Przypomnienie pojawi się na telefonie także po zamknięciu aplikacji.',
   channel: 'Zadania i terminy',

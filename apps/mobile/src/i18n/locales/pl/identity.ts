@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Wklej',
   nothingToPaste: 'Nie udało się wkleić. Wklej kod w polu lub go wpisz.',
   continue: 'Dalej',
-  signOut: 'Wyloguj się',
   invited: 'Masz zaproszenie',
   invitedText: 'Zaloguj się, aby zobaczyć, kto zaprasza, i dołączyć do firmy.',
   joinCompany: 'Dołącz do firmy %{company}',

@@ -63,6 +63,10 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Usuń konto',
   deleteQuestion: 'Usunąć konto?',
   deleteText:
-    'Twoje dane osobowe i członkostwa zostaną trwale usunięte. Utworzone zadania pozostaną z podpisem „Były członek”. Firma bez innych członków też zostanie usunięta. Kupiona subskrypcja odnawia się, dopóki administrator jej nie anuluje.',
+    'Twoje dane osobowe i członkostwa zostaną trwale usunięte. Utworzone zadania pozostaną z podpisem „Były członek”. Firma bez innych członków też zostanie usunięta.',
   lastAdmin: 'Tylko Ty administrujesz jedną z firm. Najpierw nadaj komuś tę rolę w sekcji Zespół.',
+  recoveryPrompt:
+    'Baton nie ma hasła. Jeśli zgubisz to urządzenie, kod odzyskiwania przywróci dostęp do Twojej pracy.',
+  makeRecoveryCode: 'Utwórz kod',
+  declineRecovery: 'Nie, dziękuję',
 };

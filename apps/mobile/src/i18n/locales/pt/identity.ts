@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Colar',
   nothingToPaste: 'Não foi possível colar. Cole no campo ou escreva o código.',
   continue: 'Continuar',
-  signOut: 'Terminar sessão',
   invited: 'Tem um convite',
   invitedText: 'Inicie sessão para ver quem enviou o convite e juntar-se à empresa.',
   joinCompany: 'Junte-se a %{company}',

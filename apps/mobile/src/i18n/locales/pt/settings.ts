@@ -64,6 +64,10 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Eliminar conta',
   deleteQuestion: 'Eliminar a sua conta?',
   deleteText:
-    'Os seus dados pessoais e adesões são removidos para sempre. As tarefas que criou ficam em nome de «Antigo membro». As empresas sem outros membros também são eliminadas. Uma subscrição que comprou renova-se até um administrador a cancelar.',
+    'Os seus dados pessoais e adesões são removidos para sempre. As tarefas que criou ficam em nome de «Antigo membro». As empresas sem outros membros também são eliminadas.',
   lastAdmin: 'Mais ninguém administra uma das suas empresas. Promova primeiro um colega em Equipa.',
+  recoveryPrompt:
+    'O Baton não tem palavra-passe. Se perder este dispositivo, um código de recuperação devolve-lhe o seu trabalho.',
+  makeRecoveryCode: 'Obter um código',
+  declineRecovery: 'Agora não',
 };

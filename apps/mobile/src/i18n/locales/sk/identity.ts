@@ -31,7 +31,6 @@ export const identity: Catalogue['identity'] = {
   paste: 'Vložiť',
   nothingToPaste: 'Nič sa nepodarilo vložiť. Vložte kód priamo do poľa alebo ho napíšte.',
   continue: 'Pokračovať',
-  signOut: 'Odhlásiť sa',
   invited: 'Máte pozvánku',
   invitedText: 'Prihláste sa, zistite, kto vás pozýva, a pridajte sa k firme.',
   joinCompany: 'Pridajte sa k firme %{company}',

@@ -63,6 +63,10 @@ export const settings: Catalogue['settings'] = {
   deleteAccount: 'Vymazať účet',
   deleteQuestion: 'Vymazať váš účet?',
   deleteText:
-    'Vaše osobné údaje a členstvá sa natrvalo odstránia. Vami vytvorené úlohy zostanú s autorom „Bývalý člen“. Firma bez ďalších členov sa vymaže tiež. Vami zakúpené predplatné sa obnovuje, kým ho správca nezruší.',
+    'Vaše osobné údaje a členstvá sa natrvalo odstránia. Vami vytvorené úlohy zostanú s autorom „Bývalý člen“. Firma bez ďalších členov sa vymaže tiež.',
   lastAdmin: 'Ste jediným správcom firmy. Najprv v sekcii Tím vymenujte ďalšieho.',
+  recoveryPrompt:
+    'Baton nemá heslo. Ak toto zariadenie stratíte, k svojej práci sa vrátite záchranným kódom.',
+  makeRecoveryCode: 'Získať záchranný kód',
+  declineRecovery: 'Nie, ďakujem',
 };
