@@ -29,12 +29,37 @@ test('deadlines come first, then priority, each with its reason', async () => {
   const { items } = await draft(petr, companyId);
   expect(items.map(({ reason }) => reason)).toEqual([
     'due_today',
-    'overdue',
     'deadline_needs_today',
+    'overdue',
     'urgent',
     'due_later',
     'no_deadline',
   ]);
+});
+
+test('work that cannot be on time does not make other work late', async () => {
+  const { companyId, petr } = await createTeam(server);
+  const lost = await createTask(petr, companyId, {
+    due: dueOn(date, '11:00'),
+    estimateMinutes: 240,
+  });
+  const quick = await createTask(petr, companyId, {
+    due: dueOn(date, '12:00'),
+    estimateMinutes: 30,
+  });
+  const { items } = await draft(petr, companyId);
+  expect(items.map(({ taskId }) => taskId)).toEqual([quick.id, lost.id]);
+});
+
+test('where deadlines leave room, priority decides and Regenerate varies the rest', async () => {
+  const { companyId, petr } = await createTeam(server);
+  const low = await createTask(petr, companyId, { priority: 'low', due: dueOn('2027-01-12') });
+  const sooner = await createTask(petr, companyId, { due: dueOn('2027-01-20') });
+  const later = await createTask(petr, companyId, { due: dueOn('2027-01-21') });
+  const orderIn = async (variant: number) =>
+    (await draft(petr, companyId, variant)).items.map(({ taskId }) => taskId);
+  expect(await orderIn(0)).toEqual([sooner.id, later.id, low.id]);
+  expect(await orderIn(1)).toEqual([later.id, sooner.id, low.id]);
 });
 
 test('a missing estimate comes from the time logged on a similar task', async () => {

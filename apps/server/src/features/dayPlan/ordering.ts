@@ -4,6 +4,7 @@ import {
   dueSeenFrom,
   isPastDue,
   isWorkingDay,
+  MINUTE_MS,
   plusDays,
   PRIORITIES,
   type Task,
@@ -24,17 +25,21 @@ interface Work extends Estimate {
   dueDay: Day | null;
 }
 
-/** Deadlines that can still be met come before those already missed. */
-const REASON_ORDER: Reason[] = [
-  'due_today',
-  'overdue',
-  'deadline_needs_today',
-  'urgent',
-  'in_progress',
-  'high_priority',
-  'due_later',
-  'no_deadline',
-];
+interface RankedWork extends Work {
+  reason: Reason;
+}
+
+/** Deadlines that can still be met come before those already missed, and then priority decides. */
+const STAGES: Record<Reason, number> = {
+  due_today: 0,
+  deadline_needs_today: 1,
+  overdue: 2,
+  urgent: 3,
+  in_progress: 4,
+  high_priority: 5,
+  due_later: 6,
+  no_deadline: 6,
+};
 const LOOKAHEAD_DAYS = 28;
 
 function byDeadline(a: Work, b: Work): number {
@@ -69,7 +74,51 @@ function reasonFor({ task, dueDay }: Work, { date, now }: PlanDay, crowded: Day 
   return dueDay ? 'due_later' : 'no_deadline';
 }
 
-/** Orders by reason, deadline and priority. Each variant rotates the tasks that these leave tied. */
+function byPriority(a: Work, b: Work): number {
+  return PRIORITIES.indexOf(b.task.priority) - PRIORITIES.indexOf(a.task.priority);
+}
+
+/** For any other task, the days after today leave enough room. */
+function isPressed({ reason }: RankedWork): boolean {
+  return STAGES[reason] <= STAGES.deadline_needs_today;
+}
+
+function byRank(a: RankedWork, b: RankedWork): number {
+  return (
+    STAGES[a.reason] - STAGES[b.reason] ||
+    (isPressed(a) ? byDeadline(a, b) || byPriority(a, b) : byPriority(a, b) || byDeadline(a, b)) ||
+    a.task.createdAt.localeCompare(b.task.createdAt) ||
+    a.task.id.localeCompare(b.task.id)
+  );
+}
+
+/** Each variant rotates the tasks that can trade places without harm. */
+function rotateEquals(ranked: RankedWork[], variant: number): RankedWork[] {
+  const equals = new Map<string, RankedWork[]>();
+  for (const item of ranked) {
+    const rank = [item.reason, item.task.priority, isPressed(item) && item.task.dueAt].join();
+    equals.set(rank, [...(equals.get(rank) ?? []), item]);
+  }
+  return [...equals.values()].flatMap((items) => {
+    const first = variant % items.length;
+    return [...items.slice(first), ...items.slice(0, first)];
+  });
+}
+
+/** A task that would be late anyway waits, so that it does not make today's others late too. */
+function lostCausesLater(ranked: RankedWork[], now: number): RankedWork[] {
+  const inTime: RankedWork[] = [];
+  const rest: RankedWork[] = [];
+  let clock = now;
+  for (const item of ranked) {
+    const end = clock + item.estimateMinutes * MINUTE_MS;
+    const fits = item.reason === 'due_today' && !isPastDue(item.task, end);
+    if (fits) clock = end;
+    (fits ? inTime : rest).push(item);
+  }
+  return [...inTime, ...rest];
+}
+
 export function orderWork(
   tasks: Task[],
   estimate: (task: Task) => Estimate,
@@ -83,30 +132,14 @@ export function orderWork(
   const crowded = lastCrowdedDay(work, day.date);
   const ranked = work
     .map((item) => ({ ...item, reason: reasonFor(item, day, crowded) }))
-    .sort(
-      (a, b) =>
-        REASON_ORDER.indexOf(a.reason) - REASON_ORDER.indexOf(b.reason) ||
-        byDeadline(a, b) ||
-        PRIORITIES.indexOf(b.task.priority) - PRIORITIES.indexOf(a.task.priority) ||
-        a.task.createdAt.localeCompare(b.task.createdAt) ||
-        a.task.id.localeCompare(b.task.id),
-    );
-
-  const ties = new Map<string, typeof ranked>();
-  for (const item of ranked) {
-    const rank = [item.reason, item.task.dueAt, item.task.priority].join();
-    ties.set(rank, [...(ties.get(rank) ?? []), item]);
-  }
-  return [...ties.values()]
-    .flatMap((tied) => {
-      const first = day.variant % tied.length;
-      return [...tied.slice(first), ...tied.slice(0, first)];
-    })
-    .map(({ task, estimateMinutes, estimateSource, reason }, order) => ({
+    .sort(byRank);
+  return lostCausesLater(rotateEquals(ranked, day.variant), day.now).map(
+    ({ task, estimateMinutes, estimateSource, reason }, order) => ({
       taskId: task.id,
       order,
       estimateMinutes,
       estimateSource,
       reason,
-    }));
+    }),
+  );
 }
