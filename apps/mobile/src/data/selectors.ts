@@ -1,26 +1,32 @@
 import {
+  type ChangeSet,
   type Company,
   type Day,
   dayAt,
+  isClosed,
   isSubscriptionExpired,
   type Language,
   type Member,
   pickLanguage,
   type RecordKind,
+  type Task,
   type User,
 } from '@baton/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { EMPTY_TABLES, type Tables, withChanges } from './cache/tables';
 import { preferenceKey } from './device/device';
+import { keepingUnchanged } from './keepingUnchanged';
 import { expectedChanges } from './outbox/expectedChanges';
 import { selectLiveEntries } from './outbox/selectors';
+import { type Write } from './outbox/writes';
 import { type Account } from './session/sessionSlice';
 import { type AppState } from './state';
 
 const NO_COMPANIES: Company[] = [];
 
 const selectAccount = (state: AppState): Account | null => state.session.current;
+const selectUserId = (state: AppState): string | undefined => selectAccount(state)?.user.id;
 
 export const selectIsSessionRestored = (state: AppState): boolean => state.session.isRestored;
 export const selectCompanies = (state: AppState): Company[] =>
@@ -53,6 +59,8 @@ export function selectLanguage(state: AppState): Language {
   return pickLanguage(chosen, ...languageTags, state.cache?.company.defaultLanguage);
 }
 
+const lastExpected = new WeakMap<Write, ChangeSet>();
+
 /** The confirmed records with the outbox applied on top, so a refetch never undoes an edit. */
 const selectTables = createSelector(
   [(state: AppState) => state.cache, selectLiveEntries, selectAccount, selectTimeZone],
@@ -60,15 +68,19 @@ const selectTables = createSelector(
     if (!cache || !account) return EMPTY_TABLES;
     const companyId = cache.company.id;
     const person = { userId: account.user.id, deviceId: account.deviceId, timeZone };
-    const steps = entries
+    return entries
       .filter((entry) => (entry.companyId ?? companyId) === companyId)
       .filter((entry) => (entry.storedInRevision ?? Infinity) > cache.revision)
-      .map(
-        ({ write, madeAt }) =>
-          (tables: Tables) =>
-            expectedChanges(write, companyId, tables, { ...person, madeAt, storedAt: madeAt }),
-      );
-    return withChanges(cache.tables, steps);
+      .reduce((tables, { write, madeAt }) => {
+        const author = { ...person, madeAt, storedAt: madeAt };
+        // The rows of earlier writes stay the same objects, so they are not drawn again.
+        const changes = keepingUnchanged(
+          lastExpected.get(write),
+          expectedChanges(write, companyId, tables, author),
+        );
+        lastExpected.set(write, changes);
+        return withChanges(tables, changes);
+      }, cache.tables);
   },
 );
 
@@ -86,6 +98,40 @@ export const selectDayPlans = tableSelector('dayPlans');
 export const selectNotifications = tableSelector('notifications');
 export const selectInvites = tableSelector('invites');
 
+function hasSameRows(a: Task[], b: Task[]): boolean {
+  return a.length === b.length && a.every((task, index) => task === b[index]);
+}
+
+// A list that holds the same tasks as before stays the same list, and wakes nothing.
+const SAME_ROWS = {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: hasSameRows },
+};
+
+const isOpen = (task: Task): boolean => !isClosed(task);
+
+export const selectOpenTasks = createSelector(
+  [selectTasks],
+  (tasks) => tasks.where(isOpen),
+  SAME_ROWS,
+);
+
+const selectConcernsMe = createSelector([selectInputRequests, selectUserId], (requests, me) => {
+  const mine = [...requests.values()].filter(
+    ({ fromUserId, toUserId }) => fromUserId === me || toUserId === me,
+  );
+  const discussed = new Set(mine.map(({ taskId }) => taskId));
+  return ({ id, assigneeId, creatorId }: Task) =>
+    assigneeId === me || creatorId === me || discussed.has(id);
+});
+
+/** Tasks, open or closed, that this person holds, gave, asked about or was asked about. */
+export const selectMyTasks = createSelector(
+  [selectTasks, selectConcernsMe],
+  (tasks, concernsMe) => tasks.where(concernsMe),
+  SAME_ROWS,
+);
+
 /** Keyed by user id. */
 export const selectMembers = createSelector(
   [tableSelector('members')],
@@ -94,7 +140,7 @@ export const selectMembers = createSelector(
 );
 
 function findMe(state: AppState): Member | undefined {
-  return selectMembers(state).get(selectAccount(state)?.user.id ?? '');
+  return selectMembers(state).get(selectUserId(state) ?? '');
 }
 
 export function selectIsCompanyLoaded(state: AppState): boolean {
@@ -114,9 +160,8 @@ export function selectIsExpired(state: AppState): boolean {
   return state.cache !== null && isSubscriptionExpired(state.cache.company, selectNow(state));
 }
 
-export const selectRunningEntry = createSelector(
-  [selectTimeEntries, (state: AppState) => selectAccount(state)?.user.id],
-  (entries, me) => [...entries.values()].find(({ userId, endedAt }) => userId === me && !endedAt),
+export const selectRunningEntry = createSelector([selectTimeEntries, selectUserId], (entries, me) =>
+  [...entries.values()].find(({ userId, endedAt }) => userId === me && !endedAt),
 );
 
 export const selectUnreadCount = createSelector(

@@ -1,6 +1,7 @@
 import { type ChangeSet, type Company, RECORD_KINDS } from '@baton/domain';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { keepingUnchanged } from '../keepingUnchanged';
 import { EMPTY_TABLES, type Tables, withChanges } from './tables';
 
 /** One company as the server has confirmed it, up to `revision`. */
@@ -35,18 +36,19 @@ export function cacheReducer(cache: Cache | null = null, action: UnknownAction):
   if (!cache) return cache;
   if (changesReceived.match(action) && action.payload.revision >= cache.revision) {
     const { revision, changes } = action.payload;
-    const tables = withChanges(cache.tables, [() => changes]);
-    return { ...cache, revision, tables, company: changes.company ?? cache.company };
+    const company = keepingUnchanged(cache.company, changes.company ?? cache.company);
+    const tables = withChanges(cache.tables, changes);
+    const isSame =
+      revision === cache.revision && company === cache.company && tables === cache.tables;
+    return isSame ? cache : { ...cache, revision, company, tables };
   }
   if (recordsFetched.match(action)) {
-    const missing = missingFrom(cache, action.payload);
-    return { ...cache, tables: withChanges(cache.tables, [() => missing]) };
+    return { ...cache, tables: withChanges(cache.tables, missingFrom(cache, action.payload)) };
   }
   return cache;
 }
 
 export function cacheFrom(head: Omit<Cache, 'tables'>, changeSets: ChangeSet[]): Cache {
   const { company, epoch, revision } = head;
-  const steps = changeSets.map((changes) => () => changes);
-  return { company, epoch, revision, tables: withChanges(EMPTY_TABLES, steps) };
+  return { company, epoch, revision, tables: changeSets.reduce(withChanges, EMPTY_TABLES) };
 }
