@@ -1,6 +1,7 @@
+import { DAY_MS } from '@baton/domain';
 import { createTask, createTeam, readChanges } from '@baton/server/testing';
 
-import { expect, expectAccessible, test } from './support';
+import { button, expect, expectAccessible, field, goOffline, shownText, test } from './support';
 
 test('an administrator creates, renames and archives a project', async ({ server, openAs }) => {
   const { companyId, alena } = await createTeam(server);
@@ -50,4 +51,43 @@ test('a member filters a project by status and searches without accents', async 
   await expect(call).toBeVisible();
   await expect(rent).toBeHidden();
   await expectAccessible(page);
+});
+
+test('tasks closed long ago load on demand or by link, and then show offline', async ({
+  server,
+  openAs,
+}) => {
+  // Two steps back to the present keep the session alive.
+  server.setNow(Date.now() - 40 * DAY_MS);
+  const { companyId, petr } = await createTeam(server);
+  const { projectId } = await createTask(petr, companyId, { title: 'Old audit', status: 'done' });
+  const linked = await createTask(petr, companyId, { title: 'Old fair', status: 'cancelled' });
+  server.setNow(Date.now() - 20 * DAY_MS);
+  await petr.send('GET', '/me');
+  server.setNow(Date.now());
+
+  const page = await openAs(petr, `/task/${linked.id}`);
+  await expect(field(page, 'Title')).toHaveValue('Old fair');
+  await page.goto(`/project/${projectId}`);
+  await page.getByRole('checkbox', { name: 'Done' }).click();
+  await expect(shownText(page, 'None in the last 30 days')).toBeVisible();
+  await button(page, 'Show older tasks').click();
+  await expect(button(page, /Old audit/)).toBeVisible();
+  await expect(shownText(page, 'There are no older tasks.')).toBeVisible();
+
+  // A second tab shows only what the first has put on disk.
+  await goOffline(page);
+  const otherTab = await page.context().newPage();
+  await expect(async () => {
+    await otherTab.goto('/search');
+    await field(otherTab, 'Search tasks').fill('old');
+    await expect(button(otherTab, /Old audit/)).toBeVisible({ timeout: 5000 });
+  }).toPass();
+});
+
+test('General is named in the reader’s language', async ({ server, openAs }) => {
+  const { companyId, petr } = await createTeam(server);
+  const page = await openAs(petr, '/projects', { locale: 'de-DE' });
+  await expect(button(page, /^Allgemein/)).toBeVisible();
+  expect((await readChanges(petr, companyId)).projects).toMatchObject([{ name: 'General' }]);
 });
