@@ -9,6 +9,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { withLock } from './lock.js';
 import { APP_DIR, readIfPresent, ROOT, runExpo } from './project.js';
@@ -24,6 +25,7 @@ const SOURCES = [
   'apps/mobile/assets',
   'apps/mobile/public',
   'apps/mobile/app.config.ts',
+  'apps/mobile/metro.config.js',
 ];
 
 function filesUnder(entry) {
@@ -64,6 +66,16 @@ function fillInServiceWorker(exportDir, version) {
   writeFileSync(worker, build + readFileSync(worker, 'utf8'));
 }
 
+/** The server sends these twins, so that it compresses nothing for each request. */
+function compressScriptsAndFonts(exportDir) {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const file of filesUnder(exportDir).filter((name) => /\.(js|ttf)$/.test(name))) {
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(content, { params }));
+  }
+}
+
 async function exportAndSwap() {
   const stamp = { startedAt: Date.now(), fingerprint: fingerprintSources(), serverUrl: SERVER_URL };
   const next = path.join(WORK_DIR, 'next');
@@ -73,6 +85,7 @@ async function exportAndSwap() {
   const clearCache = (readStamp().serverUrl ?? '') === SERVER_URL ? [] : ['--clear'];
   await runExpo(['export', '--platform', 'web', '--output-dir', next, ...clearCache]);
   fillInServiceWorker(next, stamp.fingerprint);
+  compressScriptsAndFonts(next);
   writeFileSync(path.join(next, STAMP), JSON.stringify(stamp));
 
   // Two renames, so that a running server never serves half a build.
