@@ -73,3 +73,23 @@ export function continueEffects(
   const resumes = status && task.status === 'waiting';
   return { tasks: [resumes ? editedTask(task, { status }, author) : task], inputRequests: settled };
 }
+
+/** Undoes an answer: the question is open again, and a task that the answer parked resumes. */
+export function retractEffects(task: Task, request: InputRequest, author: Author): RequestEffects {
+  const status = task.status === 'waiting' && request.resumeStatus;
+  return {
+    tasks: [status ? editedTask(task, { status }, author) : task],
+    inputRequests: [
+      { ...request, answer: null, status: 'open', answeredAt: null, resumeStatus: null },
+    ],
+  };
+}
+
+/** Undoes Continue: the answer shows again, and a task that has not moved on is parked again. */
+export function unsettleEffects(task: Task, request: InputRequest, author: Author): RequestEffects {
+  const parks = task.status === request.resumeStatus && task.assigneeId === author.userId;
+  return {
+    tasks: [parks ? editedTask(task, { status: 'waiting' }, author) : task],
+    inputRequests: [{ ...request, settledAt: null }],
+  };
+}

@@ -7,11 +7,14 @@ import {
   mayEditTask,
   type NewInputRequest,
   newInputRequestSchema,
+  type Notification,
+  retractEffects,
+  unsettleEffects,
 } from '@baton/domain';
 
 import { type ServerContext } from '../../context';
 import { requireColleague, requireEditableTask, requireVisibleTask } from '../../db/access';
-import { requireFreeId, requireRecord } from '../../db/records';
+import { listRecords, requireFreeId, requireRecord } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { type Api, idParams } from '../../http/api';
 import { runWrite } from '../../http/pipeline';
@@ -41,13 +44,55 @@ async function answer(write: Write, id: string, text: string): Promise<InputRequ
   return requireRecord(db, 'inputRequests', id);
 }
 
-async function withdraw({ db, author, save }: Write, id: string): Promise<void> {
+/** Removes the news of something that was taken back, unless it has been read already. */
+async function recallNotice(
+  { db, save }: Write,
+  { companyId, taskId }: InputRequest,
+  notice: Pick<Notification, 'type' | 'userId' | 'actorId'>,
+): Promise<void> {
+  const sent = await listRecords(db, 'notifications', { companyId, taskId, ...notice });
+  const [latest] = sent.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  if (latest && !latest.read)
+    await save(companyId, { deleted: [{ kind: 'notifications', id: latest.id }] });
+}
+
+async function withdraw(write: Write, id: string): Promise<void> {
+  const { db, author } = write;
   const request = await requireRecord(db, 'inputRequests', id);
+  const { fromUserId, toUserId } = request;
   const { task, member } = await requireVisibleTask(db, request.taskId, author.userId);
-  if (request.fromUserId !== author.userId && !mayEditTask(member, task))
-    throw new Refusal('forbidden');
+  if (fromUserId !== author.userId && !mayEditTask(member, task)) throw new Refusal('forbidden');
   if (request.status === 'answered') throw new Refusal('already_answered');
-  await save(task.companyId, { deleted: [{ kind: 'inputRequests', id }] });
+  await write.save(task.companyId, { deleted: [{ kind: 'inputRequests', id }] });
+  await recallNotice(write, request, {
+    type: 'input_requested',
+    userId: toUserId,
+    actorId: fromUserId,
+  });
+}
+
+async function retractAnswer(write: Write, id: string): Promise<void> {
+  const { db, author } = write;
+  const request = await requireRecord(db, 'inputRequests', id);
+  const { fromUserId, toUserId } = request;
+  const { task } = await requireVisibleTask(db, request.taskId, author.userId);
+  if (toUserId !== author.userId) throw new Refusal('forbidden');
+  if (request.status === 'open') return;
+  // The asker has acted on the answer, so it stands.
+  if (request.settledAt) throw new Refusal('already_answered');
+  await write.save(task.companyId, retractEffects(task, request, author));
+  await recallNotice(write, request, {
+    type: 'input_answered',
+    userId: fromUserId,
+    actorId: toUserId,
+  });
+}
+
+async function unsettle({ db, author, save }: Write, id: string): Promise<void> {
+  const request = await requireRecord(db, 'inputRequests', id);
+  const { task } = await requireVisibleTask(db, request.taskId, author.userId);
+  if (request.fromUserId !== author.userId) throw new Refusal('forbidden');
+  if (request.settledAt) await save(task.companyId, unsettleEffects(task, request, author));
 }
 
 export function inputRequestRoutes(api: Api, context: ServerContext): void {
@@ -66,7 +111,14 @@ export function inputRequestRoutes(api: Api, context: ServerContext): void {
       runWrite(context, reply, (write) => answer(write, params.id, body.answer)),
   );
 
-  api.delete('/input-requests/:id', { schema: { params: idParams } }, ({ params }, reply) =>
-    runWrite(context, reply, (write) => withdraw(write, params.id)),
-  );
+  const reversals = {
+    '/input-requests/:id': withdraw,
+    '/input-requests/:id/answer': retractAnswer,
+    '/input-requests/:id/settlement': unsettle,
+  };
+  for (const [path, reverse] of Object.entries(reversals)) {
+    api.delete(path, { schema: { params: idParams } }, ({ params }, reply) =>
+      runWrite(context, reply, (write) => reverse(write, params.id)),
+    );
+  }
 }
