@@ -64,15 +64,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  SchedulableTriggerInputTypes: {},
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ status: 'granted' }),
-  scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-}));
+jest.mock('expo-notifications', () => require('./src/native/push/testing/notificationCentre'));
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],

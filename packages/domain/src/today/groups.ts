@@ -2,7 +2,9 @@ import { type InputRequest } from '../schemas/activity';
 import { type Task } from '../schemas/task';
 import { isUnsettledAnswerFor } from '../tasks/inputRequests';
 import { isClosed } from '../tasks/status';
-import { isDueByEndOfToday } from '../time/deadlines';
+import { type Day } from '../time/days';
+import { dueSeenFrom } from '../time/deadlines';
+import { dayAt } from '../time/zones';
 
 /** In the order that the screen shows them. */
 export const TODAY_GROUPS = ['startNow', 'canWait', 'waitingFor', 'needsDecision'] as const;
@@ -29,15 +31,19 @@ function requestFor(userId: string, requests: InputRequest[]): InputRequest | un
   );
 }
 
-function groupOf({ task, request }: TodayEntry, viewer: TodayViewer): TodayGroup | null {
-  const { userId, now, timeZone } = viewer;
+function groupOf(
+  { task, request }: TodayEntry,
+  { userId, timeZone }: TodayViewer,
+  today: Day,
+): TodayGroup | null {
   const isMine = task.assigneeId === userId;
   if (request?.status === 'open' && request.toUserId === userId) return 'needsDecision';
   if (!isMine) return request || task.creatorId === userId ? 'waitingFor' : null;
   if (task.status === 'needs_decision') return 'needsDecision';
   if (task.priority === 'urgent') return 'startNow';
   if (task.status === 'waiting') return 'waitingFor';
-  if (isDueByEndOfToday(task, now, timeZone)) return 'startNow';
+  const due = dueSeenFrom(task, timeZone);
+  if (due && due.day <= today) return 'startNow';
   return request ? 'waitingFor' : 'canWait';
 }
 
@@ -57,11 +63,12 @@ export function groupToday(
     waitingFor: [],
     needsDecision: [],
   };
+  const today = dayAt(viewer.now, viewer.timeZone);
   for (const task of tasks) {
     if (isClosed(task)) continue;
     const onTask = requestsByTask.get(task.id);
     const entry = { task, request: onTask && requestFor(viewer.userId, onTask) };
-    const group = groupOf(entry, viewer);
+    const group = groupOf(entry, viewer, today);
     if (group) groups[group].push(entry);
   }
   return groups;

@@ -39,12 +39,14 @@ export function inStartOrder(
       userId === viewer.userId && date === today && status === 'confirmed',
   );
   const planned = new Map(plan?.items.map(({ taskId, order }) => [taskId, order]));
-  const place = ({ task }: TodayEntry): number => planned.get(task.id) ?? Number.MAX_SAFE_INTEGER;
-  const pressure = ({ task }: TodayEntry): number =>
-    isPastDue(task, viewer.now) ? 2 : Number(task.priority === 'urgent');
-  return [...entries].sort(
-    (a, b) => place(a) - place(b) || pressure(b) - pressure(a) || byDeadline(a, b),
-  );
+  return entries
+    .map((entry) => ({
+      entry,
+      place: planned.get(entry.task.id) ?? Number.MAX_SAFE_INTEGER,
+      pressure: isPastDue(entry.task, viewer.now) ? 2 : Number(entry.task.priority === 'urgent'),
+    }))
+    .sort((a, b) => a.place - b.place || b.pressure - a.pressure || byDeadline(a.entry, b.entry))
+    .map(({ entry }) => entry);
 }
 
 /** Splits work that can wait by how far off it is, leaving out the empty horizons. */

@@ -9,6 +9,8 @@ import { useT } from '@/i18n';
 import { haptics } from '@/native/haptics';
 import { floatingShadow, radii, sizes, spacing, useTheme } from '@/theme';
 
+import { useIsCramped } from './useIsCramped';
+
 const LARGEST_BADGE = 99;
 
 interface Destination {
@@ -27,6 +29,7 @@ export interface DockTab extends Destination {
 export function Dock({ tabs, search }: { tabs: DockTab[]; search: Destination }): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const raised = { ...floatingShadow, backgroundColor: colors.raised };
   return (
     <View style={[styles.lane, { bottom: bottom + spacing.md }]}>
@@ -41,7 +44,7 @@ export function Dock({ tabs, search }: { tabs: DockTab[]; search: Destination })
           label={search.label}
           variant={search.active ? 'accent' : 'plain'}
           onPress={search.onPress}
-          style={[styles.search, !search.active && raised]}
+          style={[!isCramped && styles.search, !search.active && raised]}
         />
       </View>
     </View>
@@ -51,6 +54,7 @@ export function Dock({ tabs, search }: { tabs: DockTab[]; search: Destination })
 function Tab({ tab: { label, icon, badge, active, onPress } }: { tab: DockTab }): ReactNode {
   const t = useT();
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   const ink = active ? 'text' : 'textMuted';
   return (
     <Tappable
@@ -63,7 +67,13 @@ function Tab({ tab: { label, icon, badge, active, onPress } }: { tab: DockTab })
       }}
       style={styles.tab}
     >
-      <View style={[styles.well, active && { backgroundColor: colors.fill }]}>
+      <View
+        style={[
+          styles.well,
+          isCramped && styles.smallWell,
+          active && { backgroundColor: colors.fill },
+        ]}
+      >
         <Glyph icon={icon} color={ink} />
         {badge ? (
           <View style={[styles.badge, { backgroundColor: colors.danger }]}>
@@ -92,6 +102,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.column,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
@@ -110,6 +121,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  smallWell: { width: sizes.touch },
   badge: {
     position: 'absolute',
     top: 0,

@@ -1,6 +1,6 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconX from '@tabler/icons-react-native/IconX';
-import { type ReactNode, useId } from 'react';
+import { type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,7 +33,6 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const t = useT();
-  const layer = useId();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
@@ -60,6 +59,7 @@ export function Sheet({
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
+        <FeedbackOutlet />
         <View
           style={[
             styles.sheet,
@@ -87,7 +87,6 @@ export function Sheet({
           )}
         </View>
       </KeyboardAvoidingView>
-      <FeedbackOutlet layer={layer} />
     </Modal>
   );
 }

@@ -7,6 +7,7 @@ export * from './ChoiceSheet';
 export * from './dateTime/fields';
 export * from './EmptyState';
 export { useConfirm, useToast } from './feedback/contexts';
+export { FeedbackOutlet } from './feedback/FeedbackOutlet';
 export * from './feedback/FeedbackProvider';
 export * from './Glyph';
 export * from './Group';

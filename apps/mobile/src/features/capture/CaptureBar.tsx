@@ -1,4 +1,5 @@
 import { LIMITS } from '@baton/domain';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -6,13 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOCK_INSET } from '@/components/layout';
 import { SubscriptionRequired } from '@/components/task';
-import { Notice } from '@/components/ui';
+import { FeedbackOutlet, Notice } from '@/components/ui';
 import { useT } from '@/i18n';
 import { floatingShadow, radii, spacing, useTheme } from '@/theme';
 
 import { DraftEditor } from './DraftEditor';
 import { SentenceField } from './SentenceField';
 import { useCapture } from './useCapture';
+
+const FOCUS_RING = 2;
 
 /** Floats above the dock on every tab, and above the keyboard while that is open. */
 export function CaptureBar(): ReactNode {
@@ -21,6 +24,8 @@ export function CaptureBar(): ReactNode {
   const belowBar = useSafeAreaInsets().bottom + DOCK_INSET;
   const flow = useCapture();
   const [hasJustCreated, setJustCreated] = useState(false);
+  const [isTyping, setTyping] = useState(false);
+  const isOnScreen = useIsFocused();
   const raised = { ...floatingShadow, backgroundColor: colors.raised };
 
   function create(): void {
@@ -30,40 +35,50 @@ export function CaptureBar(): ReactNode {
 
   function discard(): void {
     setJustCreated(false);
+    setTyping(false);
     flow.discard();
   }
 
   return (
-    <KeyboardStickyView offset={{ opened: belowBar }} style={styles.bar}>
-      {flow.isBlocked && (
-        <View style={[styles.card, raised]}>
-          <SubscriptionRequired />
-        </View>
-      )}
-      {flow.isTooLong && (
-        <Notice tone="danger" message={t('capture.tooLong', { max: LIMITS.sentence })} />
-      )}
-      {flow.draft ? (
-        <View testID="capture-draft" style={[styles.card, raised]}>
-          <DraftEditor
-            draft={flow.draft}
-            isBlocked={flow.isBlocked}
-            onEdit={flow.editDraft}
-            onCreate={create}
-            onDiscard={discard}
-          />
-        </View>
-      ) : (
-        <View style={[styles.capsule, raised]}>
-          <SentenceField flow={flow} autoFocus={hasJustCreated} />
-        </View>
-      )}
+    <KeyboardStickyView
+      // Rising with another field's keyboard would cover that field.
+      enabled={isTyping || flow.draft !== null}
+      offset={{ opened: belowBar }}
+      style={styles.lane}
+    >
+      {isOnScreen && <FeedbackOutlet />}
+      <View style={styles.bar}>
+        {flow.isBlocked && (
+          <View style={[styles.card, raised]}>
+            <SubscriptionRequired />
+          </View>
+        )}
+        {flow.isTooLong && (
+          <Notice tone="danger" message={t('capture.tooLong', { max: LIMITS.sentence })} />
+        )}
+        {flow.draft ? (
+          <View testID="capture-draft" style={[styles.card, raised]}>
+            <DraftEditor
+              draft={flow.draft}
+              isBlocked={flow.isBlocked}
+              onEdit={flow.editDraft}
+              onCreate={create}
+              onDiscard={discard}
+            />
+          </View>
+        ) : (
+          <View style={[styles.capsule, raised, isTyping && { borderColor: colors.outline }]}>
+            <SentenceField flow={flow} autoFocus={hasJustCreated} onTyping={setTyping} />
+          </View>
+        )}
+      </View>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  lane: { pointerEvents: 'box-none' },
   bar: { gap: spacing.sm, marginHorizontal: spacing.lg },
   card: { padding: spacing.md, borderRadius: radii.card },
-  capsule: { borderRadius: radii.pill },
+  capsule: { borderRadius: radii.pill, borderWidth: FOCUS_RING, borderColor: 'transparent' },
 });

@@ -18,9 +18,9 @@ import {
   RecurrenceSheet,
   useDueText,
   useMemberName,
+  useProjectName,
 } from '@/components/task';
 import { Chip } from '@/components/ui';
-import { selectProjects, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { spacing, type Tone } from '@/theme';
 
@@ -36,7 +36,7 @@ export function DraftChips({ draft, onEdit }: Props): ReactNode {
   const format = useFormat();
   const nameOf = useMemberName();
   const dueText = useDueText();
-  const project = useAppSelector((state) => selectProjects(state).get(draft.projectId));
+  const projectName = useProjectName();
   const [editing, setEditing] = useState<Field | null>(null);
   const { assigneeId, priority, recurrenceRule, estimateMinutes } = draft;
 
@@ -67,8 +67,16 @@ export function DraftChips({ draft, onEdit }: Props): ReactNode {
           t(`taskFields.priorities.${priority}`),
           priority === 'urgent' ? 'danger' : undefined,
         )}
-        {chip('project', IconFolder, project?.name ?? t('common.none'))}
-        {chip('recurrence', IconRepeat, t(`taskFields.recurrences.${recurrenceRule}`))}
+        {chip('project', IconFolder, projectName(draft.projectId))}
+        {chip(
+          'recurrence',
+          IconRepeat,
+          t(
+            recurrenceRule === 'none'
+              ? 'capture.noRepeat'
+              : `taskFields.recurrences.${recurrenceRule}`,
+          ),
+        )}
         {chip(
           'estimate',
           IconHourglass,

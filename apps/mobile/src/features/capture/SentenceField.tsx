@@ -5,11 +5,12 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 
+import { useIsCramped } from '@/components/layout';
 import { Glyph, IconButton, useToast } from '@/components/ui';
 import { selectCaptureRequests, selectLanguage, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { useDictation } from '@/native/dictation';
-import { radii, sizes, spacing, typography, useTheme } from '@/theme';
+import { sizes, spacing, typography, useTheme } from '@/theme';
 
 import { type CaptureFlow } from './useCapture';
 
@@ -18,13 +19,13 @@ const FAULT_KEYS = {
   failed: 'capture.dictationFailed',
 } as const;
 
-export function SentenceField({
-  flow,
-  autoFocus,
-}: {
+interface Props {
   flow: CaptureFlow;
   autoFocus: boolean;
-}): ReactNode {
+  onTyping: (isTyping: boolean) => void;
+}
+
+export function SentenceField({ flow, autoFocus, onTyping }: Props): ReactNode {
   const t = useT();
   const toast = useToast();
   const { colors, scheme } = useTheme();
@@ -32,6 +33,7 @@ export function SentenceField({
   const dictation = useDictation((fault) =>
     toast({ message: t(FAULT_KEYS[fault]), tone: 'danger' }),
   );
+  const prompt = useIsCramped() ? 'capture.label' : 'capture.placeholder';
   const input = useRef<TextInput>(null);
   const requests = useAppSelector(selectCaptureRequests);
   const answeredRequests = useRef(requests);
@@ -89,7 +91,7 @@ export function SentenceField({
         ref={input}
         testID="capture-field"
         aria-label={t('capture.label')}
-        placeholder={t(dictation.isListening ? 'capture.listening' : 'capture.placeholder')}
+        placeholder={t(dictation.isListening ? 'capture.listening' : prompt)}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={scheme}
         enterKeyHint="send"
@@ -98,6 +100,8 @@ export function SentenceField({
         // What is typed while the answer is on its way would not be in the draft.
         readOnly={isParsing}
         onChangeText={setText}
+        onFocus={() => onTyping(true)}
+        onBlur={() => onTyping(false)}
         onSubmitEditing={send}
         style={[styles.input, { color: colors.text }]}
       />
@@ -108,12 +112,11 @@ export function SentenceField({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.captureField,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    padding: spacing.xs / 2,
+    paddingLeft: spacing.md,
   },
   input: {
     ...typography.body,
@@ -121,7 +124,9 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touch,
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.control,
+    // The capsule around it shows the focus instead.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   busy: { width: sizes.touch },
 });

@@ -1,5 +1,4 @@
 import { LIMITS, type Sentence, type TaskDraft, toInstant } from '@baton/domain';
-import { useState } from 'react';
 
 import { useMemberName } from '@/components/task';
 import { useToast } from '@/components/ui';
@@ -45,7 +44,7 @@ export function isComplete(draft: TaskDraft): draft is TaskDraft & { assigneeId:
   return draft.assigneeId !== null && draft.title.trim() !== '';
 }
 
-/** From sentence to draft to task. The sentence stays on disk until the outbox holds it. */
+/** From sentence to draft to task. Sentence and draft stay on disk until the outbox holds the task. */
 export function useCapture(): CaptureFlow {
   const t = useT();
   const toast = useToast();
@@ -58,7 +57,9 @@ export function useCapture(): CaptureFlow {
   const isOnline = useAppSelector(selectIsOnline);
   const isExpired = useAppSelector(selectIsExpired);
   const [text, setText] = useDraft(`capture/${companyId}`);
-  const [draft, setDraft] = useState<TaskDraft | null>(null);
+  const [storedDraft, storeDraft] = useDraft(`captureDraft/${companyId}`);
+  const draft = storedDraft ? (JSON.parse(storedDraft) as TaskDraft) : null;
+  const setDraft = (next: TaskDraft | null): void => storeDraft(next ? JSON.stringify(next) : '');
   const [parse, { isLoading: isParsing }] = useParseSentenceMutation();
   const typed = text.trim();
   const isTooLong = typed.length > LIMITS.sentence;
@@ -116,7 +117,7 @@ export function useCapture(): CaptureFlow {
   }
 
   const editDraft = (changes: Partial<TaskDraft>): void =>
-    setDraft((current) => current && { ...current, ...changes });
+    setDraft(draft && { ...draft, ...changes });
 
   return {
     text,

@@ -1,41 +1,97 @@
-import { type Member } from '@baton/domain';
+import { type TodayEntry } from '@baton/domain';
+import { type Icon } from '@tabler/icons-react-native';
+import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
+import IconBellRinging from '@tabler/icons-react-native/IconBellRinging';
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconMessageQuestion from '@tabler/icons-react-native/IconMessageQuestion';
 import IconUserShare from '@tabler/icons-react-native/IconUserShare';
 import { type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { AssigneeSheet, DueSheet, RequestInputSheet, useEditTask } from '@/components/task';
 import { ChoiceSheet } from '@/components/ui';
-import { selectTasks, selectWeekLoads, useAppSelector } from '@/data';
+import { selectInputRequests, selectTasks, selectWeekLoads, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
-import { MoveOverdueSheet } from './MoveOverdueSheet';
+import { type Act, MENU_LABELS, type MenuAction, selectMenuActions } from './rowActions';
 
-type TaskSheet = { name: 'menu' | 'postpone' | 'delegate' | 'ask'; taskId: string };
-export type OpenSheet = TaskSheet | { name: 'moveOverdue' };
+const MENU_ICONS: Record<MenuAction, Icon> = {
+  complete: IconCheck,
+  postpone: IconCalendar,
+  delegate: IconUserShare,
+  ask: IconMessageQuestion,
+  remind: IconBellRinging,
+  withdraw: IconArrowBackUp,
+};
 
-interface Props<Sheet> {
-  sheet: Sheet;
-  onSheet: (sheet: OpenSheet | null) => void;
+export interface OpenSheet {
+  name: 'menu' | 'postpone' | 'delegate' | 'ask';
+  taskId: string;
+  requestId: string | undefined;
+}
+
+interface Props {
+  sheet: OpenSheet;
+  onAct: Act;
+  onClose: () => void;
 }
 
 /** Lives outside the list, so that a row moving or scrolling away does not close its sheet. */
-export function ActionSheets({ sheet, onSheet }: Props<OpenSheet>): ReactNode {
-  if (sheet.name === 'moveOverdue') return <MoveOverdueSheet onClose={() => onSheet(null)} />;
-  return <TaskSheets sheet={sheet} onSheet={onSheet} />;
-}
-
-function TaskSheets({ sheet: { name, taskId }, onSheet }: Props<TaskSheet>): ReactNode {
-  const t = useT();
-  const format = useFormat();
+export function ActionSheets({ sheet, onAct, onClose }: Props): ReactNode {
   const edit = useEditTask();
-  const task = useAppSelector((state) => selectTasks(state).get(taskId));
-  const loads = useAppSelector(selectWeekLoads);
+  const task = useAppSelector((state) => selectTasks(state).get(sheet.taskId));
+  const request = useAppSelector((state) => selectInputRequests(state).get(sheet.requestId ?? ''));
   if (!task) return null;
 
-  const close = (): void => onSheet(null);
-  const loadOf = ({ userId }: Member): string | undefined => {
+  switch (sheet.name) {
+    case 'menu':
+      return <Menu entry={{ task, request }} onAct={onAct} onClose={onClose} />;
+    case 'postpone':
+      return (
+        <DueSheet value={task.due} onSelect={(due) => edit(task, { due })} onClose={onClose} />
+      );
+    case 'delegate':
+      return (
+        <Colleagues
+          except={task.assigneeId}
+          onSelect={(assigneeId) => edit(task, { assigneeId })}
+          onClose={onClose}
+        />
+      );
+    case 'ask':
+      return <RequestInputSheet task={task} onClose={onClose} />;
+  }
+}
+
+function Menu({ entry, onAct, onClose }: Omit<Props, 'sheet'> & { entry: TodayEntry }): ReactNode {
+  const t = useT();
+  const actions = useAppSelector((state) => selectMenuActions(state, entry), shallowEqual);
+  return (
+    <ChoiceSheet
+      title={entry.task.title}
+      options={actions.map((value) => ({
+        value,
+        label: t(MENU_LABELS[value]),
+        icon: MENU_ICONS[value],
+      }))}
+      onSelect={(action) => onAct(action, entry)}
+      onClose={onClose}
+    />
+  );
+}
+
+interface ColleaguesProps {
+  except: string;
+  onSelect: (userId: string) => void;
+  onClose: () => void;
+}
+
+function Colleagues(props: ColleaguesProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const loads = useAppSelector(selectWeekLoads);
+  const loadOf = ({ userId }: { userId: string }): string | undefined => {
     const week = loads.get(userId);
     return (
       week &&
@@ -45,38 +101,5 @@ function TaskSheets({ sheet: { name, taskId }, onSheet }: Props<TaskSheet>): Rea
       })
     );
   };
-  switch (name) {
-    case 'menu':
-      return (
-        <ChoiceSheet<TaskSheet['name'] | 'complete'>
-          title={task.title}
-          options={[
-            { value: 'complete', label: t('today.actions.complete'), icon: IconCheck },
-            { value: 'postpone', label: t('today.actions.postpone'), icon: IconCalendar },
-            { value: 'delegate', label: t('today.actions.delegate'), icon: IconUserShare },
-            { value: 'ask', label: t('taskFields.requestInput'), icon: IconMessageQuestion },
-          ]}
-          onSelect={(choice) =>
-            choice === 'complete'
-              ? edit(task, { status: 'done' })
-              : onSheet({ name: choice, taskId })
-          }
-          onClose={close}
-        />
-      );
-    case 'postpone':
-      return <DueSheet value={task.due} onSelect={(due) => edit(task, { due })} onClose={close} />;
-    case 'delegate':
-      return (
-        <AssigneeSheet
-          title={t('today.actions.delegate')}
-          except={task.assigneeId}
-          subtitleOf={loadOf}
-          onSelect={(assigneeId) => edit(task, { assigneeId })}
-          onClose={close}
-        />
-      );
-    case 'ask':
-      return <RequestInputSheet task={task} onClose={close} />;
-  }
+  return <AssigneeSheet {...props} title={t('today.actions.delegate')} subtitleOf={loadOf} />;
 }

@@ -1,60 +1,54 @@
+import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { useMemberName } from '@/components/task';
-import { Avatar, Glyph, Tappable, Text } from '@/components/ui';
+import { Avatar, Chip, Glyph, Tappable, Text } from '@/components/ui';
 import { selectMe, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
-import { radii, spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
-import { type OpenSheet } from './ActionSheets';
-import { type Fold, type Heading, type ListItem, type SectionName } from './listItems';
+import { CardBottom, CardTop } from './CardEnds';
+import { type Fold, type ListItem, type SectionName } from './listItems';
+import { type Act } from './rowActions';
 import { LEADING_SIZE, ROW_INDENT } from './rows/metrics';
 import { TaskRow } from './rows/TaskRow';
 
-interface Props {
-  item: ListItem;
+export interface SliceHandlers {
   onFold: (section: SectionName, fold: Fold) => void;
-  onSheet: (sheet: OpenSheet) => void;
+  onAct: Act;
+  onMoveOverdue: () => void;
 }
 
-export function CardSlice(props: Props): ReactNode {
-  const { colors } = useTheme();
-  const { kind } = props.item;
-  return (
-    <View
-      style={[
-        { backgroundColor: colors.card },
-        kind === 'top' && styles.top,
-        kind === 'bottom' && styles.bottom,
-      ]}
-    >
-      <SliceContent {...props} />
-    </View>
-  );
-}
-
-function SliceContent({ item, onFold, onSheet }: Props): ReactNode {
+function Slice({
+  item,
+  onFold,
+  onAct,
+  onMoveOverdue,
+}: SliceHandlers & { item: ListItem }): ReactNode {
   const t = useT();
   const { section } = item;
   switch (item.kind) {
     case 'top':
       return (
-        <Tappable
-          aria-expanded={item.isOpen}
-          onPress={() => onFold(section, item.isOpen ? 'closed' : 'short')}
-          style={[styles.line, styles.title]}
-        >
-          <Text variant="section" color="textMuted" style={styles.fill}>
-            {t(`today.sections.${section}`)}
-          </Text>
-          <Text variant="chip" color="textMuted" tabular>
-            {item.count}
-          </Text>
-          <Glyph icon={item.isOpen ? IconChevronUp : IconChevronDown} color="textMuted" />
-        </Tappable>
+        <CardTop>
+          <Tappable
+            aria-expanded={item.isOpen}
+            onPress={() => onFold(section, item.isOpen ? 'closed' : 'short')}
+            style={[styles.line, styles.title]}
+          >
+            <Text variant="section" color="textMuted" style={styles.fill}>
+              {t(`today.sections.${section}`)}
+            </Text>
+            <Text variant="chip" color="textMuted" tabular>
+              {item.count}
+            </Text>
+            <Glyph icon={item.isOpen ? IconChevronUp : IconChevronDown} color="textMuted" />
+          </Tappable>
+        </CardTop>
       );
     case 'empty':
       return (
@@ -62,48 +56,58 @@ function SliceContent({ item, onFold, onSheet }: Props): ReactNode {
           {t(`today.empty.${item.section}`)}
         </Text>
       );
-    case 'heading':
-      return <RunHeading heading={item.heading} count={item.count} />;
-    case 'task':
+    case 'horizon':
       return (
-        <TaskRow section={section} task={item.task} request={item.request} onSheet={onSheet} />
+        <Text variant="caption" color="textMuted" style={[styles.indented, styles.heading]}>
+          {t(`today.horizons.${item.horizon}`)}
+        </Text>
       );
+    case 'person':
+      return <PersonHeading personId={item.personId} count={item.count} />;
+    case 'task':
+      return <TaskRow section={section} task={item.task} request={item.request} onAct={onAct} />;
     case 'more':
       return (
-        <LineButton
-          label={item.hidden > 0 ? t('today.more', { count: item.hidden }) : t('today.fewer')}
+        <Tappable
           onPress={() => onFold(section, item.hidden > 0 ? 'full' : 'short')}
-        />
+          style={styles.indented}
+        >
+          <Text variant="chip" color="textMuted">
+            {item.hidden > 0 ? t('today.more', { count: item.hidden }) : t('today.fewer')}
+          </Text>
+        </Tappable>
       );
     case 'moveOverdue':
       return (
-        <LineButton
-          label={t('today.actions.moveOverdue')}
-          onPress={() => onSheet({ name: 'moveOverdue' })}
-        />
+        <View style={[styles.indented, styles.start]}>
+          <Chip
+            icon={IconCalendar}
+            label={t('today.actions.moveOverdue')}
+            onPress={onMoveOverdue}
+          />
+        </View>
       );
     case 'bottom':
-      return null;
+      return <CardBottom />;
   }
 }
 
-function RunHeading({ heading, count }: { heading: Heading; count: number }): ReactNode {
+/** Every change makes new items, so a slice is drawn again only when its own item differs. */
+export const CardSlice = memo(
+  Slice,
+  ({ item: before, ...had }, { item: after, ...has }) =>
+    shallowEqual(before, after) && shallowEqual(had, has),
+);
+
+function PersonHeading({ personId, count }: { personId: string; count: number }): ReactNode {
   const t = useT();
-  const nameOf = useMemberName();
-  const me = useAppSelector(selectMe);
-  if ('horizon' in heading) {
-    return (
-      <Text variant="caption" color="textMuted" style={[styles.line, styles.heading]}>
-        {t(`today.horizons.${heading.horizon}`)}
-      </Text>
-    );
-  }
-  const name = nameOf(heading.personId);
+  const name = useMemberName()(personId);
+  const isMe = useAppSelector((state) => selectMe(state).userId === personId);
   return (
     <View style={[styles.line, styles.heading]}>
-      <Avatar name={name} id={heading.personId} size={LEADING_SIZE} />
+      <Avatar name={name} id={personId} size={LEADING_SIZE} />
       <Text variant="chip" numberOfLines={1} style={styles.name}>
-        {heading.personId === me.userId ? t('today.onHold') : name}
+        {isMe ? t('today.onHold') : name}
       </Text>
       <Text variant="detail" color="textMuted" tabular>
         {count}
@@ -112,32 +116,17 @@ function RunHeading({ heading, count }: { heading: Heading; count: number }): Re
   );
 }
 
-function LineButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
-  return (
-    <Tappable onPress={onPress} style={styles.lineButton}>
-      <Text variant="chip" color="textMuted">
-        {label}
-      </Text>
-    </Tappable>
-  );
-}
-
 const styles = StyleSheet.create({
-  top: { marginTop: spacing.sm, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  bottom: {
-    height: spacing.lg,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  title: { paddingTop: spacing.md },
-  heading: { paddingTop: spacing.xs, gap: spacing.md },
-  name: { flexShrink: 1 },
+  title: { paddingTop: spacing.md, paddingRight: spacing.md },
+  heading: { paddingTop: spacing.sm },
+  indented: { justifyContent: 'center', paddingLeft: ROW_INDENT },
+  name: { flexShrink: 1, marginLeft: spacing.xs },
+  start: { alignItems: 'flex-start' },
   fill: { flex: 1 },
-  lineButton: { justifyContent: 'center', paddingLeft: ROW_INDENT },
 });

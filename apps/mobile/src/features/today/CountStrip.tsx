@@ -2,6 +2,7 @@ import { TODAY_GROUPS, type TodayEntry, type TodayGroup } from '@baton/domain';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCramped } from '@/components/layout';
 import { Tappable, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
@@ -15,6 +16,13 @@ const TEST_IDS: Record<TodayGroup, string> = {
   needsDecision: 'count-needs-decision',
 };
 
+/** Labels must wrap, so each tile's width follows its longest word, and no word is broken. */
+function shareOf(label: string, count: number): number {
+  const PADDING_IN_LETTERS = 3;
+  const lengths = label.split(' ').map(({ length }) => length);
+  return Math.max(...lengths, 2 * String(count).length) + PADDING_IN_LETTERS;
+}
+
 interface Props {
   groups: Record<TodayGroup, TodayEntry[]>;
   /** The section at the top of the list. */
@@ -25,28 +33,32 @@ interface Props {
 export function CountStrip({ groups, current, onJump }: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
     <View style={styles.strip}>
       {TODAY_GROUPS.map((group) => {
-        const isCurrent = group === current && groups[group].length > 0;
         const section = t(`today.sections.${group}`);
         const count = groups[group].length;
+        const isCurrent = group === current;
+        // Somebody is held up by these, and they are furthest down the list.
+        const isCalling = group === 'needsDecision' && count > 0;
+        const ground = isCurrent ? 'accent' : isCalling ? 'warningSoft' : 'card';
+        const ink = isCurrent ? 'onAccent' : isCalling ? 'warning' : undefined;
         return (
           <Tappable
             key={group}
             aria-label={t('today.jumpTo', { section, count })}
             onPress={() => onJump(group)}
-            style={[styles.tile, { backgroundColor: isCurrent ? colors.accent : colors.card }]}
+            style={[
+              styles.tile,
+              isCramped ? { flex: shareOf(section, count) } : styles.fitted,
+              { backgroundColor: colors[ground] },
+            ]}
           >
-            <Text
-              testID={TEST_IDS[group]}
-              variant="title"
-              color={isCurrent ? 'onAccent' : 'text'}
-              tabular
-            >
+            <Text testID={TEST_IDS[group]} variant="title" color={ink} tabular>
               {count}
             </Text>
-            <Text variant="caption" color={isCurrent ? 'onAccent' : 'textMuted'}>
+            <Text variant="caption" color={ink ?? 'textMuted'}>
               {section}
             </Text>
           </Tappable>
@@ -61,11 +73,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
   },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
     padding: spacing.sm,
     borderRadius: radii.list,
     borderCurve: 'continuous',

@@ -3,8 +3,16 @@ import { type ReactNode, useState } from 'react';
 
 import { useDayShortcuts } from '@/components/task';
 import { DateField, Group, ListRow, Sheet, useToast } from '@/components/ui';
-import { queueWrite, selectTimeZone, selectToday, useAppDispatch, useAppSelector } from '@/data';
+import {
+  queueWrite,
+  selectTimeZone,
+  selectToday,
+  useAppDispatch,
+  useAppSelector,
+  type Write,
+} from '@/data';
 import { useFormat, useT } from '@/i18n';
+import { haptics } from '@/native/haptics';
 
 import { selectAgenda } from './selectors';
 
@@ -20,12 +28,17 @@ export function MoveOverdueSheet({ onClose }: { onClose: () => void }): ReactNod
   const [picked, setPicked] = useState(today);
 
   const setDeadlines = (dueOf: (task: Task) => Due | null): void => {
-    for (const task of overdue)
-      dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes: { due: dueOf(task) } }));
+    const edits = overdue.map((task): Write => ({
+      type: 'task.edit',
+      taskId: task.id,
+      changes: { due: dueOf(task) },
+    }));
+    dispatch(queueWrite(...edits));
   };
   const moveTo = (day: Day): void => {
     onClose();
     setDeadlines((task) => dueMovedTo(task, day, timeZone));
+    haptics.tap();
     toast({
       message: t('today.actions.moved', {
         count: overdue.length,

@@ -1,7 +1,8 @@
 import { type Horizon, TODAY_GROUPS, type TodayEntry, type TodayGroup } from '@baton/domain';
 
 export type SectionName = TodayGroup | 'finished';
-export type Heading = { horizon: Horizon } | { personId: string };
+type Heading =
+  { kind: 'horizon'; horizon: Horizon } | { kind: 'person'; personId: string; count: number };
 export type Sections = Record<SectionName, { heading?: Heading; entries: TodayEntry[] }[]>;
 
 export type Fold = 'closed' | 'short' | 'full';
@@ -26,7 +27,7 @@ const SHORT_LENGTHS: Record<SectionName, number> = {
 type Content =
   | { kind: 'top'; count: number; isOpen: boolean }
   | { kind: 'empty'; section: TodayGroup }
-  | { kind: 'heading'; heading: Heading; count: number }
+  | Heading
   | ({ kind: 'task' } & TodayEntry)
   | { kind: 'more'; hidden: number }
   | { kind: 'moveOverdue' }
@@ -49,8 +50,8 @@ function bodyOf(
   for (const { heading, entries } of runs) {
     if (room <= 0) break;
     if (heading) {
-      const key = 'horizon' in heading ? heading.horizon : heading.personId;
-      items.push({ kind: 'heading', key, section, heading, count: entries.length });
+      const key = heading.kind === 'horizon' ? heading.horizon : heading.personId;
+      items.push({ ...heading, key, section });
     }
     for (const entry of entries.slice(0, room))
       items.push({ kind: 'task', key: entry.task.id, section, ...entry });

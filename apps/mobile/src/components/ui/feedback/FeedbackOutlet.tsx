@@ -1,18 +1,25 @@
-import { type ReactNode, use, useEffect } from 'react';
+import { type ReactNode, use, useEffect, useId } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { ShownContext, useFeedbackActions } from './contexts';
 import { ToastBar } from './ToastBar';
 
 /**
- * A modal covers the root, and iOS presents a second one only from inside the first.
- * So each open sheet has an outlet with a `layer` id, and the topmost shows the feedback.
+ * Shows toasts in the flow of its parent, clear of that parent's controls, and questions from
+ * inside it, because iOS presents a second modal only from inside the first. The outlet that was
+ * mounted last is the one that shows them.
  */
-export function FeedbackOutlet({ layer }: { layer?: string }): ReactNode {
-  const shown = use(ShownContext);
-  const { raiseLayer, dismissToast } = useFeedbackActions();
-  useEffect(() => (layer ? raiseLayer(layer) : undefined), [layer, raiseLayer]);
+export function FeedbackOutlet(): ReactNode {
+  const layer = useId();
+  const { raiseLayer } = useFeedbackActions();
+  useEffect(() => raiseLayer(layer), [layer, raiseLayer]);
+  return <Feedback layer={layer} />;
+}
 
+/** Without a layer, it shows them while no outlet is mounted. */
+export function Feedback({ layer }: { layer?: string }): ReactNode {
+  const shown = use(ShownContext);
+  const { dismissToast } = useFeedbackActions();
   if (!shown || shown.topLayer !== layer) return null;
   return (
     <>

@@ -1,5 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme';
 
 import {
   ActionsContext,
@@ -8,11 +12,12 @@ import {
   type ShownFeedback,
   type Toast,
 } from './contexts';
-import { FeedbackOutlet } from './FeedbackOutlet';
+import { Feedback } from './FeedbackOutlet';
 
 const TOAST_MS = { plain: 3500, withAction: 6000 };
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
   const [question, setQuestion] = useState<ShownFeedback['question']>(null);
   const [layers, setLayers] = useState<string[]>([]);
@@ -47,8 +52,20 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
     <ActionsContext value={actions}>
       <ShownContext value={{ toast, question, topLayer: layers.at(-1) }}>
         {children}
-        <FeedbackOutlet />
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.foot, { bottom }]}>
+          <Feedback />
+        </KeyboardStickyView>
       </ShownContext>
     </ActionsContext>
   );
 }
+
+const styles = StyleSheet.create({
+  foot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

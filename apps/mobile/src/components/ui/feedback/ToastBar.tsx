@@ -3,52 +3,59 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconX from '@tabler/icons-react-native/IconX';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/i18n';
 import { floatingShadow, radii, sizes, spacing, useTheme } from '@/theme';
 
-import { Button } from '../Button';
 import { Glyph } from '../Glyph';
-import { IconButton } from '../IconButton';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { type Toast } from './contexts';
 
 export function ToastBar({
   message,
   detail,
-  tone = 'success',
+  tone,
   action,
   onDismiss,
 }: Toast & { onDismiss: () => void }): ReactNode {
   const t = useT();
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const isFault = tone === 'danger';
   return (
-    // It sits below the header, so that Back and the header's buttons stay in reach.
-    <View style={[styles.lane, { top: top + sizes.touch + spacing.sm }]}>
-      <View role="alert" testID="toast" style={[styles.toast, { backgroundColor: colors.raised }]}>
-        <Glyph icon={tone === 'danger' ? IconAlertCircle : IconCircleCheck} color={tone} />
+    <View style={styles.lane}>
+      <View
+        role="alert"
+        testID="toast"
+        style={[styles.toast, { backgroundColor: isFault ? colors.danger : colors.accent }]}
+      >
+        <Glyph icon={isFault ? IconAlertCircle : IconCircleCheck} color="onAccent" />
         <View style={styles.texts}>
-          <Text variant="chip">{message}</Text>
+          <Text variant="chip" color="onAccent">
+            {message}
+          </Text>
           {detail ? (
-            <Text variant="caption" color="textMuted" numberOfLines={3}>
+            <Text variant="caption" color="onAccent" numberOfLines={action ? 1 : 4}>
               {detail}
             </Text>
           ) : null}
         </View>
         {action && (
-          <Button
-            label={action.label}
-            variant="secondary"
-            compact
+          <Tappable
             onPress={() => {
               onDismiss();
               action.onPress();
             }}
-          />
+            style={styles.button}
+          >
+            <Text variant="chip" color="onAccent" style={styles.action}>
+              {action.label}
+            </Text>
+          </Tappable>
         )}
-        <IconButton icon={IconX} label={t('common.close')} onPress={onDismiss} />
+        <Tappable aria-label={t('common.close')} onPress={onDismiss} style={styles.button}>
+          <Glyph icon={IconX} color="onAccent" size={sizes.iconSmall} />
+        </Tappable>
       </View>
     </View>
   );
@@ -56,9 +63,9 @@ export function ToastBar({
 
 const styles = StyleSheet.create({
   lane: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -68,10 +75,11 @@ const styles = StyleSheet.create({
     maxWidth: sizes.column - spacing.xxl,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
     borderRadius: radii.toast,
   },
-  texts: { flex: 1, paddingHorizontal: spacing.md },
+  texts: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  button: { minWidth: sizes.touch, alignItems: 'center', justifyContent: 'center' },
+  action: { textDecorationLine: 'underline' },
 });

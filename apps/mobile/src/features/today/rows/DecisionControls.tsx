@@ -2,38 +2,33 @@ import { type InputRequest, LIMITS, type Task } from '@baton/domain';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Composer, useEditTask, useMemberName } from '@/components/task';
+import { Composer, useMemberName } from '@/components/task';
 import { Chip, Text, useToast } from '@/components/ui';
-import { queueWrite, useAppDispatch } from '@/data';
+import { queueWrite, useAppDispatch, useDraft } from '@/data';
 import { useT } from '@/i18n';
+import { haptics } from '@/native/haptics';
 import { spacing } from '@/theme';
 
+import { type RowAction } from '../rowActions';
 import { ROW_INDENT } from './metrics';
 
 interface Props {
   task: Task;
   /** Without a question, it is the task's status that asks for the decision. */
   question: InputRequest | undefined;
-  onAsk: () => void;
+  mayAsk: boolean;
+  onAct: (action: RowAction) => void;
 }
 
-export function DecisionControls({ task, question, onAsk }: Props): ReactNode {
+export function DecisionControls({ task, question, mayAsk, onAct }: Props): ReactNode {
   const t = useT();
-  const edit = useEditTask();
   // The key keeps a recycled row from passing its focus on to another question.
   if (question) return <Answer key={question.id} task={task} request={question} />;
   return (
     <View style={[styles.controls, styles.choices]}>
-      <Chip
-        label={t('today.actions.start')}
-        onPress={() => edit(task, { status: 'in_progress' })}
-      />
-      <Chip label={t('today.actions.ask')} onPress={onAsk} />
-      <Chip
-        label={t('today.actions.cancel')}
-        tone="danger"
-        onPress={() => edit(task, { status: 'cancelled' })}
-      />
+      <Chip label={t('today.actions.start')} onPress={() => onAct('start')} />
+      {mayAsk && <Chip label={t('today.actions.ask')} onPress={() => onAct('ask')} />}
+      <Chip label={t('today.actions.cancel')} tone="danger" onPress={() => onAct('cancel')} />
     </View>
   );
 }
@@ -43,19 +38,28 @@ function Answer({ task, request }: { task: Task; request: InputRequest }): React
   const toast = useToast();
   const nameOf = useMemberName();
   const dispatch = useAppDispatch();
+  const requestId = request.id;
+  const draftKey = `answer/${requestId}`;
+  const [, setDraft] = useDraft(draftKey);
 
   const send = (answer: string): void => {
-    dispatch(queueWrite({ type: 'request.answer', requestId: request.id, answer }));
+    dispatch(queueWrite({ type: 'request.answer', requestId, answer }));
+    haptics.tap();
+    const retract = (): void => {
+      dispatch(queueWrite({ type: 'request.retract', requestId }));
+      setDraft(answer);
+    };
     toast({
       message: t('today.actions.answered', { name: nameOf(request.fromUserId) }),
       detail: task.title,
+      action: { label: t('common.undo'), onPress: retract },
     });
   };
   return (
     <View style={[styles.controls, styles.answer]}>
       <Text selectable>{request.question}</Text>
       <Composer
-        draftKey={`answer/${request.id}`}
+        draftKey={draftKey}
         label={t('task.input.answer')}
         sendLabel={t('task.input.sendAnswer')}
         maxLength={LIMITS.answer}
@@ -67,6 +71,11 @@ function Answer({ task, request }: { task: Task; request: InputRequest }): React
 
 const styles = StyleSheet.create({
   controls: { paddingLeft: ROW_INDENT, paddingRight: spacing.lg },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    paddingRight: spacing.sm,
+  },
   answer: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconDots from '@tabler/icons-react-native/IconDots';
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -12,47 +12,67 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Glyph } from '@/components/ui';
+import { haptics } from '@/native/haptics';
 import { motion, spacing, useTheme } from '@/theme';
 
 const ARMED_AT = 58;
 const STOPS_AT = 88;
 const RETURN_SPRING = motion.spring.swipe;
+const tick = haptics.select;
 
 interface Props {
   /** How far the row is pulled aside. */
   offset: SharedValue<number>;
-  enabled: boolean;
-  onRight: () => void;
-  onLeft: () => void;
+  /** A row does not give in a direction that does nothing. */
+  onRight: (() => void) | undefined;
+  onLeft: (() => void) | undefined;
   children: ReactNode;
 }
 
 /** Always springs back, so a recycled row never shows another task's half-made swipe. */
-export function SwipeActions({ offset, enabled, onRight, onLeft, children }: Props): ReactNode {
+export function SwipeActions({ offset, onRight, onLeft, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const [isAside, setAside] = useState(false);
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const swipe = Gesture.Pan()
-    .enabled(enabled)
+    .enabled(Boolean(onRight ?? onLeft))
     .activeOffsetX([-spacing.lg, spacing.lg])
     .failOffsetY([-spacing.md, spacing.md])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(setAside, true);
+    })
     .onUpdate(({ translationX }) => {
       'worklet';
-      offset.set(clamp(translationX, -STOPS_AT, STOPS_AT));
+      const next = clamp(translationX, onLeft ? -STOPS_AT : 0, onRight ? STOPS_AT : 0);
+      if (Math.abs(next) >= ARMED_AT && Math.abs(offset.get()) < ARMED_AT) scheduleOnRN(tick);
+      offset.set(next);
     })
     .onEnd(({ translationX }, isReleased) => {
       'worklet';
-      offset.set(withSpring(0, RETURN_SPRING));
-      if (isReleased && Math.abs(translationX) >= ARMED_AT)
-        scheduleOnRN(translationX > 0 ? onRight : onLeft);
+      offset.set(
+        withSpring(0, RETURN_SPRING, (isBack) => {
+          'worklet';
+          if (isBack) scheduleOnRN(setAside, false);
+        }),
+      );
+      const action = translationX > 0 ? onRight : onLeft;
+      if (action && isReleased && Math.abs(translationX) >= ARMED_AT) scheduleOnRN(action);
     });
   return (
     <View style={styles.track}>
-      <View style={[StyleSheet.absoluteFill, styles.hints]}>
-        <Glyph icon={IconCheck} color="success" />
-        <Glyph icon={IconDots} color="textMuted" />
-      </View>
+      {isAside && (
+        <View style={[StyleSheet.absoluteFill, styles.hints]}>
+          <View style={[styles.hint, { backgroundColor: colors.successSoft }]}>
+            <Glyph icon={IconCheck} color="success" />
+          </View>
+          <View style={[styles.hint, styles.end, { backgroundColor: colors.fill }]}>
+            <Glyph icon={IconDots} />
+          </View>
+        </View>
+      )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: colors.card }, shifted]}>
+        <Animated.View style={[isAside && { backgroundColor: colors.card }, shifted]}>
           {children}
         </Animated.View>
       </GestureDetector>
@@ -62,10 +82,7 @@ export function SwipeActions({ offset, enabled, onRight, onLeft, children }: Pro
 
 const styles = StyleSheet.create({
   track: { overflow: 'hidden' },
-  hints: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
-  },
+  hints: { flexDirection: 'row' },
+  hint: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  end: { alignItems: 'flex-end' },
 });

@@ -1,131 +1,164 @@
-import { type InputRequest, isClosed, mayEditTask, type Task } from '@baton/domain';
+import { type InputRequest, isClosed, type Task } from '@baton/domain';
 import IconDotsVertical from '@tabler/icons-react-native/IconDotsVertical';
-import { memo, type ReactNode } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 
-import { openTask, PriorityMarks, useEditTask, useMemberName } from '@/components/task';
-import { Avatar, IconButton, Tappable, Text } from '@/components/ui';
-import { selectMe, useAppSelector } from '@/data';
+import { openTask, PriorityMarks, useMemberName } from '@/components/task';
+import { Avatar, Glyph, Tappable, Text } from '@/components/ui';
+import { selectRunningEntry, selectUnsentTaskIds, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
-import { spacing } from '@/theme';
+import { haptics } from '@/native/haptics';
+import { sizes, spacing } from '@/theme';
 
-import { type OpenSheet } from '../ActionSheets';
 import { type SectionName } from '../listItems';
+import {
+  type Act,
+  MENU_LABELS,
+  type MenuAction,
+  type RowAction,
+  selectMenuActions,
+} from '../rowActions';
+import { selectViewer } from '../selectors';
 import { DecisionControls } from './DecisionControls';
 import { DoneRing } from './DoneRing';
 import { LEADING_SIZE, ROW_INDENT } from './metrics';
-import { RowChip } from './RowChip';
 import { RowFacts } from './RowFacts';
+import { RunningTimer } from './RunningTimer';
 import { SwipeActions } from './SwipeActions';
-
-/** Below this width, at the usual text size, a pill beside the title would crowd it. */
-const ROOMY_WIDTH = 360;
+import { WaitingLine } from './WaitingLine';
 
 interface Props {
   section: SectionName;
   task: Task;
   request: InputRequest | undefined;
-  onSheet: (sheet: OpenSheet) => void;
+  onAct: Act;
 }
 
-export const TaskRow = memo(function TaskRow({
-  section,
-  task,
-  request,
-  onSheet,
-}: Props): ReactNode {
+export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
   const t = useT();
-  const edit = useEditTask();
-  const nameOf = useMemberName();
-  const me = useAppSelector(selectMe);
-  const { width, fontScale } = useWindowDimensions();
   const offset = useSharedValue(0);
-  const isRoomy = width / fontScale >= ROOMY_WIDTH;
+  const entry = { task, request };
+  const actions = useAppSelector((state) => selectMenuActions(state, entry), shallowEqual);
+  const isUnsent = useAppSelector((state) => selectUnsentTaskIds(state).has(task.id));
+  const question = useAppSelector((state) =>
+    request?.toUserId === selectViewer(state).userId ? request : undefined,
+  );
+  const timer = useAppSelector((state) => {
+    const running = selectRunningEntry(state);
+    return running?.taskId === task.id ? running : undefined;
+  });
   const isDone = isClosed(task);
-  const mayAct = !isDone && mayEditTask(me, task);
-  const askerId =
-    section === 'needsDecision' && request?.toUserId === me.userId ? request.fromUserId : undefined;
+  const isAwaited = section === 'waitingFor' || (request !== undefined && !question);
+  const hasMenu = actions.length > 0;
 
   // A browser ends a swipe with a click on whatever was dragged.
-  const unlessSwiped = (press: () => void) => (): void => {
+  const unlessSwiped = (press: () => void): void => {
     if (Math.abs(offset.get()) < spacing.xs) press();
   };
-  const complete = (): void => edit(task, { status: 'done' });
-  const reopen = (): void => edit(task, { status: 'open' }, t('today.actions.reopened'));
-  const openMenu = (): void => onSheet({ name: 'menu', taskId: task.id });
-  const readerActions = [
-    { name: 'complete', label: t('today.actions.complete') },
-    { name: 'longpress', label: t('today.actions.menu', { title: task.title }) },
-  ];
-  const onReaderAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
-    nativeEvent.actionName === 'complete' ? complete() : openMenu();
-
-  const chip = !isDone && <RowChip section={section} task={task} request={request} />;
+  const act = (action: RowAction): void => onAct(action, entry);
+  const press = (action: RowAction): void => unlessSwiped(() => act(action));
+  const hold = (): void => {
+    haptics.select();
+    press('menu');
+  };
 
   return (
     <View testID={`row-${section}`}>
-      <SwipeActions offset={offset} enabled={mayAct} onRight={complete} onLeft={openMenu}>
+      <SwipeActions
+        offset={offset}
+        onRight={actions.includes('complete') ? () => act('complete') : undefined}
+        onLeft={hasMenu ? () => act('menu') : undefined}
+      >
         <View style={styles.row}>
           <View style={styles.leading}>
-            {askerId && <Avatar name={nameOf(askerId)} id={askerId} size={LEADING_SIZE} />}
-            {!askerId && section !== 'waitingFor' && (
+            {question && <Asker userId={question.fromUserId} />}
+            {!question && section !== 'waitingFor' && (
               <DoneRing
                 title={task.title}
                 isDone={isDone}
-                onPress={unlessSwiped(isDone ? reopen : complete)}
+                onPress={() => press(isDone ? 'reopen' : 'complete')}
               />
             )}
           </View>
           <Tappable
-            onPress={unlessSwiped(() => openTask(task.id))}
-            onLongPress={mayAct ? openMenu : undefined}
-            accessibilityActions={mayAct ? readerActions : undefined}
-            onAccessibilityAction={onReaderAction}
+            onPress={() => unlessSwiped(() => openTask(task.id))}
+            onLongPress={hasMenu ? hold : undefined}
+            accessibilityActions={actions.map((name) => ({ name, label: t(MENU_LABELS[name]) }))}
+            onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as MenuAction)}
             style={styles.texts}
           >
             <Text
               variant="label"
               color={isDone ? 'textMuted' : 'text'}
               numberOfLines={2}
-              style={isDone && styles.done}
+              style={[hasMenu && styles.besideMenu, isDone && styles.done]}
             >
               {!isDone && <PriorityMarks priority={task.priority} />}
               {task.title}
             </Text>
-            <RowFacts section={section} task={task} request={request} />
+            <RowFacts task={task} question={question} isUnsent={isUnsent && !isAwaited} />
+            {timer && (
+              <View style={styles.timer}>
+                <RunningTimer startedAt={timer.startedAt} />
+              </View>
+            )}
           </Tappable>
-          {isRoomy && chip}
-          {mayAct && (
-            <IconButton
-              icon={IconDotsVertical}
-              label={t('today.actions.menu', { title: task.title })}
-              onPress={unlessSwiped(openMenu)}
-            />
+          {hasMenu && (
+            <Tappable
+              aria-label={t('today.actions.menu', { title: task.title })}
+              onPress={() => press('menu')}
+              style={styles.menu}
+            >
+              <Glyph icon={IconDotsVertical} color="outline" size={sizes.iconSmall} />
+            </Tappable>
           )}
         </View>
+        {isAwaited && (
+          <WaitingLine
+            entry={entry}
+            isUnsent={isUnsent}
+            mayRemind={actions.includes('remind')}
+            onAct={press}
+          />
+        )}
       </SwipeActions>
-      {!isRoomy && <View style={styles.below}>{chip}</View>}
       {section === 'needsDecision' && (
         <DecisionControls
           task={task}
-          question={askerId ? request : undefined}
-          onAsk={() => onSheet({ name: 'ask', taskId: task.id })}
+          question={question}
+          mayAsk={actions.includes('ask')}
+          onAct={act}
         />
       )}
     </View>
   );
-});
+}
+
+function Asker({ userId }: { userId: string }): ReactNode {
+  return <Avatar name={useMemberName()(userId)} id={userId} size={LEADING_SIZE} />;
+}
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  leading: { width: ROW_INDENT, alignItems: 'center', paddingLeft: spacing.xs },
-  texts: {
-    flex: 1,
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  leading: {
+    width: ROW_INDENT,
+    height: sizes.touch,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.sm,
-    paddingRight: spacing.xs,
+    paddingLeft: spacing.xs,
   },
-  below: { flexDirection: 'row', paddingLeft: ROW_INDENT },
+  texts: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.lg },
+  besideMenu: { paddingRight: spacing.lg },
+  timer: { alignSelf: 'flex-start', paddingTop: spacing.xs },
+  // Its dots sit on the title's line, which leaves the facts the whole width.
+  menu: {
+    position: 'absolute',
+    right: 0,
+    width: sizes.touch,
+    alignItems: 'center',
+    paddingTop: spacing.md,
+  },
   done: { textDecorationLine: 'line-through' },
 });

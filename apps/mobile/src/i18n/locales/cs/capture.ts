@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'vybrat',
   chooseHint: 'Odpovídá více kolegů. Vyberte, kdo to má udělat.',
+  noRepeat: 'Neopakuje se',
   create: 'Vytvořit',
   created: 'Úkol vytvořen',
   createdFor: 'Předáno: %{name}',
   discarded: 'Koncept zahozen',
   savedUnparsed: 'Uloženo, jak jste napsali',
-  parsedLater: 'Rozpoznání vyžaduje připojení. Proběhne, až budete online.',
+  parsedLater: 'Doplnění údajů vyžaduje připojení. Proběhne, až budete online.',
 };

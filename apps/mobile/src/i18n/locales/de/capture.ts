@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'wählen',
   chooseHint: 'Mehrere Personen passen. Wählen Sie, wer zuständig ist.',
+  noRepeat: 'Keine Wiederholung',
   create: 'Erstellen',
   created: 'Aufgabe erstellt',
   createdFor: 'An %{name} übergeben',
   discarded: 'Entwurf verworfen',
   savedUnparsed: 'Wie eingegeben gespeichert',
-  parsedLater: 'Die Auswertung braucht eine Verbindung und folgt, sobald Sie online sind.',
+  parsedLater: 'Die Details brauchen eine Verbindung und folgen, sobald Sie online sind.',
 };

@@ -11,10 +11,11 @@ export const capture = {
   chip: '%{field}: %{value}',
   choose: 'choose',
   chooseHint: 'More than one colleague fits. Choose who should do it.',
+  noRepeat: 'Does not repeat',
   create: 'Create',
   created: 'Task created',
   createdFor: 'Handed to %{name}',
   discarded: 'Draft discarded',
   savedUnparsed: 'Saved as you wrote it',
-  parsedLater: 'Parsing needs a connection. It will be parsed when you reconnect.',
+  parsedLater: 'Filling in the details needs a connection. They follow when you reconnect.',
 };

@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'elegir',
   chooseHint: 'Coincide más de una persona. Elige quién debe hacerlo.',
+  noRepeat: 'No se repite',
   create: 'Crear',
   created: 'Tarea creada',
   createdFor: 'Asignada a %{name}',
   discarded: 'Borrador descartado',
   savedUnparsed: 'Guardada tal como la escribiste',
-  parsedLater: 'El análisis requiere conexión. Se hará cuando vuelvas a conectarte.',
+  parsedLater: 'Los detalles requieren conexión. Se completarán cuando vuelvas a conectarte.',
 };

@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field} : %{value}',
   choose: 'choisir',
   chooseHint: 'Plusieurs collègues correspondent. Choisissez qui s’en charge.',
+  noRepeat: 'Ne se répète pas',
   create: 'Créer',
   created: 'Tâche créée',
   createdFor: 'Confiée à %{name}',
   discarded: 'Brouillon abandonné',
   savedUnparsed: 'Enregistrée telle quelle',
-  parsedLater: 'L’analyse nécessite une connexion. Elle se fera à votre retour en ligne.',
+  parsedLater: 'Les détails nécessitent une connexion. Ils suivront à votre retour en ligne.',
 };

@@ -14,10 +14,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'scegli',
   chooseHint: 'Più persone corrispondono. Scegli chi deve occuparsene.',
+  noRepeat: 'Non si ripete',
   create: 'Crea',
   created: 'Attività creata',
   createdFor: 'Assegnata a %{name}',
   discarded: 'Bozza scartata',
   savedUnparsed: 'Salvata come l’hai scritta',
-  parsedLater: 'L’analisi richiede una connessione. Avverrà quando torni online.',
+  parsedLater: 'I dettagli richiedono una connessione. Arriveranno quando torni online.',
 };

@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'kiezen',
   chooseHint: 'Er passen meerdere collega’s. Kies wie het doet.',
+  noRepeat: 'Herhaalt niet',
   create: 'Aanmaken',
   created: 'Taak aangemaakt',
   createdFor: 'Toegewezen aan %{name}',
   discarded: 'Concept verwijderd',
   savedUnparsed: 'Opgeslagen zoals getypt',
-  parsedLater: 'De zin wordt verwerkt zodra je weer verbinding hebt.',
+  parsedLater: 'De details worden ingevuld zodra je weer verbinding hebt.',
 };

@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'wybierz',
   chooseHint: 'Pasuje więcej niż jedna osoba. Wybierz, kto ma to zrobić.',
+  noRepeat: 'Bez powtarzania',
   create: 'Utwórz',
   created: 'Utworzono zadanie',
   createdFor: 'Przekazano: %{name}',
   discarded: 'Odrzucono szkic',
   savedUnparsed: 'Zapisano bez zmian',
-  parsedLater: 'Analiza wymaga połączenia. Nastąpi po jego odzyskaniu.',
+  parsedLater: 'Uzupełnienie szczegółów wymaga połączenia. Nastąpi po jego odzyskaniu.',
 };

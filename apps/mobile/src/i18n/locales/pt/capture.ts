@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'escolher',
   chooseHint: 'Há mais de uma pessoa possível. Escolha quem a deve fazer.',
+  noRepeat: 'Não se repete',
   create: 'Criar',
   created: 'Tarefa criada',
   createdFor: 'Atribuída a %{name}',
   discarded: 'Rascunho descartado',
   savedUnparsed: 'Guardada tal como a escreveu',
-  parsedLater: 'A análise requer ligação. Será feita quando voltar a ligar-se.',
+  parsedLater: 'Os detalhes requerem ligação. Serão preenchidos quando voltar a ligar-se.',
 };

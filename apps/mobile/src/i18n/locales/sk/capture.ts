@@ -13,10 +13,11 @@ export const capture: Catalogue['capture'] = {
   chip: '%{field}: %{value}',
   choose: 'vybrať',
   chooseHint: 'Zodpovedá viac kolegov. Vyberte, kto to má urobiť.',
+  noRepeat: 'Neopakuje sa',
   create: 'Vytvoriť',
   created: 'Úloha vytvorená',
   createdFor: 'Odovzdané: %{name}',
   discarded: 'Koncept zahodený',
   savedUnparsed: 'Uložené, ako ste napísali',
-  parsedLater: 'Rozpoznanie vyžaduje pripojenie. Prebehne, keď budete online.',
+  parsedLater: 'Doplnenie údajov vyžaduje pripojenie. Prebehne, keď budete online.',
 };

@@ -1,0 +1,66 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { PullToRefresh, useBottomInset } from '@/components/layout';
+import { refresh, useAppDispatch } from '@/data';
+import { spacing, useTheme } from '@/theme';
+
+import { CardSlice, type SliceHandlers } from './CardSlice';
+import { type ListItem } from './listItems';
+import { MovingCell, ShownItems } from './MovingCell';
+
+const keyOf = ({ key }: ListItem): string => key;
+// A task keeps its cell from group to group, which lets it glide there.
+const typeOf = ({ kind }: ListItem): string => kind;
+
+interface Props extends SliceHandlers {
+  ref: Ref<FlashListRef<ListItem>>;
+  items: ListItem[];
+  header: ReactElement;
+  footer: ReactNode;
+  onScroll: FlashListProps<ListItem>['onScroll'];
+}
+
+export function AgendaList({
+  ref,
+  items,
+  header,
+  footer,
+  onScroll,
+  ...handlers
+}: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset(true);
+  const isMotionReduced = useReducedMotion();
+  const [firstItems] = useState(items);
+  const page = { backgroundColor: colors.page };
+  return (
+    <ShownItems value={{ items, hasChanged: items !== firstItems }}>
+      <FlashList
+        ref={ref}
+        testID="today-list"
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item }) => <CardSlice item={item} {...handlers} />}
+        CellRendererComponent={isMotionReduced ? undefined : MovingCell}
+        contentContainerStyle={[styles.cards, { backgroundColor: colors.card }]}
+        ListHeaderComponent={<View style={[styles.header, page]}>{header}</View>}
+        ListFooterComponent={<View style={[page, { paddingBottom: bottomInset }]}>{footer}</View>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<PullToRefresh onRefresh={() => dispatch(refresh())} />}
+        onScroll={onScroll}
+      />
+    </ShownItems>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { marginHorizontal: spacing.lg },
+  header: { gap: spacing.xs, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,40 @@
+import { createContext, type ReactNode, type Ref, use, useState } from 'react';
+import { type View, type ViewProps, type ViewStyle } from 'react-native';
+import Animated, { type CSSStyle } from 'react-native-reanimated';
+
+import { motion } from '@/theme';
+
+import { type ListItem } from './listItems';
+
+const GLIDE: CSSStyle<ViewStyle> = {
+  transitionProperty: 'top',
+  transitionDuration: motion.duration.regular,
+  transitionTimingFunction: 'ease-out',
+};
+const APPEAR: CSSStyle<ViewStyle> = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: motion.duration.slow,
+};
+
+/** What the list shows now, and whether that has changed since it opened. */
+export const ShownItems = createContext<{ items: ListItem[]; hasChanged: boolean }>({
+  items: [],
+  hasChanged: false,
+});
+
+/**
+ * A list cell that glides to its item's new place, and fades in an item that a change brought.
+ * Scrolling also hands a cell another item and another place, and that must move nothing.
+ */
+export function MovingCell({
+  index,
+  style,
+  ...rest
+}: ViewProps & { index: number; ref?: Ref<View> }): ReactNode {
+  const { items, hasChanged } = use(ShownItems);
+  const key = items[index]?.key;
+  const [held, setHeld] = useState({ items, key, glides: false, appears: hasChanged });
+  if (held.key !== key) setHeld({ items, key, glides: false, appears: held.items !== items });
+  else if (held.items !== items) setHeld({ ...held, items, glides: true });
+  return <Animated.View {...rest} style={[style, held.glides && GLIDE, held.appears && APPEAR]} />;
+}

@@ -1,0 +1,51 @@
+import { type TodayGroup } from '@baton/domain';
+import { type FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useRef, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { type ListItem, type SectionName } from './listItems';
+
+interface SectionInView {
+  section: SectionName;
+  jumpTo: (group: TodayGroup) => void;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+}
+
+/** Which section the list is scrolled to, and the way to another. */
+export function useSectionInView(
+  list: RefObject<FlashListRef<ListItem> | null>,
+  items: ListItem[],
+): SectionInView {
+  const [section, setSection] = useState<SectionName>('startNow');
+  const lastOffset = useRef(0);
+  const lastJump = useRef<TodayGroup>(undefined);
+
+  const jumpTo = (group: TodayGroup): void => {
+    const index = items.findIndex((item) => item.section === group);
+    if (index < 0) return;
+    lastJump.current = group;
+    setSection(group);
+    if (index === 0) return list.current?.scrollToTop();
+    // The first scroll goes by estimated heights, and can fall short. It measures the real ones.
+    const scroll = async (): Promise<void> => list.current?.scrollToIndex({ index });
+    void scroll().then(scroll);
+  };
+
+  const onScroll: SectionInView['onScroll'] = ({ nativeEvent }) => {
+    const {
+      contentOffset: { y },
+      contentSize,
+      layoutMeasurement,
+    } = nativeEvent;
+    const topmost = items[(list.current?.getFirstVisibleIndex() ?? 0) + 1]?.section;
+    if (y < lastOffset.current || topmost === lastJump.current) lastJump.current = undefined;
+    lastOffset.current = y;
+    // The last groups are often too short to reach the top.
+    const isAtEnd = y > 0 && y + layoutMeasurement.height >= contentSize.height - spacing.lg;
+    setSection(isAtEnd || !topmost ? (lastJump.current ?? 'needsDecision') : topmost);
+  };
+
+  return { section, jumpTo, onScroll };
+}
