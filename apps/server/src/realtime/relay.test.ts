@@ -3,39 +3,34 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { REVISION_EVENTS, type RevisionEvent } from '@baton/domain';
-import { io } from 'socket.io-client';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { DAY_MS, dayAt, toInstant } from '@baton/domain';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import { clientOf, createTask, createTeam, type Person, readChanges } from '../testing';
+import { readConfig } from '../config';
+import { openContext } from '../context';
+import { sweepDeadlines } from '../features/notifications/deadlines';
+import { sweepPlanReminders } from '../features/notifications/planReminders';
+import { sweepSubscriptions } from '../features/subscription/sweep';
+import { clientOf, createTask, createTeam, readChanges } from '../testing';
+import { connect, eventually, listen } from '../testing/listening';
 import { createScratchDatabase, hasPostgres } from '../testing/scratchDatabase';
 import { type ServerProcess, startServerProcess } from '../testing/serverProcess';
-
-async function listen(server: ServerProcess, { token }: Person, companyId: string) {
-  const socket = io(server.url, {
-    auth: { token },
-    transports: ['websocket'],
-    reconnection: false,
-  });
-  onTestFinished(() => void socket.close());
-  await socket.emitWithAck('join:company', companyId);
-  const events: RevisionEvent[] = [];
-  for (const name of REVISION_EVENTS) socket.on(name, (event) => events.push(event));
-  return { socket, events, tasks: () => events.flatMap(({ changes }) => changes?.tasks ?? []) };
-}
-
-const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 30_000, interval: 200 });
+import { dueOn } from '../testing/suite';
 
 describe.skipIf(!hasPostgres)('two processes on one PostgreSQL', () => {
   let database: NonNullable<Awaited<ReturnType<typeof createScratchDatabase>>>;
+  let settings: { DATA_DIR: string; DATABASE_URL: string };
   let first: ServerProcess;
   let second: ServerProcess;
 
   beforeAll(async () => {
     database = (await createScratchDatabase())!;
     const DATA_DIR = await mkdtemp(join(tmpdir(), 'baton-test-'));
-    const start = () => startServerProcess({ DATA_DIR, DATABASE_URL: database.url });
-    [first, second] = await Promise.all([start(), start()]);
+    settings = { DATA_DIR, DATABASE_URL: database.url };
+    [first, second] = await Promise.all([
+      startServerProcess(settings),
+      startServerProcess(settings),
+    ]);
     return async () => {
       await Promise.all([first.stop(), second.stop()]);
       await Promise.all([database.remove(), rm(DATA_DIR, { recursive: true })]);
@@ -80,20 +75,72 @@ describe.skipIf(!hasPostgres)('two processes on one PostgreSQL', () => {
     await eventually(() => expect(listeners.filter(({ socket }) => socket.connected)).toEqual([]));
   });
 
-  test('dropped database connections leave nobody stale or wrongly connected', async () => {
+  // The processes' own sweeps wait for their minute, so these run on connections of their own.
+  test('sweeps that run at the same moment notify once', async () => {
+    const { companyId, alena } = await createTeam(first);
+    const due = dueOn(dayAt(Date.now() + 10 * DAY_MS, 'UTC'));
+    await createTask(alena, companyId, { due });
+    await alena.send('PATCH', '/me', { timeZone: 'UTC', planReminderTime: '12:00' });
+    // The deadline has passed, and the trial has under three days left.
+    const later = Date.parse(`${dayAt(Date.now() + 12 * DAY_MS, 'UTC')}T12:00:00Z`);
+    const sweepers = await Promise.all(
+      [first, second].map(() => openContext(readConfig(settings), () => later)),
+    );
+    for (const { db } of sweepers) onTestFinished(() => db.destroy());
+
+    for (const sweep of [sweepDeadlines, sweepPlanReminders, sweepSubscriptions]) {
+      await Promise.all(sweepers.map((sweeper) => sweep(sweeper)));
+    }
+    const { notifications } = await readChanges(alena, companyId);
+    const sweptAt = toInstant(later);
+    const swept = notifications.filter(({ createdAt }) => createdAt === sweptAt);
+    expect(swept.map(({ type }) => type).sort()).toEqual([
+      'overdue',
+      'plan_reminder',
+      'subscription',
+    ]);
+  });
+
+  test('after dropped database connections nobody is stale, and a removed member hears nothing', async () => {
     const { companyId, alena, petr, eva } = await createTeam(first);
     const staying = await listen(second, petr, companyId);
     const removed = await listen(second, eva, companyId);
     await database.dropConnections();
     await eventually(() => alena.send('DELETE', `/companies/${companyId}/members/${eva.id}`));
-    const { revision } = await readChanges(alena, companyId);
-    await eventually(() => {
-      expect(staying.events.at(-1)).toMatchObject({ revision });
-      expect(removed.socket.connected).toBe(false);
-    });
     await eventually(async () => {
       await createTask(alena, companyId);
       expect(staying.tasks()).not.toEqual([]);
     });
+    await eventually(() => expect(removed.socket.connected).toBe(false));
+    expect(removed.commits()).toEqual([]);
+
+    await database.dropConnections();
+    await eventually(() => createTask(alena, companyId));
+    const { revision } = await readChanges(alena, companyId);
+    await eventually(() => expect(staying.events.at(-1)).toMatchObject({ revision }));
+  });
+
+  test('a client that connects or joins while the database is away gets in once it is back', async () => {
+    const { companyId, alena, petr } = await createTeam(first);
+    const retrying = { reconnection: true, reconnectionDelay: 100, reconnectionDelayMax: 200 };
+    const early = connect(second, petr.token, retrying);
+    await eventually(() => expect(early.connected).toBe(true));
+    await database.allowConnections(false);
+    onTestFinished(() => database.allowConnections(true));
+    await database.dropConnections();
+
+    const late = connect(second, alena.token, retrying);
+    early.emit('join:company', companyId);
+    await Promise.all(
+      [early, late].map(
+        ({ io }) => new Promise((resolve) => io.once('reconnect_attempt', resolve)),
+      ),
+    );
+    expect(await alena.request('GET', '/health')).toMatchObject({ status: 500 });
+    await database.allowConnections(true);
+    for (const socket of [early, late]) {
+      await eventually(() => expect(socket.connected).toBe(true));
+      expect(await socket.emitWithAck('join:company', companyId)).toEqual({ joined: true });
+    }
   });
 });

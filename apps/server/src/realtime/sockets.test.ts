@@ -1,6 +1,4 @@
-import { REVISION_EVENTS, type RevisionEvent } from '@baton/domain';
-import { io } from 'socket.io-client';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
   createCompany,
@@ -10,45 +8,45 @@ import {
   readChanges,
   signIn,
 } from '../testing';
+import { connect, eventually, listen } from '../testing/listening';
 import { serverForSuite } from '../testing/suite';
 
 const server = serverForSuite();
 
-function connect(token: string) {
-  const socket = io(server.url, {
-    auth: { token },
-    transports: ['websocket'],
-    reconnection: false,
-  });
-  onTestFinished(() => void socket.close());
-  return socket;
-}
+const NONSENSE = ['wrong', '', '\0', '\uD800', 1e308, null, [], { toString: 1 }, Buffer.from('a')];
 
-async function listen({ token }: { token: string }, companyId: string) {
-  const socket = connect(token);
-  const { joined } = await socket.emitWithAck('join:company', companyId);
-  const events: (RevisionEvent & { name: string })[] = [];
-  const notifications: unknown[] = [];
-  for (const name of REVISION_EVENTS) socket.on(name, (event) => events.push({ ...event, name }));
-  socket.on('notification:new', (notification) => notifications.push(notification));
-  // Heartbeats carry no changes and may come at any moment.
-  const commits = () => events.filter(({ changes }) => changes);
-  /** A round trip, after which everything sent earlier has arrived. */
-  const settle = () => socket.emitWithAck('join:company', null);
-  return { socket, joined, events, commits, notifications, settle };
-}
+test.each(NONSENSE.map((token) => [token]))(
+  'a handshake with the token %j is refused',
+  async (token) => {
+    const error = await new Promise((resolve) =>
+      connect(server, token).on('connect_error', resolve),
+    );
+    expect(error).toMatchObject({ message: 'unauthenticated' });
+  },
+);
 
-test('a handshake without a valid token is refused', async () => {
-  const error = await new Promise((resolve) => connect('wrong').on('connect_error', resolve));
-  expect(error).toMatchObject({ message: 'unauthenticated' });
+test('nonsense is turned down and an oversize message disconnects, while others hear on', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const bystander = await listen(server, alena, companyId);
+  const { socket } = await listen(server, petr, companyId);
+  for (const payload of NONSENSE) {
+    for (const name of ['join:company', 'revision', 'error']) socket.emit(name, payload, payload);
+    expect(await socket.emitWithAck('join:company', payload)).toEqual({ joined: false });
+  }
+  socket.emit('join:company', 'x'.repeat(20_000));
+  await eventually(() => expect(socket.connected).toBe(false));
+  const task = await createTask(alena, companyId);
+  await eventually(() => expect(bystander.tasks()).toEqual([task]));
 });
 
 test("another company's room is refused and stays silent", async () => {
   const { companyId, alena } = await createTeam(server);
   const sam = await signIn(server, 'Sam');
   await createCompany(sam, 'Beta');
-  const outsider = await listen(sam, companyId);
-  await createTask(alena, companyId);
+  const outsider = await listen(server, sam, companyId);
+  const insider = await listen(server, alena, companyId);
+  const task = await createTask(alena, companyId);
+  await eventually(() => expect(insider.tasks()).toEqual([task]));
   await outsider.settle();
   expect(outsider).toMatchObject({ joined: false, events: [] });
 });
@@ -57,14 +55,14 @@ test('a commit is one event for each reader, holding only what that reader may s
   const { companyId, alena, petr, eva } = await createTeam(server);
   const { revision } = await readChanges(alena, companyId);
   const listeners = await Promise.all([
-    listen(alena, companyId),
-    listen(petr, companyId),
-    listen(eva, companyId),
+    listen(server, alena, companyId),
+    listen(server, petr, companyId),
+    listen(server, eva, companyId),
   ]);
   const task = await createTask(alena, companyId, { assigneeId: petr.id });
   const { code } = await createInvite(alena, companyId);
   await alena.send('DELETE', `/invites/${code}`);
-  await Promise.all(listeners.map(({ settle }) => settle()));
+  for (const { commits } of listeners) await eventually(() => expect(commits()).toHaveLength(3));
 
   const [admin, assignee, bystander] = listeners;
   expect(assignee.commits()).toMatchObject([
@@ -78,20 +76,32 @@ test('a commit is one event for each reader, holding only what that reader may s
   expect(JSON.stringify(admin.events)).toContain(code);
 });
 
-test('a removed member hears only that something changed, and is disconnected', async () => {
+test('a removed member is disconnected and hears nothing of it', async () => {
   const { companyId, alena, petr } = await createTeam(server);
   await createTask(petr, companyId);
-  const listener = await listen(petr, companyId);
+  const listener = await listen(server, petr, companyId);
   await alena.send('DELETE', `/companies/${companyId}/members/${petr.id}`);
-  await vi.waitFor(() => expect(listener.socket.connected).toBe(false), 10_000);
-  const { revision } = await readChanges(alena, companyId);
-  expect(listener.events.at(-1)).toMatchObject({ revision });
+  await eventually(() => expect(listener.socket.connected).toBe(false));
   expect(listener.commits()).toEqual([]);
 });
 
 test("signing out closes the device's socket", async () => {
   const { companyId, petr } = await createTeam(server);
-  const { socket } = await listen(petr, companyId);
+  const { socket } = await listen(server, petr, companyId);
   await petr.send('DELETE', '/auth/session');
-  await vi.waitFor(() => expect(socket.connected).toBe(false), 10_000);
+  await eventually(() => expect(socket.connected).toBe(false));
+});
+
+test('a removal or sign-out whose news was lost still keeps the next write from that socket', async () => {
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const listeners = [await listen(server, petr, companyId), await listen(server, eva, companyId)];
+  await server.context.commit(async ({ db }) => {
+    await db.deleteFrom('members').where('userId', '=', petr.id).execute();
+    await db.deleteFrom('sessions').where('deviceId', '=', eva.deviceId).execute();
+  });
+  await createTask(alena, companyId);
+  for (const { socket, commits } of listeners) {
+    await eventually(() => expect(socket.connected).toBe(false));
+    expect(commits()).toEqual([]);
+  }
 });

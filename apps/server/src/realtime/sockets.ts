@@ -1,142 +1,83 @@
-import {
-  type ClientEvents,
-  type Member,
-  type REVISION_EVENTS,
-  type ServerEvents,
-} from '@baton/domain';
-import { Server, type Socket } from 'socket.io';
+import { idSchema } from '@baton/domain';
+import { Server } from 'socket.io';
 
 import { type ServerContext } from '../context';
 import { findMember } from '../db/access';
-import { type Revision } from '../db/transaction';
 import { authenticate } from '../features/identity/sessions';
-import { changesFor } from '../features/sync/visibility';
-import { type Api, type Caller } from '../http/api';
+import { type Api } from '../http/api';
 import { Refusal } from '../refusal';
+import { createDelivery } from './delivery';
 import { openRelay } from './relay';
-
-interface Listener extends Caller {
-  /** The companies joined, by id. Kept current from the revisions that pass through. */
-  memberships: Map<string, Member>;
-}
-interface RelayEvents {
-  revision: (revision: Revision) => void;
-}
-type ListenerSocket = Socket<ClientEvents, ServerEvents, RelayEvents, Listener>;
+import { companyRoom, deviceRoom, joinedCompanies, type Listener, type Sockets } from './rooms';
 
 const HEARTBEAT_MS = 10_000;
-
-function eventNameOf({ changes }: Revision): (typeof REVISION_EVENTS)[number] {
-  if (changes.invites?.some((invite) => invite.status === 'revoked')) return 'invite:revoked';
-  const touchesTask = changes.tasks || changes.deleted?.some(({ kind }) => kind === 'tasks');
-  return touchesTask ? 'task:changed' : 'company:changed';
-}
-
-function deliver(socket: ListenerSocket, committed: Revision, epoch: string): void {
-  const { companyId, revision, changes } = committed;
-  const known = socket.data.memberships.get(companyId);
-  if (!known) return;
-  if (changes.deleted?.some(({ kind, id }) => kind === 'members' && id === known.id)) {
-    socket.emit('company:changed', { companyId, epoch, revision });
-    socket.disconnect();
-    return;
-  }
-  const reader = changes.members?.find(({ id }) => id === known.id) ?? known;
-  socket.data.memberships.set(companyId, reader);
-  const visible = changesFor(reader, changes);
-  socket.emit(eventNameOf(committed), { companyId, epoch, revision, changes: visible });
-  for (const notification of visible.notifications ?? []) {
-    if (!notification.read) socket.emit('notification:new', notification);
-  }
-}
+const MAX_MESSAGE_BYTES = 10_000;
 
 export async function attachSockets(app: Api, context: ServerContext): Promise<void> {
-  const { db, epoch, events } = context;
+  const { db, events } = context;
   const logFailure = (error: Error): void => app.log.error({ stack: error.stack });
   const relay = await openRelay(context, logFailure);
-  const io = new Server<ClientEvents, ServerEvents, RelayEvents, Listener>(app.server, {
+  const io: Sockets = new Server(app.server, {
     adapter: relay?.adapter,
     cors: { origin: '*' },
     serveClient: false,
-    maxHttpBufferSize: 10_000,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
-  const { adapter, sockets } = io.of('/');
+  const announce = createDelivery(io, context, logFailure);
 
-  async function join(socket: ListenerSocket, companyId: unknown): Promise<boolean> {
-    if (typeof companyId !== 'string') return false;
-    const member = await findMember(db, companyId, socket.data.userId);
-    if (!member) return false;
-    socket.data.memberships.set(companyId, member);
-    await socket.join(`company:${companyId}`);
-    return true;
+  /** A client gives up when it is turned away, but comes back when its transport closes. */
+  function askToRetry(socket: Listener, error: Error): void {
+    logFailure(error);
+    socket.conn.close();
   }
 
-  /** The relay can lose a removal, a change of role or a sign-out, so the database is asked too. */
-  async function recheck(socket: ListenerSocket): Promise<void> {
-    const { deviceId, userId, memberships } = socket.data;
-    const session = await db
-      .selectFrom('sessions')
-      .select('deviceId')
-      .where('deviceId', '=', deviceId)
-      .executeTakeFirst();
-    if (!session) socket.disconnect();
-    for (const companyId of memberships.keys()) {
-      const member = await findMember(db, companyId, userId);
-      if (member) memberships.set(companyId, member);
-      else socket.disconnect();
-    }
+  async function join(socket: Listener, sent: unknown): Promise<boolean> {
+    const companyId = idSchema.safeParse(sent).data;
+    if (!companyId || !(await findMember(db, companyId, socket.data.userId))) return false;
+    await socket.join(companyRoom(companyId));
+    return true;
   }
 
   /** Reveals a missed event, and what an operator's command wrote from another process. */
   async function beat(): Promise<void> {
-    const joined = [...sockets.values()].flatMap(({ data }) => [...data.memberships.keys()]);
-    for (const companyId of new Set(joined)) {
+    for (const companyId of joinedCompanies(io)) {
       const company = await db
         .selectFrom('companies')
         .select('revision')
         .where('id', '=', companyId)
         .executeTakeFirst();
-      if (company)
-        io.local
-          .to(`company:${companyId}`)
-          .emit('company:changed', { companyId, epoch, ...company });
+      announce({ companyId, revision: company?.revision ?? 0 });
     }
-    if (relay) for (const socket of [...sockets.values()]) await recheck(socket);
   }
 
   io.use((socket, next) => {
     authenticate(context, socket.handshake.auth.token).then(
       (caller) => {
-        socket.data = { ...caller, memberships: new Map() };
+        socket.data = caller;
         next();
       },
-      (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'server_error')),
+      (error: Error) =>
+        error instanceof Refusal ? next(new Error(error.code)) : askToRetry(socket, error),
     );
   });
 
   io.on('connection', (socket) => {
-    void socket.join(`device:${socket.data.deviceId}`);
+    void socket.join(deviceRoom(socket.data.deviceId));
     socket.on('join:company', (companyId, answer) => {
-      join(socket, companyId).then((joined) => {
-        if (typeof answer === 'function') answer({ joined });
-      }, logFailure);
+      join(socket, companyId).then(
+        (joined) => typeof answer === 'function' && answer({ joined }),
+        (error: Error) => askToRetry(socket, error),
+      );
     });
   });
 
-  function deliverHere(revision: Revision): void {
-    for (const socketId of [...(adapter.rooms.get(`company:${revision.companyId}`) ?? [])]) {
-      const socket = sockets.get(socketId);
-      if (socket) deliver(socket, revision, epoch);
-    }
-  }
-
   // Each process filters a revision for its own readers, so the relay carries it whole.
-  io.on('revision', deliverHere);
+  io.on('revision', announce);
   events.on('revision', (revision) => {
-    deliverHere(revision);
+    announce(revision);
     if (relay) io.serverSideEmit('revision', revision);
   });
-  events.on('signedOut', (deviceId) => io.in(`device:${deviceId}`).disconnectSockets());
+  events.on('signedOut', (deviceId) => io.in(deviceRoom(deviceId)).disconnectSockets());
 
   const heartbeat = setInterval(() => beat().catch(logFailure), HEARTBEAT_MS).unref();
   app.addHook('preClose', async () => {
@@ -145,7 +86,7 @@ export async function attachSockets(app: Api, context: ServerContext): Promise<v
     io.engine.close();
   });
   app.addHook('onClose', async () => {
-    await adapter.close();
+    await io.sockets.adapter.close();
     await relay?.close();
   });
 }

@@ -18,6 +18,9 @@ export async function createScratchDatabase() {
         'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1',
         [name],
       ),
+    async allowConnections(isAllowed: boolean) {
+      await pool.query(`alter database ${name} allow_connections ${isAllowed}`);
+    },
     async remove() {
       await pool.query(`drop database ${name} with (force)`);
       await pool.end();

@@ -18,7 +18,7 @@ export async function startServerProcess(settings: { DATA_DIR: string; DATABASE_
   }
   for await (const line of createInterface(child.stdout)) {
     const url = /running at (\S+)/.exec(line)?.[1];
-    if (url) return { url, stop };
+    if (url) return { url, stop, pid: child.pid! };
   }
   throw new Error('The server ended before it listened.');
 }
