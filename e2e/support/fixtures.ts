@@ -13,6 +13,8 @@ import {
 const WEB_DIR = fileURLToPath(new URL('../../apps/mobile/dist', import.meta.url));
 
 interface Fixtures {
+  /** Set with `test.use`. */
+  serverOptions: Parameters<typeof startTestServer>[0];
   /** The real server with an empty database, serving the web build. */
   server: TestServer;
   /** A fresh install: a browser context of its own, with no page loaded yet. */
@@ -22,9 +24,10 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // Playwright reads a fixture's dependencies from this pattern, so it must be there.
-  server: async ({}, use) => {
-    const server = await startTestServer({ webDir: WEB_DIR });
+  serverOptions: [{}, { option: true }],
+
+  server: async ({ serverOptions }, use) => {
+    const server = await startTestServer({ webDir: WEB_DIR, ...serverOptions });
     await use(server);
     await server.close();
   },

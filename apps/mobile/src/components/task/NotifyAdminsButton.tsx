@@ -24,12 +24,7 @@ export function NotifyAdminsButton(): ReactNode {
   }
   return (
     <>
-      <Button
-        label={t('subscription.notifyAdmins')}
-        variant="secondary"
-        busy={isLoading}
-        onPress={ask}
-      />
+      <Button label={t('subscription.notifyAdmins')} busy={isLoading} onPress={ask} />
       {error && <Notice tone="danger" message={t(errorKey(error))} />}
     </>
   );

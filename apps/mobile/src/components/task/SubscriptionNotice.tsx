@@ -1,4 +1,4 @@
-import { dayAt, daysLeftUntil, endWarningOf, isAdmin, phaseOf } from '@baton/domain';
+import { daysLeftUntil, endWarningOf, isAdmin, phaseOf } from '@baton/domain';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
@@ -8,21 +8,18 @@ import {
   selectIsOnline,
   selectMe,
   selectNow,
-  selectTimeZone,
   useAppSelector,
   usePreference,
 } from '@/data';
-import { useFormat, useT } from '@/i18n';
+import { useT } from '@/i18n';
 
 import { useBillingStatusQuery } from './subscriptionApi';
 
 function EndNotice({ end }: { end: string }): ReactNode {
   const t = useT();
-  const format = useFormat();
   const me = useAppSelector(selectMe);
   const company = useAppSelector(selectCompany);
   const now = useAppSelector(selectNow);
-  const timeZone = useAppSelector(selectTimeZone);
   const isOnline = useAppSelector(selectIsOnline);
   const [dismissed, dismiss] = usePreference(`subscriptionNotice/${me.id}`, '');
   // Every member reads the company's row, so it shows a failed payment only as an end date.
@@ -36,9 +33,8 @@ function EndNotice({ end }: { end: string }): ReactNode {
 
   function message(): string {
     if (warning === 'expired') return t('subscription.notice.expired');
-    if (!hasFailed) return t('subscription.notice.ending', { count: daysLeftUntil(end, now) });
-    const date = format.day(dayAt(Date.parse(end), timeZone), 'short');
-    return t('subscription.notice.renewalFailed', { date });
+    const ending = t('subscription.notice.ending', { count: daysLeftUntil(end, now) });
+    return hasFailed ? `${t('subscription.notice.renewalFailed')} ${ending}` : ending;
   }
 
   return (

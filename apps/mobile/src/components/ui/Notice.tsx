@@ -40,10 +40,12 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[tone ? (`${tone}Soft` as const) : 'fill'] }]}
     >
       <Glyph icon={icon} color={tone} />
-      <Text variant="detail" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button {...action} variant="plain" compact />}
+      <View style={styles.body}>
+        <Text variant="detail" color={tone} style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button {...action} variant="plain" compact />}
+      </View>
       {onDismiss && <IconButton icon={IconX} label={t('common.close')} onPress={onDismiss} />}
     </View>
   );
@@ -57,5 +59,13 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.list,
   },
-  message: { flex: 1, padding: spacing.sm },
+  // The action drops below the message rather than squeeze it into a narrow column.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, padding: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { useT } from '@/i18n';
 import { CurrentPlan } from './CurrentPlan';
 import { DataExport } from './DataExport';
 import { History } from './History';
+import { PendingOrder } from './PendingOrder';
 import { PlanChooser } from './PlanChooser';
 import { RenewalButton } from './RenewalButton';
 import { StateCard } from './StateCard';
@@ -25,11 +26,12 @@ function PlanSections({ billing, status }: { billing: Billing; status: BillingSt
   const isUnpaid = current !== null && graceUntil !== null;
   const isOrphaned = current !== null && mayManage && autoRenews && buyerId !== me.userId;
   const renewal = current && mayManage && (
-    <RenewalButton billing={billing} subscription={subscription} />
+    <RenewalButton billing={billing} status={status} nextPlan={bookedPlan ?? current} />
   );
 
   return (
     <>
+      {pendingOrder && <PendingOrder order={pendingOrder} priceList={status.priceList} />}
       {isOrphaned && <Notice tone="warning" message={t('subscription.current.buyerGone')} />}
       {(isUnpaid || isOrphaned) && mayOrder && (
         <Button
@@ -43,7 +45,6 @@ function PlanSections({ billing, status }: { billing: Billing; status: BillingSt
       {mayOrder && !isUnpaid && <PlanChooser billing={billing} status={status} current={current} />}
       {autoRenews && renewal}
       <StoreFooter billing={billing} priceList={status.priceList} />
-      <History events={status.history} />
     </>
   );
 }
@@ -68,6 +69,7 @@ export function AdminView(): ReactNode {
       {isOnline && !hasLoadFailed && !status && <Loading />}
       {status && <PlanSections billing={billing} status={status} />}
       <DataExport />
+      {status && <History events={status.history} />}
       {billing.storeSheet}
     </>
   );

@@ -30,7 +30,7 @@ export function CurrentPlan({ plan, status }: { plan: Plan; status: BillingStatu
       >
         <ListRow label={words.seats(plan.seats)} value={words.price(plan, status.priceList)} />
         <>
-          <SeatsRow limit={plan.seats} />
+          <SeatsRow limit={plan.seats} opensTeam />
           <SeatHolders />
         </>
         <ListRow label={t('subscription.current.buyer')} value={name} />

@@ -13,16 +13,29 @@ interface Props {
   priceList: PriceList;
   memberCount: number;
   current: Plan | null;
+  booked: Plan | null;
   chosen: Plan;
   onChoose: (plan: Plan) => void;
 }
 
-export function PackList({ priceList, memberCount, current, chosen, onChoose }: Props): ReactNode {
+export function PackList({
+  priceList,
+  memberCount,
+  current,
+  booked,
+  chosen,
+  onChoose,
+}: Props): ReactNode {
   const t = useT();
   const words = usePlanWords();
   // The short list stays around the first choice, so that rows do not move under the thumb.
   const [centre, setCentre] = useState<number | null>(chosen.seats);
   const shown = centre === null ? priceList.packs : packsAround(priceList.packs, centre);
+
+  function standingOf(plan: Plan): string | undefined {
+    if (isSamePlan(plan, current)) return t('subscription.packs.current');
+    return current && isSamePlan(plan, booked) ? t('subscription.packs.booked') : undefined;
+  }
 
   return (
     <Group>
@@ -33,11 +46,8 @@ export function PackList({ priceList, memberCount, current, chosen, onChoose }: 
         return (
           <ListRow
             key={seats}
-            label={
-              isSamePlan(plan, current)
-                ? t('subscription.packs.current', { seats: words.seats(seats) })
-                : words.seats(seats)
-            }
+            label={words.seats(seats)}
+            subtitle={standingOf(plan)}
             value={
               fits
                 ? words.price(plan, priceList)

@@ -9,7 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, SegmentedControl, Text } from '@/components/ui';
-import { selectMembers, selectNow, useAppSelector } from '@/data';
+import { selectNow, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -18,6 +18,7 @@ import { PackList } from './PackList';
 import { freeMonthsOf } from './packs';
 import { SeatsRow } from './SeatsRow';
 import { type Billing } from './useBilling';
+import { useSeatCounts } from './useSeatCounts';
 
 interface Props {
   billing: Billing;
@@ -31,17 +32,18 @@ export function PlanChooser({
   current,
 }: Props): ReactNode {
   const t = useT();
-  const memberCount = useAppSelector(selectMembers).size;
+  const { used: memberCount, invited } = useSeatCounts();
   const now = useAppSelector(selectNow);
   const [picked, pick] = useState<Plan | null>(null);
-  const wanted: Plan = picked ??
-    subscription.bookedPlan ??
-    current ?? { seats: 1, period: 'monthly' };
-  const seatsNeeded = Math.max(wanted.seats, memberCount);
+  const agreed = current && (subscription.bookedPlan ?? current);
+  const wanted: Plan = picked ?? agreed ?? { seats: 1, period: 'monthly' };
+  // Somebody is waiting for a seat, so start from the pack that lets them in.
+  const needsRoom = !picked && invited > 0 && memberCount >= (current?.seats ?? Infinity);
+  const seatsNeeded = Math.max(wanted.seats, memberCount + (needsRoom ? 1 : 0));
   const pack = smallestPackFor(priceList.packs, seatsNeeded);
   const chosen = { ...wanted, seats: pack?.seats ?? seatsNeeded };
-  const isAgreed = current && isSamePlan(chosen, subscription.bookedPlan ?? current);
-  const offer = pack && !isAgreed && offerFor(chosen, { subscription, priceList }, now);
+  const offer =
+    pack && !isSamePlan(chosen, agreed) && offerFor(chosen, { subscription, priceList }, now);
   const freeMonths = freeMonthsOf(priceList.packs);
   const yearly =
     freeMonths > 0
@@ -69,25 +71,25 @@ export function PlanChooser({
           priceList={priceList}
           memberCount={memberCount}
           current={current}
+          booked={subscription.bookedPlan}
           chosen={chosen}
           onChoose={pick}
         />
       </View>
       {offer && (
-        <>
-          <OfferSummary
-            offer={offer}
-            priceList={priceList}
-            caption={t('subscription.summary.caption')}
-          >
-            <SeatsRow limit={chosen.seats} />
-          </OfferSummary>
-          <Button
-            label={t(`subscription.actions.${offer.action}`)}
-            disabled={!billing.canAct}
-            onPress={() => billing.subscribe(offer.plan)}
-          />
-        </>
+        <OfferSummary
+          offer={offer}
+          priceList={priceList}
+          caption={t('subscription.summary.caption')}
+          firstRow={<SeatsRow limit={chosen.seats} opensTeam={!current} />}
+          button={
+            <Button
+              label={t(`subscription.actions.${offer.action}`)}
+              disabled={!billing.canAct}
+              onPress={() => billing.subscribe(offer.plan)}
+            />
+          }
+        />
       )}
     </>
   );

@@ -1,23 +1,20 @@
-import { isInviteOpen } from '@baton/domain';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui';
-import { selectInvites, selectMembers, selectNow, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
-export function SeatsRow({ limit }: { limit: number }): ReactNode {
+import { useSeatCounts } from './useSeatCounts';
+
+export function SeatsRow({ limit, opensTeam }: { limit: number; opensTeam: boolean }): ReactNode {
   const t = useT();
-  const used = useAppSelector(selectMembers).size;
-  const invites = useAppSelector(selectInvites);
-  const now = useAppSelector(selectNow);
-  const count = [...invites.values()].filter((invite) => isInviteOpen(invite, now)).length;
-  const seats = t('subscription.summary.usedOf', { used, limit });
+  const { used, invited } = useSeatCounts();
   return (
     <ListRow
       label={t('subscription.summary.seatsInUse')}
-      value={count ? t('subscription.summary.withInvited', { seats, count }) : seats}
-      onPress={() => router.push('/team')}
+      subtitle={invited ? t('subscription.summary.invited', { count: invited }) : undefined}
+      value={t('subscription.summary.usedOf', { used, limit })}
+      onPress={opensTeam ? () => router.push('/team') : undefined}
     />
   );
 }

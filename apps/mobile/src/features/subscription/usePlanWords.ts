@@ -11,6 +11,8 @@ interface PlanWords {
   price(plan: Plan, priceList: PriceList): string;
   /** With the year only when it is not this one. */
   date(instant: Instant): string;
+  /** The renewal terms, with the next payment. */
+  terms(plan: Plan, priceList: PriceList, nextPayment: Instant): string;
 }
 
 export function usePlanWords(): PlanWords {
@@ -21,19 +23,27 @@ export function usePlanWords(): PlanWords {
 
   return useMemo(() => {
     const seats = (count: number): string => t('subscription.seats', { count });
+    const amount = (plan: Plan, priceList: PriceList): string => {
+      const price = priceOf(plan, priceList);
+      return price === undefined ? '' : format.price(price, priceList.currency);
+    };
+    const date = (instant: Instant): string => {
+      const day = dayAt(Date.parse(instant), timeZone);
+      return format.day(day, day.startsWith(year) ? 'short' : 'withYear');
+    };
     return {
       seats,
+      date,
       plan: (plan) => t(`subscription.plan.${plan.period}`, { seats: seats(plan.seats) }),
       price(plan, priceList) {
-        const amount = priceOf(plan, priceList);
-        if (amount === undefined) return '';
-        const price = format.price(amount, priceList.currency);
-        return t(`subscription.price.${plan.period}`, { price });
+        const price = amount(plan, priceList);
+        return price && t(`subscription.price.${plan.period}`, { price });
       },
-      date(instant) {
-        const day = dayAt(Date.parse(instant), timeZone);
-        return format.day(day, day.startsWith(year) ? 'short' : 'withYear');
-      },
+      terms: (plan, priceList, nextPayment) =>
+        t('subscription.summary.terms', {
+          price: amount(plan, priceList),
+          date: date(nextPayment),
+        }),
     };
   }, [format, t, timeZone, year]);
 }

@@ -2,7 +2,7 @@ import { type Catalogue } from '../../catalogue';
 
 export const subscription: Catalogue['subscription'] = {
   title: 'Předplatné',
-  restore: 'Obnovit',
+  restore: 'Obnovit nákup',
   notifyAdmins: 'Upozornit správce',
   adminsNotified: 'Správci dnes byli upozorněni.',
   managed: 'Spravuje váš správce',
@@ -24,7 +24,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Předplatné skončilo. Nové úkoly a pozvánky jsou pozastaveny.',
     open: 'Zobrazit tarify',
-    renewalFailed: 'Obnovení se nezdařilo. Nové úkoly a pozvánky se %{date} pozastaví.',
+    renewalFailed: 'Obnovení se nezdařilo.',
     review: 'Vyřešit',
   },
   state: {
@@ -71,21 +71,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Ročně · %{count} měsíců zdarma',
     },
     tooFew: 'Málo pro %{count}',
-    current: '%{seats} · aktuální',
+    current: 'Aktuální',
+    booked: 'Naplánováno',
     more: 'Více míst',
   },
   summary: {
     caption: 'Souhrn',
     seatsInUse: 'Obsazená místa',
     usedOf: '%{used} z %{limit}',
-    withInvited: '%{seats} · pozváno: %{count}',
+    invited: 'Pozváno: %{count}',
     starts: 'Začíná',
     renews: 'Obnoví se',
-    untilCancelled: '%{date}, do zrušení',
     dueToday: 'Dnes zaplatíte',
     prorated: 'Dnes platíte jen rozdíl za zbytek tohoto období.',
     terms:
-      'Další platba: %{price}, dne %{date}. Obnovuje se automaticky až do zrušení a zaplacené období vždy zůstává.',
+      'Další platba %{date}: %{price}. Obnovuje se automaticky až do zrušení a zaplacené období vždy zůstává.',
   },
   current: {
     caption: 'Váš tarif',
@@ -108,12 +108,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: 'Zrušit předplatné?',
-    body: 'Vše funguje do %{date}. Poté se nové úkoly a pozvánky pozastaví a nic se nesmaže.',
+    body: 'Vše funguje do %{date}; poté se nové úkoly a pozvánky pozastaví a nic se nesmaže.',
     confirm: 'Vypnout obnovování',
   },
   resumeSheet: {
     title: 'Obnovit předplatné?',
-    body: 'Obnoví se %{date} a dále až do zrušení.',
     confirm: 'Zapnout obnovování',
   },
   storeSheet: { title: 'Místní obchod', confirm: 'Potvrdit' },

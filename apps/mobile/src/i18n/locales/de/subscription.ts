@@ -23,8 +23,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Das Abo ist beendet. Neue Aufgaben und Einladungen sind pausiert.',
     open: 'Tarife ansehen',
-    renewalFailed:
-      'Die Verlängerung ist fehlgeschlagen. Neue Aufgaben und Einladungen pausieren am %{date}.',
+    renewalFailed: 'Die Verlängerung ist fehlgeschlagen.',
     review: 'Prüfen',
   },
   state: {
@@ -62,21 +61,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Jährlich · %{count} Monate gratis',
     },
     tooFew: 'Zu wenig für %{count}',
-    current: '%{seats} · aktuell',
+    current: 'Aktuell',
+    booked: 'Gebucht',
     more: 'Mehr Plätze',
   },
   summary: {
     caption: 'Übersicht',
     seatsInUse: 'Belegte Plätze',
     usedOf: '%{used} von %{limit}',
-    withInvited: '%{seats} · %{count} eingeladen',
+    invited: '%{count} eingeladen',
     starts: 'Beginn',
     renews: 'Verlängerung',
-    untilCancelled: '%{date}, bis zur Kündigung',
     dueToday: 'Heute fällig',
     prorated: 'Heute zahlen Sie nur die Differenz für den Rest dieses Zeitraums.',
     terms:
-      'Nächste Zahlung: %{price}, am %{date}. Das Abo verlängert sich automatisch bis zur Kündigung, bezahlte Zeit bleibt immer erhalten.',
+      'Nächste Zahlung am %{date}: %{price}. Das Abo verlängert sich automatisch bis zur Kündigung, bezahlte Zeit bleibt immer erhalten.',
   },
   current: {
     caption: 'Ihr Tarif',
@@ -86,7 +85,7 @@ export const subscription: Catalogue['subscription'] = {
     buyerOnly:
       'Der Tarif läuft über das Store-Konto von %{name}. Nur diese Person kann ihn ändern oder kündigen.',
     buyerGone:
-      'Wer den Tarif gekauft hat, ist nicht mehr Administrator. Er verlängert sich aber weiter über das Store-Konto dieser Person.',
+      'Wer den Tarif gekauft hat, ist nicht mehr Admin. Er verlängert sich aber weiter über das Store-Konto dieser Person.',
     bookedTooSmall:
       'Das gebuchte Paket ist kleiner als die Firma. Niemand wird entfernt, aber ab dem Wechsel kann niemand mehr beitreten.',
   },
@@ -107,7 +106,6 @@ export const subscription: Catalogue['subscription'] = {
   },
   resumeSheet: {
     title: 'Abo fortsetzen?',
-    body: 'Es verlängert sich am %{date} und danach bis zur Kündigung.',
     confirm: 'Verlängerung einschalten',
   },
   storeSheet: { title: 'Lokaler Store', confirm: 'Bestätigen' },
@@ -145,7 +143,7 @@ export const subscription: Catalogue['subscription'] = {
   renewalWarning: {
     own: 'Das Abo, das Sie für %{company} gekauft haben, verlängert sich weiter über Ihr Store-Konto. Lassen Sie es zuerst kündigen, wenn Sie nicht weiter zahlen möchten. Die bezahlte Zeit bleibt der Firma.',
     other:
-      '%{name} zahlt das Abo. Es verlängert sich weiter über das Store-Konto dieser Person, bis ein Administrator es kündigt oder übernimmt. Die bezahlte Zeit bleibt der Firma.',
+      '%{name} zahlt das Abo. Es verlängert sich weiter über das Store-Konto dieser Person, bis ein Admin es kündigt oder übernimmt. Die bezahlte Zeit bleibt der Firma.',
   },
   export: {
     caption: 'Ihre Daten',

@@ -21,7 +21,7 @@ export const subscription = {
     },
     expired: 'The subscription has ended. New tasks and invitations are paused.',
     open: 'See plans',
-    renewalFailed: 'The renewal failed. New tasks and invitations pause on %{date}.',
+    renewalFailed: 'The renewal failed.',
     review: 'Review',
   },
   state: {
@@ -53,21 +53,20 @@ export const subscription = {
     yearly: 'Yearly',
     yearlySaving: { one: 'Yearly · %{count} month free', other: 'Yearly · %{count} months free' },
     tooFew: 'Too few for %{count}',
-    current: '%{seats} · current',
+    current: 'Current',
+    booked: 'Booked',
     more: 'More seats',
   },
   summary: {
     caption: 'Summary',
     seatsInUse: 'Seats in use',
     usedOf: '%{used} of %{limit}',
-    withInvited: '%{seats} · %{count} invited',
+    invited: '%{count} invited',
     starts: 'Starts',
     renews: 'Renews',
-    untilCancelled: '%{date}, until cancelled',
     dueToday: 'Due today',
     prorated: 'Today you pay only the difference for the rest of this period.',
-    terms:
-      'Next payment: %{price}, on %{date}. It renews automatically until you cancel, and paid time always stays.',
+    terms: 'Next payment on %{date}: %{price}. It renews until you cancel. Paid time always stays.',
   },
   current: {
     caption: 'Your plan',
@@ -96,7 +95,6 @@ export const subscription = {
   },
   resumeSheet: {
     title: 'Resume the subscription?',
-    body: 'It renews on %{date}, and from then until cancelled.',
     confirm: 'Turn on renewal',
   },
   storeSheet: { title: 'Local store', confirm: 'Confirm' },

@@ -24,8 +24,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'La suscripción ha terminado. Las nuevas tareas e invitaciones están en pausa.',
     open: 'Ver planes',
-    renewalFailed:
-      'La renovación ha fallado. Las nuevas tareas e invitaciones se pausarán el %{date}.',
+    renewalFailed: 'La renovación ha fallado.',
     review: 'Revisar',
   },
   state: {
@@ -77,21 +76,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Anual · %{count} meses gratis',
     },
     tooFew: 'Pocas para %{count}',
-    current: '%{seats} · actual',
+    current: 'Actual',
+    booked: 'Programado',
     more: 'Más plazas',
   },
   summary: {
     caption: 'Resumen',
     seatsInUse: 'Plazas en uso',
     usedOf: '%{used} de %{limit}',
-    withInvited: '%{seats} · %{count} con invitación',
+    invited: '%{count} con invitación',
     starts: 'Empieza',
     renews: 'Se renueva',
-    untilCancelled: '%{date}, hasta que se cancele',
     dueToday: 'A pagar hoy',
     prorated: 'Hoy solo pagas la diferencia por el resto de este periodo.',
     terms:
-      'Próximo pago: %{price}, el %{date}. Se renueva automáticamente hasta que canceles, y siempre conservas el tiempo pagado.',
+      'Próximo pago el %{date}: %{price}. Se renueva automáticamente hasta que canceles, y siempre conservas el tiempo pagado.',
   },
   current: {
     caption: 'Tu plan',
@@ -116,12 +115,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: '¿Cancelar la suscripción?',
-    body: 'Todo funciona hasta el %{date}. Después se pausan las nuevas tareas e invitaciones, y no se elimina nada.',
+    body: 'Todo funciona hasta el %{date}; después se pausan las nuevas tareas e invitaciones, y no se elimina nada.',
     confirm: 'Desactivar renovación',
   },
   resumeSheet: {
     title: '¿Reanudar la suscripción?',
-    body: 'Se renueva el %{date} y, en adelante, hasta que se cancele.',
     confirm: 'Activar renovación',
   },
   storeSheet: { title: 'Tienda local', confirm: 'Confirmar' },

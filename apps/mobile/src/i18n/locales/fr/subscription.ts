@@ -24,8 +24,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'L’abonnement a pris fin. Les nouvelles tâches et invitations sont suspendues.',
     open: 'Voir les offres',
-    renewalFailed:
-      'Le renouvellement a échoué. Les nouvelles tâches et invitations seront suspendues le %{date}.',
+    renewalFailed: 'Le renouvellement a échoué.',
     review: 'Vérifier',
   },
   state: {
@@ -45,7 +44,7 @@ export const subscription: Catalogue['subscription'] = {
     payment_problem: 'Problème de paiement',
     expired: 'Expiré',
   },
-  badge: { ends: 'Fin le %{date}', renews: 'Renouvelé le %{date}', ended: 'Terminé le %{date}' },
+  badge: { ends: 'Fin le %{date}', renews: 'Échéance le %{date}', ended: 'Terminé le %{date}' },
   explain: {
     trial: 'Ensuite, tout reste lisible. Les nouvelles tâches et invitations sont suspendues.',
     ending:
@@ -74,21 +73,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Annuel · %{count} mois offerts',
     },
     tooFew: 'Trop peu pour %{count}',
-    current: '%{seats} · actuelle',
+    current: 'Actuelle',
+    booked: 'Programmée',
     more: 'Plus de places',
   },
   summary: {
     caption: 'Résumé',
     seatsInUse: 'Places occupées',
     usedOf: '%{used} sur %{limit}',
-    withInvited: '%{seats} · invitations : %{count}',
+    invited: 'Invitations : %{count}',
     starts: 'Début',
     renews: 'Renouvellement',
-    untilCancelled: '%{date}, jusqu’à résiliation',
     dueToday: 'À payer aujourd’hui',
     prorated: 'Aujourd’hui, vous ne payez que la différence pour le reste de la période.',
     terms:
-      'Prochain paiement : %{price}, le %{date}. Le renouvellement est automatique jusqu’à résiliation, et la période payée reste acquise.',
+      'Prochain paiement le %{date} : %{price}. Le renouvellement est automatique jusqu’à résiliation, et la période payée reste acquise.',
   },
   current: {
     caption: 'Votre offre',
@@ -113,12 +112,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: 'Résilier l’abonnement ?',
-    body: 'Tout fonctionne jusqu’au %{date}. Ensuite, les nouvelles tâches et invitations sont suspendues, et rien n’est supprimé.',
+    body: 'Tout fonctionne jusqu’au %{date} ; ensuite, les nouvelles tâches et invitations sont suspendues, et rien n’est supprimé.',
     confirm: 'Désactiver le renouvellement',
   },
   resumeSheet: {
     title: 'Reprendre l’abonnement ?',
-    body: 'Il se renouvelle le %{date}, puis jusqu’à résiliation.',
     confirm: 'Activer le renouvellement',
   },
   storeSheet: { title: 'Boutique locale', confirm: 'Confirmer' },

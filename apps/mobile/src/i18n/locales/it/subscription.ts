@@ -24,8 +24,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'L’abbonamento è terminato. Nuove attività e inviti sono sospesi.',
     open: 'Vedi i piani',
-    renewalFailed:
-      'Il rinnovo non è riuscito. Nuove attività e inviti saranno sospesi in data %{date}.',
+    renewalFailed: 'Il rinnovo non è riuscito.',
     review: 'Verifica',
   },
   state: {
@@ -73,21 +72,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Annuale · %{count} mesi gratis',
     },
     tooFew: 'Pochi per %{count}',
-    current: '%{seats} · attuale',
+    current: 'Attuale',
+    booked: 'Programmato',
     more: 'Più posti',
   },
   summary: {
     caption: 'Riepilogo',
     seatsInUse: 'Posti in uso',
     usedOf: '%{used} su %{limit}',
-    withInvited: '%{seats} · %{count} con invito',
+    invited: '%{count} con invito',
     starts: 'Inizio',
     renews: 'Rinnovo',
-    untilCancelled: '%{date}, fino a disdetta',
     dueToday: 'Da pagare oggi',
     prorated: 'Oggi paghi solo la differenza per il resto del periodo.',
     terms:
-      'Prossimo pagamento: %{price}, in data %{date}. Si rinnova automaticamente fino alla disdetta e il periodo pagato resta sempre valido.',
+      'Prossimo pagamento in data %{date}: %{price}. Si rinnova automaticamente fino alla disdetta e il periodo pagato resta sempre valido.',
   },
   current: {
     caption: 'Il tuo piano',
@@ -112,12 +111,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: 'Disdire l’abbonamento?',
-    body: 'Tutto funziona fino al %{date}. Poi nuove attività e inviti vengono sospesi e nulla viene eliminato.',
+    body: 'Tutto funziona fino al %{date}; poi nuove attività e inviti vengono sospesi e nulla viene eliminato.',
     confirm: 'Disattiva il rinnovo',
   },
   resumeSheet: {
     title: 'Riattivare l’abbonamento?',
-    body: 'Si rinnova in data %{date} e poi fino a disdetta.',
     confirm: 'Attiva il rinnovo',
   },
   storeSheet: { title: 'Store locale', confirm: 'Conferma' },

@@ -23,7 +23,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Het abonnement is afgelopen. Nieuwe taken en uitnodigingen zijn gepauzeerd.',
     open: 'Abonnementen',
-    renewalFailed: 'De verlenging is mislukt. Nieuwe taken en uitnodigingen pauzeren op %{date}.',
+    renewalFailed: 'De verlenging is mislukt.',
     review: 'Bekijken',
   },
   state: {
@@ -61,21 +61,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Jaarlijks · %{count} maanden gratis',
     },
     tooFew: 'Te weinig voor %{count}',
-    current: '%{seats} · huidig',
+    current: 'Huidig',
+    booked: 'Gepland',
     more: 'Meer plaatsen',
   },
   summary: {
     caption: 'Samenvatting',
     seatsInUse: 'Bezette plaatsen',
     usedOf: '%{used} van %{limit}',
-    withInvited: '%{seats} · %{count} uitgenodigd',
+    invited: '%{count} uitgenodigd',
     starts: 'Begint',
     renews: 'Verlenging',
-    untilCancelled: '%{date}, tot opzegging',
     dueToday: 'Vandaag te betalen',
     prorated: 'Vandaag betaal je alleen het verschil voor de rest van deze periode.',
     terms:
-      'Volgende betaling: %{price}, op %{date}. Wordt automatisch verlengd tot je opzegt, en de betaalde periode blijft altijd.',
+      'Volgende betaling op %{date}: %{price}. Wordt automatisch verlengd tot je opzegt, en de betaalde periode blijft altijd.',
   },
   current: {
     caption: 'Je abonnement',
@@ -101,12 +101,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: 'Abonnement opzeggen?',
-    body: 'Alles werkt tot %{date}. Daarna pauzeren nieuwe taken en uitnodigingen. Er wordt niets verwijderd.',
+    body: 'Alles werkt tot %{date}; daarna pauzeren nieuwe taken en uitnodigingen. Er wordt niets verwijderd.',
     confirm: 'Verlenging uitzetten',
   },
   resumeSheet: {
     title: 'Abonnement hervatten?',
-    body: 'Het wordt verlengd op %{date} en loopt daarna door tot opzegging.',
     confirm: 'Verlenging aanzetten',
   },
   storeSheet: { title: 'Lokale store', confirm: 'Bevestigen' },

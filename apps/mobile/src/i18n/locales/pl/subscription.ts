@@ -30,8 +30,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Subskrypcja wygasła. Nowe zadania i zaproszenia są wstrzymane.',
     open: 'Zobacz plany',
-    renewalFailed:
-      'Odnowienie się nie powiodło. Nowe zadania i zaproszenia zostaną wstrzymane %{date}.',
+    renewalFailed: 'Odnowienie się nie powiodło.',
     review: 'Sprawdź',
   },
   state: {
@@ -83,21 +82,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Rocznie · %{count} mies. gratis',
     },
     tooFew: 'Za mało dla %{count} os.',
-    current: '%{seats} · obecny',
+    current: 'Obecny',
+    booked: 'Zaplanowany',
     more: 'Więcej miejsc',
   },
   summary: {
     caption: 'Podsumowanie',
     seatsInUse: 'Zajęte miejsca',
     usedOf: '%{used} z %{limit}',
-    withInvited: '%{seats} · zaproszenia: %{count}',
+    invited: 'Zaproszenia: %{count}',
     starts: 'Początek',
     renews: 'Odnowienie',
-    untilCancelled: '%{date}, do odwołania',
     dueToday: 'Do zapłaty dziś',
     prorated: 'Dziś płacisz tylko różnicę za resztę tego okresu.',
     terms:
-      'Następna płatność: %{price}, dnia %{date}. Odnawia się automatycznie do anulowania, a opłacony okres zawsze pozostaje.',
+      'Następna płatność %{date}: %{price}. Odnawia się automatycznie do anulowania, a opłacony okres zawsze pozostaje.',
   },
   current: {
     caption: 'Twój plan',
@@ -122,12 +121,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: 'Anulować subskrypcję?',
-    body: 'Wszystko działa do %{date}. Potem nowe zadania i zaproszenia zostaną wstrzymane. Nic nie zostanie usunięte.',
+    body: 'Wszystko działa do %{date}; potem nowe zadania i zaproszenia zostaną wstrzymane. Nic nie zostanie usunięte.',
     confirm: 'Wyłącz odnawianie',
   },
   resumeSheet: {
     title: 'Wznowić subskrypcję?',
-    body: 'Odnowi się %{date} i będzie odnawiana do odwołania.',
     confirm: 'Włącz odnawianie',
   },
   storeSheet: { title: 'Sklep lokalny', confirm: 'Potwierdź' },

@@ -24,7 +24,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'A subscrição terminou. Novas tarefas e convites estão suspensos.',
     open: 'Ver planos',
-    renewalFailed: 'A renovação falhou. Novas tarefas e convites ficam suspensos a %{date}.',
+    renewalFailed: 'A renovação falhou.',
     review: 'Rever',
   },
   state: {
@@ -72,21 +72,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Anual · %{count} meses grátis',
     },
     tooFew: 'Poucos para %{count}',
-    current: '%{seats} · atual',
+    current: 'Atual',
+    booked: 'Agendado',
     more: 'Mais lugares',
   },
   summary: {
     caption: 'Resumo',
     seatsInUse: 'Lugares ocupados',
     usedOf: '%{used} de %{limit}',
-    withInvited: '%{seats} · %{count} com convite',
+    invited: '%{count} com convite',
     starts: 'Início',
     renews: 'Renovação',
-    untilCancelled: '%{date}, até ser cancelada',
     dueToday: 'A pagar hoje',
     prorated: 'Hoje paga apenas a diferença pelo resto deste período.',
     terms:
-      'Próximo pagamento: %{price}, a %{date}. Renova-se automaticamente até cancelar, e o tempo pago mantém-se sempre.',
+      'Próximo pagamento a %{date}: %{price}. Renova-se automaticamente até cancelar, e o tempo pago mantém-se sempre.',
   },
   current: {
     caption: 'O seu plano',
@@ -112,12 +112,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: 'Cancelar a subscrição?',
-    body: 'Tudo funciona até %{date}. Depois, novas tarefas e convites ficam suspensos e nada é eliminado.',
+    body: 'Tudo funciona até %{date}; depois, novas tarefas e convites ficam suspensos e nada é eliminado.',
     confirm: 'Desativar renovação',
   },
   resumeSheet: {
     title: 'Retomar a subscrição?',
-    body: 'Renova a %{date} e daí em diante, até ser cancelada.',
     confirm: 'Ativar renovação',
   },
   storeSheet: { title: 'Loja local', confirm: 'Confirmar' },

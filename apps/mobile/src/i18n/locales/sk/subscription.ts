@@ -2,7 +2,7 @@ import { type Catalogue } from '../../catalogue';
 
 export const subscription: Catalogue['subscription'] = {
   title: 'Predplatné',
-  restore: 'Obnoviť',
+  restore: 'Obnoviť nákup',
   notifyAdmins: 'Upozorniť správcov',
   adminsNotified: 'Správcovia boli dnes upozornení.',
   managed: 'Spravuje váš správca',
@@ -24,7 +24,7 @@ export const subscription: Catalogue['subscription'] = {
     },
     expired: 'Predplatné sa skončilo. Nové úlohy a pozvánky sú pozastavené.',
     open: 'Zobraziť plány',
-    renewalFailed: 'Obnovenie zlyhalo. Nové úlohy a pozvánky sa %{date} pozastavia.',
+    renewalFailed: 'Obnovenie zlyhalo.',
     review: 'Vyriešiť',
   },
   state: {
@@ -72,21 +72,21 @@ export const subscription: Catalogue['subscription'] = {
       other: 'Ročne · %{count} mesiacov zadarmo',
     },
     tooFew: 'Málo pre %{count}',
-    current: '%{seats} · aktuálne',
+    current: 'Aktuálne',
+    booked: 'Naplánované',
     more: 'Viac miest',
   },
   summary: {
     caption: 'Súhrn',
     seatsInUse: 'Obsadené miesta',
     usedOf: '%{used} z %{limit}',
-    withInvited: '%{seats} · pozvaní: %{count}',
+    invited: 'Pozvaní: %{count}',
     starts: 'Začína',
     renews: 'Obnoví sa',
-    untilCancelled: '%{date}, do zrušenia',
     dueToday: 'Dnes zaplatíte',
     prorated: 'Dnes platíte len rozdiel za zvyšok tohto obdobia.',
     terms:
-      'Ďalšia platba: %{price}, dňa %{date}. Obnovuje sa automaticky až do zrušenia a zaplatené obdobie vždy zostáva.',
+      'Ďalšia platba %{date}: %{price}. Obnovuje sa automaticky až do zrušenia a zaplatené obdobie vždy zostáva.',
   },
   current: {
     caption: 'Váš plán',
@@ -109,12 +109,11 @@ export const subscription: Catalogue['subscription'] = {
   },
   cancelSheet: {
     title: 'Zrušiť predplatné?',
-    body: 'Všetko funguje do %{date}. Potom sa nové úlohy a pozvánky pozastavia a nič sa nevymaže.',
+    body: 'Všetko funguje do %{date}; potom sa nové úlohy a pozvánky pozastavia a nič sa nevymaže.',
     confirm: 'Vypnúť obnovovanie',
   },
   resumeSheet: {
     title: 'Obnoviť predplatné?',
-    body: 'Obnoví sa %{date} a ďalej až do zrušenia.',
     confirm: 'Zapnúť obnovovanie',
   },
   storeSheet: { title: 'Miestny obchod', confirm: 'Potvrdiť' },
