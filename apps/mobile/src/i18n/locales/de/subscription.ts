@@ -50,7 +50,7 @@ export const subscription: Catalogue['subscription'] = {
   packs: {
     caption: {
       one: 'Ein Tarif für die ganze Firma',
-      other: 'Ein Tarif für alle %{count} Personen',
+      other: 'Ein Tarif für Ihre %{count} Personen',
     },
     changeCaption: 'Tarif wechseln',
     period: 'Abrechnungszeitraum',

@@ -46,7 +46,7 @@ export const subscription = {
     expired: 'Everything stays readable and editable. New tasks and invitations are paused.',
   },
   packs: {
-    caption: { one: 'One plan for the whole company', other: 'One plan for all %{count} people' },
+    caption: { one: 'One plan for the whole company', other: 'One plan for your %{count} people' },
     changeCaption: 'Change the plan',
     period: 'Billing period',
     monthly: 'Monthly',

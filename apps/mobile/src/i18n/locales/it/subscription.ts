@@ -59,8 +59,8 @@ export const subscription: Catalogue['subscription'] = {
   packs: {
     caption: {
       one: 'Un piano per tutta l’azienda',
-      many: 'Un piano per tutte le %{count} persone',
-      other: 'Un piano per tutte le %{count} persone',
+      many: 'Un piano per le tue %{count} persone',
+      other: 'Un piano per le tue %{count} persone',
     },
     changeCaption: 'Cambia piano',
     period: 'Periodo di fatturazione',

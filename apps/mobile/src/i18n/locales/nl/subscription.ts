@@ -50,7 +50,7 @@ export const subscription: Catalogue['subscription'] = {
   packs: {
     caption: {
       one: 'Eén abonnement voor het hele bedrijf',
-      other: 'Eén abonnement voor alle %{count} personen',
+      other: 'Eén abonnement voor je %{count} personen',
     },
     changeCaption: 'Abonnement wijzigen',
     period: 'Factuurperiode',
