@@ -5,12 +5,14 @@ import rateLimit from '@fastify/rate-limit';
 
 import { type Config } from '../config';
 import { type Api } from './api';
+import { answerOversizeHeaders } from './errorHandler';
 
 // Per address, and sized for a 250-person office that shares one.
 const REQUESTS_PER_MINUTE = 30_000;
 export const SIGN_IN_RATE_LIMIT = { max: 600, timeWindow: '1 minute' };
 
 export async function registerProtection(app: Api, config: Config): Promise<void> {
+  app.server.prependListener('clientError', answerOversizeHeaders);
   await app.register(helmet, {
     strictTransportSecurity: config.publicUrl?.startsWith('https:') ?? false,
     contentSecurityPolicy: {

@@ -43,8 +43,11 @@ export const changeSetSchema = recordListsSchema
   .partial();
 export type ChangeSet = z.infer<typeof changeSetSchema>;
 
+/** The most that PostgreSQL's integer column holds. */
+const MAX_REVISION = 2 ** 31 - 1;
+
 export const changesQuerySchema = z.object({
-  since: z.coerce.number().int().min(0).default(0),
+  since: z.coerce.number().int().min(0).max(MAX_REVISION).default(0),
   /** The previous page's `cursor`, which tells the server that a first sync is under way. */
   cursor: z.string().max(100).optional(),
 });
