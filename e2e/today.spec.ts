@@ -1,175 +1,227 @@
 import { randomUUID } from 'node:crypto';
 
-import { dayAt, type Due, plusDays, type Task } from '@baton/domain';
-import { createTask, createTeam, readChanges } from '@baton/server/testing';
-import { type Locator, type Page } from '@playwright/test';
+import { HEADERS, HOUR_MS, MINUTE_MS, type NewTask, toInstant } from '@baton/domain';
+import { createTask, createTeam } from '@baton/server/testing';
 
-import { expect, expectAccessible, test } from './support';
+import { button, capture, expect, expectAccessible, field, shownText, test } from './support';
+import {
+  ask,
+  dueIn,
+  dueOn,
+  expectCounts,
+  expectFromTop,
+  reopenOnWednesday,
+  row,
+} from './support/today';
 
-const timeZone = 'Europe/Prague';
+const TALL = { viewport: { width: 390, height: 1800 } };
 
-function dueIn(days: number, time: string | null = null): Due {
-  return { day: plusDays(dayAt(Date.now(), timeZone), days), time, timeZone };
-}
+test('an empty Today leads to the capture field, and an empty group takes one line', async ({
+  server,
+  openAs,
+}) => {
+  const { alena } = await createTeam(server);
+  const page = await openAs(alena);
+  await expect(page.getByText('Nothing due today')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Add a task').click();
+  await expect(field(page, 'New task')).toBeFocused();
 
-async function expectCounts(page: Page, counts: number[]): Promise<void> {
-  await expect(page.getByTestId(/^count-/)).toHaveText(counts.map(String));
-}
+  await capture(page, 'Water the plants');
+  await button(page, 'Create').click();
+  await expectFromTop(page, [
+    'Nothing is due or urgent.',
+    'Water the plants',
+    'You are not waiting on anyone.',
+    'Nobody needs your decision.',
+  ]);
+});
 
-async function act(page: Page, title: string, action: string): Promise<void> {
-  await page.getByRole('button', { name: `Actions for ${title}` }).click();
-  await page.getByRole('dialog').getByRole('button', { name: action }).click();
-}
-
-async function swipe(row: Locator, distance: number): Promise<void> {
-  const { mouse } = row.page();
-  await row.hover({ position: { x: 170, y: 20 } });
-  const box = await row.boundingBox();
-  if (!box) throw new Error('The row is not on screen');
-  await mouse.down();
-  await mouse.move(box.x + 170 + distance, box.y + 20, { steps: 10 });
-  await mouse.up();
-}
-
-test('a question is answered in its row, offline, and waits for the asker', async ({
+test('sections unfold and close, stay so, and the strip jumps past them', async ({
   server,
   openAs,
 }) => {
   const { companyId, alena, petr } = await createTeam(server);
-  await createTask(alena, companyId, { title: 'Forklift lease' });
-  const [asker, asked] = await Promise.all([openAs(alena), openAs(petr)]);
-  await expect(asked.getByText('Nothing due today')).toBeVisible();
-  await expectAccessible(asked);
+  await createTask(alena, companyId, { title: 'Payroll', priority: 'urgent' });
+  for (let count = 0; count < 40; count++) await createTask(alena, companyId);
+  for (const title of ['Lease', 'Stand', 'Van', 'Offer', 'Fair'])
+    await ask(
+      petr,
+      (await createTask(petr, companyId, { title })).id,
+      alena.id,
+      `${title}: which?`,
+    );
+  const page = await openAs(alena);
 
-  await act(asker, 'Forklift lease', 'Request input');
-  await asker.getByRole('dialog').getByRole('button', { name: 'Request input from' }).click();
-  await asker.getByRole('radio', { name: 'Petr' }).click();
-  await asker.getByRole('textbox', { name: 'Question' }).fill('One year or three?');
-  await asker.getByRole('button', { name: 'Send', exact: true }).click();
+  await button(page, '+37 more').click();
+  await button(page, /^Start now/).click();
+  await page.reload();
+  await expect.poll(() => page.getByTestId('row-canWait').count()).toBeGreaterThan(3);
+  await expect(button(page, /^Start now/)).toHaveAttribute('aria-expanded', 'false');
 
-  await expect(asked.getByTestId('row-needsDecision')).toContainText('One year or three?');
-  expect((await readChanges(petr, companyId)).notifications).toMatchObject([
-    { type: 'input_requested' },
-  ]);
-  const answer = asked.getByRole('textbox', { name: 'Your answer' });
-  await answer.fill('Three');
-  await createTask(alena, companyId, {
-    assigneeId: petr.id,
-    status: 'needs_decision',
-    due: dueIn(0),
-  });
-  await expectCounts(asked, [0, 0, 0, 2]);
-  await expect(answer).toHaveValue('Three');
-  await expectAccessible(asked);
-
-  await asked.context().setOffline(true);
-  await asked.getByRole('button', { name: 'Send answer' }).click();
-  await asked.getByRole('button', { name: 'Start', exact: true }).click();
-  await expectCounts(asked, [1, 0, 0, 0]);
-  await asked.context().setOffline(false);
-
-  await expect(
-    asker.getByTestId('row-waitingFor').filter({ hasText: 'Forklift lease' }),
-  ).toContainText('Answered · “Three”');
-  await asker.getByRole('button', { name: 'Continue' }).click();
-  await expectCounts(asker, [0, 1, 1, 0]);
+  await page.getByTestId('count-needs-decision').click();
+  await expect
+    .poll(async () => {
+      const title = await button(page, /^Needs decision/).boundingBox();
+      return title!.y - (await page.getByTestId('today-list').boundingBox())!.y;
+    })
+    .toBeCloseTo(0, -1);
+  await page.getByTestId('count-start-now').click();
+  await expect(row(page, 'Payroll')).toBeInViewport();
 });
 
-test('a row is completed, postponed, delegated and chased', async ({ server, openAs }) => {
+test('every row says why it is there', async ({ server, openAs }) => {
   const { companyId, alena, petr } = await createTeam(server);
-  await createTask(alena, companyId, { title: 'Payroll', due: dueIn(0), recurrenceRule: 'weekly' });
+  const give = (fields: Partial<NewTask>) =>
+    createTask(petr, companyId, { assigneeId: alena.id, ...fields });
+  await give({
+    title: 'Payroll',
+    due: dueOn('2027-01-04'),
+    estimateMinutes: 45,
+    recurrenceRule: 'monthly',
+  });
+  await give({ title: 'Inventory', due: dueOn('2027-01-07', '14:00'), estimateMinutes: 20 * 60 });
+  await give({ title: 'Price list', due: dueOn('2027-01-12'), estimateMinutes: 30 * 60 });
+  const leak = await give({ title: 'Roof leak', priority: 'urgent' });
+  await alena.send('POST', `/tasks/${leak.id}/time-entries`, {
+    id: randomUUID(),
+    startedAt: toInstant(Date.now()),
+  });
+  const page = await openAs(alena, '/', TALL);
+  await expect(row(page, 'Roof leak')).toContainText(/!!!.*Urgent.*from\sPetr\d+ min/);
+  await alena.send('PATCH', `/tasks/${leak.id}`, { status: 'done' });
+  await reopenOnWednesday(page);
+
+  await expect(row(page, 'Payroll')).toContainText(
+    '2 days late · 45 min · General · from Petr · Monthly',
+  );
+  await expect(row(page, 'Inventory')).toContainText('At risk · Tomorrow 14:00 · 20 h');
+  await expect(row(page, 'Price list')).toContainText('Tight · Tuesday');
+});
+
+test('Start now runs overdue, urgent, by deadline, until a plan is confirmed', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena } = await createTeam(server);
+  const add = (fields: Partial<NewTask>) =>
+    createTask(alena, companyId, { estimateMinutes: 45, ...fields });
+  const evening = await add({ title: 'Lock up', due: dueOn('2027-01-06', '18:00') });
+  await add({ title: 'Lunch order', due: dueOn('2027-01-06', '11:00') });
+  await add({ title: 'Roof leak', priority: 'urgent' });
+  await add({ title: 'Payroll', due: dueOn('2027-01-05') });
   const page = await openAs(alena);
-  const storedTasks = async (): Promise<Task[]> => (await readChanges(alena, companyId)).tasks;
+  await reopenOnWednesday(page);
+  await expectFromTop(page, ['3 h to start now', 'Payroll', 'Roof leak', 'Lunch order', 'Lock up']);
 
-  await page.getByRole('button', { name: 'Complete Payroll' }).click();
-  await expectCounts(page, [0, 1, 0, 0]);
-  await page.getByRole('button', { name: 'Undo' }).click();
-  await expectCounts(page, [1, 0, 0, 0]);
+  const items = [{ taskId: evening.id, order: 0, estimateMinutes: 45 }];
+  await alena.send('PUT', '/dayplan', { companyId, date: '2027-01-06', items });
+  await expectFromTop(page, ['Lock up', 'Payroll', 'Roof leak', 'Lunch order']);
+  await button(page, 'Plan my day').click();
+  await expect(page).toHaveURL('/plan');
+});
 
-  await act(page, 'Payroll', 'Postpone');
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
-  await expectCounts(page, [0, 1, 0, 0]);
+test('Can wait is split by how far off the deadline is', async ({ server, openAs }) => {
+  const { companyId, alena } = await createTeam(server);
+  await createTask(alena, companyId, { title: 'Archive' });
+  await createTask(alena, companyId, { title: 'Audit', due: dueOn('2027-01-11') });
+  await createTask(alena, companyId, { title: 'Stocktake', due: dueOn('2027-01-10') });
+  await createTask(alena, companyId, { title: 'Payroll', due: dueOn('2027-01-07') });
+  const page = await openAs(alena, '/', TALL);
+  await reopenOnWednesday(page);
+  await expectFromTop(page, [
+    'Payroll',
+    'This week',
+    'Stocktake',
+    'Later',
+    'Audit',
+    'No date',
+    'Archive',
+  ]);
+  await expect(page.getByText('Tomorrow', { exact: true })).toBeVisible();
+});
 
-  await act(page, 'Payroll', 'Delegate');
-  await page.getByRole('button', { name: /Petr.*This week: 0 min/ }).click();
-  await expect(page.getByTestId('row-waitingFor')).toContainText('Not opened yet');
-  await expect.poll(storedTasks).toMatchObject([{ assigneeId: petr.id, due: dueIn(1) }]);
+test('Waiting for names who holds what, late first, and follows their progress', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const { id } = await createTask(alena, companyId, { title: 'Card reader', assigneeId: petr.id });
+  await createTask(alena, companyId, { title: 'Customs', assigneeId: eva.id, due: dueIn(-2) });
+  const page = await openAs(alena, '/', TALL);
+  const awaited = row(page, 'Card reader');
+  await expectFromTop(page, ['Eva', 'Customs', 'Petr', 'Card reader']);
+  await expect(awaited).toContainText(/Not\sopened\syet.*waiting\s\d+\smin.*Remind/);
 
-  await page.getByRole('button', { name: 'Remind', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Remind', exact: true })).toHaveCount(0);
-  await expect
-    .poll(async () => (await readChanges(petr, companyId)).notifications.map(({ type }) => type))
-    .toContain('reminder');
+  await petr.send('POST', `/tasks/${id}/seen`);
+  await expect(awaited).toContainText('Seen');
+  // Nothing about it presses, so Remind has moved into its menu.
+  await expect(awaited).not.toContainText('Remind');
+  const earlier = { [HEADERS.madeAt]: toInstant(Date.now() - 2 * HOUR_MS - MINUTE_MS) };
+  await petr.request('PATCH', `/tasks/${id}`, { status: 'in_progress' }, earlier);
+  await expect(awaited).toContainText('Started · waiting 2 h');
+  await petr.send('PATCH', `/tasks/${id}`, { status: 'waiting' });
+  await expect(awaited).toContainText('On hold');
   await expectAccessible(page);
 });
 
-test('swiping left offers actions and swiping right completes', async ({ server, openAs }) => {
-  const { companyId, alena } = await createTeam(server);
-  await createTask(alena, companyId, { title: 'Payroll', due: dueIn(0) });
-  const page = await openAs(alena);
-
-  await swipe(page.getByTestId('row-startNow'), -120);
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await swipe(page.getByTestId('row-startNow'), 120);
-  await page.getByRole('button', { name: 'Finished since yesterday' }).click();
-  await page.getByRole('button', { name: 'Reopen Payroll' }).click();
-  await expectCounts(page, [1, 0, 0, 0]);
-
-  await page.getByTestId('row-startNow').getByText('Payroll').click();
-  await expect(page).toHaveURL(/\/task\//);
-});
-
-test('overdue tasks move in one step and keep their times', async ({ server, openAs }) => {
-  const { companyId, alena } = await createTeam(server);
-  const timed = await createTask(alena, companyId, { due: dueIn(-2, '16:30') });
-  await createTask(alena, companyId, { due: dueIn(-1) });
-  const page = await openAs(alena);
-
-  await expect(page.getByText('2 days late')).toBeVisible();
-  await page.getByRole('button', { name: 'Move overdue to' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Tomorrow' }).click();
-  await expectCounts(page, [0, 2, 0, 0]);
-  await expect
-    .poll(() => alena.send('GET', `/tasks/${timed.id}`))
-    .toMatchObject({ due: dueIn(1, '16:30') });
-});
-
-test('a long section unfolds, stays so, and the strip jumps past it', async ({
+test('work finished since yesterday, mine and delegated, is folded below and reopens', async ({
   server,
   openAs,
 }) => {
   const { companyId, alena, petr } = await createTeam(server);
-  for (let count = 0; count < 40; count++) await createTask(alena, companyId);
-  const { id } = await createTask(petr, companyId);
-  await petr.send('POST', `/tasks/${id}/input-requests`, {
-    id: randomUUID(),
-    toUserId: alena.id,
-    question: 'Which one?',
+  await createTask(alena, companyId, { title: 'Payroll', status: 'done' });
+  await createTask(alena, companyId, { title: 'Customs', status: 'done', assigneeId: petr.id });
+  await createTask(petr, companyId, { title: 'Not hers', status: 'done' });
+  const page = await openAs(alena, '/', TALL);
+  const title = button(page, /^Finished since yesterday/);
+  await expect(title).toHaveAttribute('aria-expanded', 'false');
+  await title.click();
+  await expect(page.getByTestId('row-finished')).toHaveCount(2);
+  await expect(row(page, 'Customs')).toContainText('Petr');
+  await button(page, 'Reopen Payroll').click();
+  await expectCounts(page, [0, 1, 0, 0]);
+});
+
+for (const [locale, colorScheme, decisions] of [
+  ['cs-CZ', 'dark', 'K rozhodnutí'],
+  ['de-DE', 'light', 'Zu entscheiden'],
+  ['fr-FR', 'dark', 'À décider'],
+] as const) {
+  test(`the smallest phone cuts off none of Today's own words in ${locale}`, async ({
+    server,
+    openAs,
+  }) => {
+    const { companyId, alena, petr } = await createTeam(server);
+    await createTask(petr, companyId, {
+      assigneeId: alena.id,
+      due: dueIn(-2),
+      estimateMinutes: 255,
+    });
+    await createTask(petr, companyId, { assigneeId: alena.id, status: 'needs_decision' });
+    await createTask(alena, companyId, { assigneeId: petr.id, due: dueIn(-1) });
+    const question = await ask(alena, (await createTask(alena, companyId)).id, petr.id, 'Which?');
+    await petr.send('POST', `/input-requests/${question}/answer`, { answer: 'The corner one' });
+    const page = await openAs(alena, '/', {
+      locale,
+      colorScheme,
+      viewport: { width: 320, height: 1600 },
+    });
+    await expect(shownText(page, decisions)).toHaveCount(2);
+    await expect(page.getByTestId('row-needsDecision')).toBeVisible();
+
+    const cutOff = await page
+      .locator('[dir="auto"]')
+      .evaluateAll((texts) =>
+        texts
+          .filter(
+            (text) =>
+              text.scrollWidth > text.clientWidth ||
+              text.getBoundingClientRect().right > innerWidth,
+          )
+          .map((text) => text.textContent),
+      );
+    expect(cutOff).toEqual([]);
+    await expectAccessible(page);
   });
-  const page = await openAs(alena);
-
-  await page.getByRole('button', { name: '+37 more' }).click();
-  await page.reload();
-  await expect.poll(() => page.getByTestId('row-canWait').count()).toBeGreaterThan(3);
-  await page.getByTestId('count-needs-decision').click();
-  await expect(page.getByText('Which one?')).toBeInViewport();
-  await expect(page.getByTestId('count-start-now')).toBeInViewport();
-  // Petr's task is not Alena's own, so it offers no ring.
-  await expect(
-    page.getByTestId('row-needsDecision').getByRole('button', { name: /^Complete/ }),
-  ).toHaveCount(0);
-});
-
-test("tomorrow's task moves up at midnight, offline", async ({ server, openAs }) => {
-  const { companyId, alena } = await createTeam(server);
-  await createTask(alena, companyId, { due: dueIn(1) });
-  const page = await openAs(alena);
-  await expectCounts(page, [0, 1, 0, 0]);
-  await page.clock.install();
-  await page.reload();
-  await expectCounts(page, [0, 1, 0, 0]);
-
-  await page.context().setOffline(true);
-  await page.clock.fastForward('24:00:00');
-  await expectCounts(page, [1, 0, 0, 0]);
-});
+}

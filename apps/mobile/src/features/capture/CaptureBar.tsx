@@ -2,13 +2,13 @@ import { LIMITS } from '@baton/domain';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOCK_INSET } from '@/components/layout';
 import { SubscriptionRequired } from '@/components/task';
 import { FeedbackOutlet, Notice } from '@/components/ui';
 import { useT } from '@/i18n';
+import { KeyboardStickyView } from '@/native/keyboard/keyboardViews';
 import { floatingShadow, radii, spacing, useTheme } from '@/theme';
 
 import { DraftEditor } from './DraftEditor';

@@ -6,7 +6,6 @@ import {
   inDeadlineOrder,
   inStartOrder,
   isPastDue,
-  type Task,
   type TodayViewer,
 } from '@baton/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
@@ -18,8 +17,8 @@ import {
   selectInputRequests,
   selectMe,
   selectMembers,
+  selectMyTasks,
   selectNow,
-  selectTasks,
   selectTimeZone,
 } from '@/data';
 
@@ -42,21 +41,6 @@ const selectMyRequests = createSelector(
     [...requests.values()].filter(
       ({ fromUserId, toUserId }) => fromUserId === userId || toUserId === userId,
     ),
-  { ...LATEST_ONLY, memoizeOptions: { resultEqualityCheck: shallowEqual } },
-);
-
-/** Most of a company's changes touch none of these, and then nothing is sorted or drawn again. */
-const selectMyTasks = createSelector(
-  [selectTasks, selectMyRequests, selectMyId],
-  (tasks, requests, userId) => {
-    const discussed = new Set(requests.map(({ taskId }) => taskId));
-    const mine: Task[] = [];
-    tasks.forEach((task) => {
-      if (task.assigneeId === userId || task.creatorId === userId || discussed.has(task.id))
-        mine.push(task);
-    });
-    return mine;
-  },
   { ...LATEST_ONLY, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
