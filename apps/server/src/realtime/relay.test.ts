@@ -14,12 +14,12 @@ import { sweepSubscriptions } from '../features/subscription/sweep';
 import { clientOf, createTask, createTeam, readChanges } from '../testing';
 import { connect, eventually, listen } from '../testing/listening';
 import { createScratchDatabase, hasPostgres } from '../testing/scratchDatabase';
-import { type ServerProcess, startServerProcess } from '../testing/serverProcess';
+import { type ServerProcess, type Settings, startServerProcess } from '../testing/serverProcess';
 import { dueOn } from '../testing/suite';
 
 describe.skipIf(!hasPostgres)('two processes on one PostgreSQL', () => {
   let database: NonNullable<Awaited<ReturnType<typeof createScratchDatabase>>>;
-  let settings: { DATA_DIR: string; DATABASE_URL: string };
+  let settings: Settings;
   let first: ServerProcess;
   let second: ServerProcess;
 
@@ -84,7 +84,7 @@ describe.skipIf(!hasPostgres)('two processes on one PostgreSQL', () => {
     // The deadline has passed, and the trial has under three days left.
     const later = Date.parse(`${dayAt(Date.now() + 12 * DAY_MS, 'UTC')}T12:00:00Z`);
     const sweepers = await Promise.all(
-      [first, second].map(() => openContext(readConfig(settings), () => later)),
+      [first, second].map(() => openContext(readConfig({ ...settings }), () => later)),
     );
     for (const { db } of sweepers) onTestFinished(() => db.destroy());
 

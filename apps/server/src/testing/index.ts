@@ -1,2 +1,4 @@
 export * from './people';
+export * from './releasedData';
+export * from './storage';
 export * from './testServer';

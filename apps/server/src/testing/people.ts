@@ -40,7 +40,7 @@ export function clientOf(server: { url: string }, token?: string): Client {
   const request: Client['request'] = async (method, path, body, headers) => {
     const response = await fetch(server.url + path, {
       method,
-      body: body instanceof FormData ? body : JSON.stringify(body),
+      body: body instanceof FormData || body instanceof Blob ? body : JSON.stringify(body),
       headers: {
         ...(!(body instanceof FormData) && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),

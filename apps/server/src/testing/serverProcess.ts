@@ -1,13 +1,24 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
-const CLI = fileURLToPath(new URL('../cli.ts', import.meta.url));
+const BATON = ['--import', 'tsx', fileURLToPath(new URL('../cli.ts', import.meta.url))];
+
+export interface Settings {
+  DATA_DIR: string;
+  DATABASE_URL?: string;
+}
+
+/** One of the operator's commands. Rejects with what it printed when it fails. */
+export function runCommand(settings: Settings, ...words: string[]) {
+  return promisify(execFile)(process.execPath, [...BATON, ...words], { env: { ...settings } });
+}
 
 /** `baton serve` as a process of its own on a free port, with no settings but the given ones. */
-export async function startServerProcess(settings: { DATA_DIR: string; DATABASE_URL?: string }) {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
+export async function startServerProcess(settings: Settings) {
+  const child = spawn(process.execPath, [...BATON, 'serve'], {
     env: { PORT: '0', RATE_LIMIT: 'off', LOG_LEVEL: 'silent', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

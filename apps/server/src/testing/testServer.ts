@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 
 import { type PriceList } from '@baton/domain';
 
+import { type Config } from '../config';
 import { type ServerContext } from '../context';
 import { buildServer } from '../server';
 import { createScratchDatabase } from './scratchDatabase';
@@ -24,29 +25,37 @@ export async function startTestServer(
     rateLimit?: boolean;
     trustedProxies?: string[];
     priceList?: PriceList;
+    logLevel?: 'silent';
+    /** That of a server just closed, to take its place. */
+    port?: number;
+    /** Even when the suite runs on PostgreSQL. */
+    onSqlite?: boolean;
+    /** Puts data in place before the server opens it. */
+    fill?: (config: Config) => Promise<unknown>;
   } = {},
 ): Promise<TestServer> {
   let now = options.now;
   const dataDir = await mkdtemp(join(tmpdir(), 'baton-test-'));
-  const database = await createScratchDatabase();
-  const host = '127.0.0.1';
+  const database = options.onSqlite ? undefined : await createScratchDatabase();
+  const config: Config = {
+    host: '127.0.0.1',
+    port: options.port ?? 0,
+    dataDir,
+    databaseUrl: database?.url,
+    trustedProxies: options.trustedProxies,
+    priceList: options.priceList,
+    publicUrl: null,
+    webDir: options.webDir ? resolve(options.webDir) : null,
+    rateLimit: options.rateLimit ?? false,
+    logLevel: options.logLevel ?? 'error',
+  };
+  await options.fill?.(config);
   const { app, context } = await buildServer({
+    config,
     clock: () => (now === undefined ? Date.now() : new Date(now).getTime()),
-    config: {
-      host,
-      port: 0,
-      dataDir,
-      databaseUrl: database?.url,
-      trustedProxies: options.trustedProxies,
-      priceList: options.priceList,
-      publicUrl: null,
-      webDir: options.webDir ? resolve(options.webDir) : null,
-      rateLimit: options.rateLimit ?? false,
-      logLevel: 'error',
-    },
   });
   return {
-    url: await app.listen({ host, port: 0 }),
+    url: await app.listen({ host: config.host, port: config.port }),
     context,
     setNow(moment) {
       now = moment;

@@ -1,0 +1,68 @@
+import { LIMITS } from '@baton/domain';
+import { fillDisk, startTestServer, takeBackup, type TestServer } from '@baton/server/testing';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import * as data from '../index';
+import { startCompany, type TestDevice, until } from '../testing/testDevice';
+
+let server: TestServer;
+let alena: TestDevice;
+let petr: TestDevice;
+
+beforeEach(async () => {
+  server = await startTestServer({ onSqlite: true, logLevel: 'silent' });
+  [alena, petr] = await startCompany(server.url, ['Alena', 'Petr']);
+});
+afterEach(() => {
+  [alena, petr].forEach((device) => device.close());
+  return server.close();
+});
+
+const titlesOn = (device: TestDevice) =>
+  [...device.select(data.selectTasks).values()].map(({ title }) => title).sort();
+const revisionOn = (device: TestDevice) => device.select((state) => state.cache!.revision);
+
+test('a write that meets a full disk waits, and arrives by itself when there is space', async () => {
+  const makeSpace = await fillDisk(server);
+  const commit = vi.spyOn(server.context, 'commit');
+  alena.create('A', { notes: '見'.repeat(LIMITS.notes) });
+  alena.create('B');
+  await until(() =>
+    expect(commit.mock.settledResults.filter(({ type }) => type === 'rejected')[1]).toBeDefined(),
+  );
+  expect(titlesOn(alena)).toEqual(['A', 'B']);
+  expect(titlesOn(petr)).toEqual([]);
+
+  await makeSpace();
+  await until(() => expect(titlesOn(petr)).toEqual(['A', 'B']));
+  await until(() => expect(alena.select((state) => state.outbox.entries)).toEqual([]));
+});
+
+test('devices ahead of a restored server load it afresh, and keep their unsent work', async () => {
+  const kept = alena.create('In the backup');
+  await alena.settled();
+  const restoreBackup = await takeBackup(server);
+  alena.edit(kept, { title: 'Renamed since' });
+  alena.create('Made since');
+  await until(() => expect(titlesOn(petr)).toEqual(['Made since', 'Renamed since']));
+  await Promise.all([alena.settled(), petr.settled()]);
+  petr.network.cut();
+  petr.create('Unsent');
+
+  await restoreBackup();
+  await until(() => expect(titlesOn(alena)).toEqual(['In the backup']));
+  // The server passes the revision that Petr holds, so only its epoch can tell him.
+  for (const title of ['X', 'Y', 'Z']) alena.create(title);
+  await until(() => expect(revisionOn(alena)).toBeGreaterThan(revisionOn(petr)));
+  await petr.restart();
+  petr.reconnect();
+
+  for (const device of [alena, petr]) {
+    await until(() => expect(titlesOn(device)).toEqual(['In the backup', 'Unsent', 'X', 'Y', 'Z']));
+  }
+  await petr.settled();
+  petr.network.cut();
+  await petr.restart();
+  await petr.companyLoaded();
+  expect(titlesOn(petr)).toEqual(titlesOn(alena));
+});
