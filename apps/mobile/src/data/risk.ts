@@ -1,14 +1,17 @@
 import {
   assessCompany,
   type Risk,
+  riskIn,
   type Risks,
+  type Task,
   type WeekLoad,
   weekLoadOf,
   type Workloads,
 } from '@baton/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { selectMembers, selectNow, selectTasks } from './selectors';
+import { selectMembers, selectNow, selectOpenTasks } from './selectors';
+import { type AppState } from './state';
 
 // The default memoiser would keep a result for every minute of the clock.
 const LATEST_ONLY = { memoize: lruMemoize };
@@ -17,13 +20,18 @@ let lastWorkloads: Workloads | undefined;
 
 /** By user id. Between ticks of the clock, only people whose tasks changed are judged again. */
 export const selectWorkloads = createSelector(
-  [selectTasks, selectMembers, selectNow],
+  [selectOpenTasks, selectMembers, selectNow],
   (tasks, members, now): Workloads => {
-    lastWorkloads = assessCompany(tasks.values(), members.values(), now, lastWorkloads);
+    lastWorkloads = assessCompany(tasks, members.values(), now, lastWorkloads);
     return lastWorkloads;
   },
   LATEST_ONLY,
 );
+
+/** Judges only the task's assignee. Undefined for a closed task. */
+export function selectRiskOf(state: AppState, task: Task): Risk | undefined {
+  return riskIn(selectWorkloads(state), task);
+}
 
 /** Every open task's risk, by task id. */
 export const selectRisks = createSelector([selectWorkloads], (workloads): Risks => {

@@ -3,7 +3,7 @@ import { isClosed } from '../tasks/status';
 import { type Day } from '../time/days';
 import { dueSeenFrom } from '../time/deadlines';
 import { WORKING_DAY_MINUTES } from '../time/workingTime';
-import { DAY_MS, dayAt, HOUR_MS, toInstant } from '../time/zones';
+import { DAY_MS, dayAt, HOUR_MS, type Instant, toInstant } from '../time/zones';
 
 const RISK_HORIZON_MS = 48 * HOUR_MS;
 export const FORECAST_DAYS = 28;
@@ -44,13 +44,13 @@ export function tasksInLoad({ queue, loadCount }: Risk): Task[] {
   return queue.slice(0, loadCount);
 }
 
-// Parsing is the engine's slowest step, and a company's deadlines share few days.
+// Parsing is slow, and a company's deadlines share few days.
 const dayNumbers = new Map<Day, number>();
 
-function daysSinceFirstMonday(day: Day): number {
+/** Days since the Monday before the epoch, so that whole weeks divide by seven. */
+export function dayNumberOf(day: Day): number {
   let number = dayNumbers.get(day);
   if (number === undefined) {
-    // The epoch is a Thursday, so this counts from the Monday before it.
     number = Date.parse(day) / DAY_MS + 3;
     dayNumbers.set(day, number);
   }
@@ -64,12 +64,37 @@ function workingDaysIn(daysFromMonday: number): number {
 
 /** The working time from one day through another, both included. */
 export function capacityMinutesOf(from: Day, through: Day): number {
-  const days =
-    workingDaysIn(daysSinceFirstMonday(through) + 1) - workingDaysIn(daysSinceFirstMonday(from));
+  const days = workingDaysIn(dayNumberOf(through) + 1) - workingDaysIn(dayNumberOf(from));
   return Math.max(0, days) * WORKING_DAY_MINUTES;
 }
 
-type DatedTask = Task & { dueAt: string };
+interface Clock {
+  now: number;
+  today: Day;
+  present: Instant;
+  riskHorizon: Instant;
+  forecastHorizon: Instant;
+}
+
+// Reading a zone's calendar costs more than judging a person, and colleagues share few zones.
+const latestClocks = new Map<string, Clock>();
+
+export function clockAt(now: number, timeZone: string): Clock {
+  let clock = latestClocks.get(timeZone);
+  if (clock?.now !== now) {
+    clock = {
+      now,
+      today: dayAt(now, timeZone),
+      present: toInstant(now),
+      riskHorizon: toInstant(now + RISK_HORIZON_MS),
+      forecastHorizon: toInstant(now + FORECAST_DAYS * DAY_MS),
+    };
+    latestClocks.set(timeZone, clock);
+  }
+  return clock;
+}
+
+type DatedTask = Task & { dueAt: Instant };
 
 /** The risk of each open task of one person, who lives in `timeZone`: one sort and one pass. */
 export function assessWorkload(tasks: readonly Task[], timeZone: string, now: number): Risks {
@@ -80,12 +105,9 @@ export function assessWorkload(tasks: readonly Task[], timeZone: string, now: nu
     if (task.dueAt) queue.push(task as DatedTask);
     else risks.set(task.id, UNDATED);
   }
-  queue.sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt));
+  queue.sort((a, b) => (a.dueAt < b.dueAt ? -1 : Number(a.dueAt !== b.dueAt)));
 
-  const today = dayAt(now, timeZone);
-  const present = toInstant(now);
-  const riskHorizon = toInstant(now + RISK_HORIZON_MS);
-  const forecastHorizon = toInstant(now + FORECAST_DAYS * DAY_MS);
+  const { today, present, riskHorizon, forecastHorizon } = clockAt(now, timeZone);
   const levelOf = (dueAt: string, isOverCapacity: boolean): RiskLevel => {
     if (dueAt < present) return 'overdue';
     if (!isOverCapacity || dueAt > forecastHorizon) return 'fine';

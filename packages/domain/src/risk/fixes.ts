@@ -5,74 +5,99 @@ import { dayAt } from '../time/zones';
 import { assessWorkload, FORECAST_DAYS, isAtRisk, isFlagged, type Risk } from './assess';
 import { type Workload, type Workloads } from './workloads';
 
-export interface Fix {
-  changes: TaskChanges;
+const SEARCHED_DAYS = 3 * FORECAST_DAYS;
+
+interface Effect {
   /** Ids of the tasks that stop being at risk, or go from tight to fine. */
   cleared: string[];
   /** Ids of the tasks that become at risk, or go from fine to tight. */
   worsened: string[];
-  /** The task's own risk afterwards. */
-  risk: Risk;
+  /** The task's own risk afterwards. Undefined once it is closed. */
+  risk: Risk | undefined;
+}
+
+export interface Fix extends Effect {
+  changes: TaskChanges;
 }
 
 const severityOf = (risk: Risk | undefined): number =>
   Number(isFlagged(risk)) + Number(isAtRisk(risk));
 
-/** What an edit would do, found by running the engine on the people it touches. */
-export function previewFix(task: Task, changes: TaskChanges, workloads: Workloads): Fix | null {
+/** Runs the engine on one person with `tasks`, which may include a changed or new `task`. */
+function effectOn(person: Workload, tasks: Task[], task: Task, before: Risk | undefined): Effect {
+  const risks = assessWorkload(tasks, person.member.timeZone, person.now);
+  const effect: Effect = { cleared: [], worsened: [], risk: risks.get(task.id) };
+  for (const { id } of tasks) {
+    const change =
+      severityOf(risks.get(id)) - severityOf(id === task.id ? before : person.risks.get(id));
+    if (change < 0) effect.cleared.push(id);
+    if (change > 0) effect.worsened.push(id);
+  }
+  return effect;
+}
+
+function othersOf({ tasks }: Workload, task: Task): Task[] {
+  return tasks.filter(({ id }) => id !== task.id);
+}
+
+/** What an edit would do that leaves the task with its assignee. */
+export function previewEdit(task: Task, changes: TaskChanges, assignee: Workload): Fix {
   const edited = { ...task, ...changes };
   if (changes.due !== undefined) edited.dueAt = dueAtOf(changes.due);
-  const cleared: string[] = [];
-  const worsened: string[] = [];
-  let ownRisk: Risk | undefined;
-  for (const userId of new Set([task.assigneeId, edited.assigneeId])) {
-    const workload = workloads.get(userId);
-    if (!workload) return null;
-    const tasks = workload.tasks.filter(({ id }) => id !== task.id);
-    if (userId === edited.assigneeId) tasks.push(edited);
-    for (const [id, risk] of assessWorkload(tasks, workload.member.timeZone, workload.now)) {
-      const before = (id === task.id ? workloads.get(task.assigneeId) : workload)?.risks.get(id);
-      if (id === task.id) ownRisk = risk;
-      if (severityOf(risk) < severityOf(before)) cleared.push(id);
-      if (severityOf(risk) > severityOf(before)) worsened.push(id);
-    }
-  }
-  return ownRisk ? { changes, cleared, worsened, risk: ownRisk } : null;
+  const tasks = [...othersOf(assignee, task), edited];
+  return { changes, ...effectOn(assignee, tasks, task, assignee.risks.get(task.id)) };
 }
 
-/** The working time still free before the deadline, after the fix. */
-export function spareMinutesOf({ risk }: Fix): number {
-  return risk.capacityMinutes - risk.loadMinutes;
+/** The working time still free before the task's deadline. Negative when it does not fit. */
+export function spareMinutesOf(risk: Risk | undefined): number {
+  return risk ? risk.capacityMinutes - risk.loadMinutes : 0;
 }
 
-/** Hand-overs that do more good than harm, the harmless and the roomiest first. */
+/** Hand-overs that do more good than harm: the harmless first, then the roomiest. */
 export function handOverFixes(task: Task, workloads: Workloads): Fix[] {
-  return [...workloads.keys()]
-    .filter((userId) => userId !== task.assigneeId)
-    .flatMap((assigneeId) => previewFix(task, { assigneeId }, workloads) ?? [])
+  const giver = workloads.get(task.assigneeId);
+  if (!giver) return [];
+  const before = giver.risks.get(task.id);
+  const relief = effectOn(giver, othersOf(giver, task), task, before);
+  // A late task is late for whoever takes it, so only what it frees up can count.
+  if (before?.level === 'overdue' && relief.cleared.length === 0) return [];
+  return [...workloads.values()]
+    .filter((taker) => taker !== giver)
+    .map((taker): Fix => {
+      const { cleared, worsened, risk } = effectOn(taker, [...taker.tasks, task], task, before);
+      const changes = { assigneeId: taker.member.userId };
+      return { changes, cleared: [...relief.cleared, ...cleared], worsened, risk };
+    })
     .filter(({ cleared, worsened }) => cleared.length > worsened.length)
     .sort(
       (a, b) =>
         a.worsened.length - b.worsened.length ||
         b.cleared.length - a.cleared.length ||
-        spareMinutesOf(b) - spareMinutesOf(a),
+        spareMinutesOf(b.risk) - spareMinutesOf(a.risk),
     );
 }
 
 /** The first later working day by which the task fits and endangers nothing else. */
-export function firstFittingMove(task: Task, workload: Workload, viewerZone: string): Fix | null {
+export function firstFittingMove(task: Task, assignee: Workload, viewerZone: string): Fix | null {
   const due = dueSeenFrom(task, viewerZone);
   if (!due) return null;
-  const today = dayAt(workload.now, viewerZone);
-  const lastDay = plusDays(today, 3 * FORECAST_DAYS);
-  const workloads = new Map([[task.assigneeId, workload]]);
+  const today = dayAt(assignee.now, viewerZone);
+  const lastDay = plusDays(today, SEARCHED_DAYS);
   let day = due.day < today ? today : plusDays(due.day, 1);
   if (!isWorkingDay(day)) day = nextWorkingDay(day);
   for (; day <= lastDay; day = nextWorkingDay(day)) {
-    const fix = previewFix(task, { due: dueMovedTo(task, day, viewerZone) }, workloads);
-    if (fix?.risk.level === 'fine' && spareMinutesOf(fix) >= 0 && fix.worsened.length === 0) {
-      return fix;
-    }
+    const fix = previewEdit(task, { due: dueMovedTo(task, day, viewerZone) }, assignee);
+    const fits = fix.risk?.level === 'fine' && spareMinutesOf(fix.risk) >= 0;
+    if (fits && fix.worsened.length === 0) return fix;
   }
   return null;
+}
+
+/** The largest estimate that fits. Cutting more than half would only hide the risk. */
+export function fittingEstimate(task: Task, assignee: Workload): Fix | null {
+  const risk = assignee.risks.get(task.id);
+  if (!task.estimateMinutes || !isFlagged(risk) || risk?.level === 'overdue') return null;
+  const estimateMinutes = task.estimateMinutes + spareMinutesOf(risk);
+  if (estimateMinutes < task.estimateMinutes / 2) return null;
+  return previewEdit(task, { estimateMinutes }, assignee);
 }

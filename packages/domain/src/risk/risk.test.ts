@@ -8,11 +8,13 @@ import {
   dueSeenFrom,
   editedTask,
   firstFittingMove,
+  fittingEstimate,
   handOverFixes,
   HOUR_MS,
   isClosed,
   isWorkingDay,
   plusDays,
+  previewEdit,
   type RiskLevel,
   type Task,
   TASK_STATUSES,
@@ -54,7 +56,7 @@ const companies = fc
   });
 
 function naiveLevel(task: Task, tasks: Task[], now: number): RiskLevel {
-  if (!task.dueAt) return 'fine';
+  if (!task.dueAt || isClosed(task)) return 'fine';
   const hoursLeft = (Date.parse(task.dueAt) - now) / HOUR_MS;
   if (hoursLeft < 0) return 'overdue';
   const load = tasks
@@ -111,6 +113,15 @@ describe('the risk engine', () => {
     expect(levelsOf([hoursDue(1, '2027-01-10')], saturday)).toEqual(['overloaded']);
   });
 
+  it("counts working days from the assignee's own today", () => {
+    // Still Tuesday evening in Los Angeles, so Sam has a day more than Petr.
+    const now = Date.parse('2027-01-06T06:00+01:00');
+    const tasks = [hoursDue(12, '2027-01-06'), hoursDue(12, '2027-01-06', 'sam')];
+    const members = [aMember('petr'), aMember('sam', { timeZone: 'America/Los_Angeles' })];
+    const workloads = assessCompany(tasks, members, now);
+    expect(tasks.map((task) => levelIn(workloads, task))).toEqual(['overloaded', 'fine']);
+  });
+
   it('judges again only the people whose tasks changed', () => {
     const members = [aMember('petr'), aMember('eva')];
     const evas = hoursDue(2, '2027-01-07', 'eva');
@@ -137,8 +148,14 @@ describe('fixes', () => {
         const workloads = assessCompany(tasks, MEMBERS, now);
         const task = tasks.find((candidate) => levelIn(workloads, candidate) !== 'fine');
         if (!task) return;
-        const move = firstFittingMove(task, workloads.get(task.assigneeId)!, PRAGUE);
-        for (const fix of [...handOverFixes(task, workloads), ...(move ? [move] : [])]) {
+        const assignee = workloads.get(task.assigneeId)!;
+        const fixes = [
+          ...handOverFixes(task, workloads),
+          firstFittingMove(task, assignee, PRAGUE),
+          fittingEstimate(task, assignee),
+          previewEdit(task, { status: 'done' }, assignee),
+        ];
+        for (const fix of fixes.filter((offered) => offered !== null)) {
           const edited = tasks.map((each) =>
             each === task ? editedTask(task, fix.changes, anAuthor()) : each,
           );
@@ -159,6 +176,27 @@ describe('fixes', () => {
       RUNS,
     );
     expect(checked).toBeGreaterThan(30);
+  });
+
+  it('offer the harmless hand-over first, and own up to the risk that another creates', () => {
+    const stocktake = hoursDue(10, '2027-01-07');
+    const evas = hoursDue(20, '2027-01-08', 'eva');
+    const tasks = [stocktake, hoursDue(7, '2027-01-07'), evas, hoursDue(16, '2027-01-07', 'jan')];
+    const members = ['petr', 'eva', 'jan', 'sam'].map((userId) => aMember(userId));
+    expect(handOverFixes(stocktake, assessCompany(tasks, members, NOW))).toMatchObject([
+      { changes: { assigneeId: 'sam' }, worsened: [] },
+      { changes: { assigneeId: 'eva' }, worsened: [evas.id] },
+    ]);
+  });
+
+  it.each([
+    [9, 7 * 60],
+    [12, undefined],
+  ])('cut 10 hours beside %i others to what fits, but never by more than half', (others, cut) => {
+    const task = hoursDue(10, '2027-01-07');
+    const tasks = [task, hoursDue(others, '2027-01-07')];
+    const petr = assessCompany(tasks, [aMember('petr')], NOW).get('petr')!;
+    expect(fittingEstimate(task, petr)?.changes.estimateMinutes).toBe(cut);
   });
 
   it('move a task to the first working day that fits, at the same time', () => {

@@ -3,8 +3,7 @@ import { type Task } from '../schemas/task';
 import { isClosed } from '../tasks/status';
 import { mondayOf, plusDays } from '../time/days';
 import { dueSeenFrom } from '../time/deadlines';
-import { dayAt } from '../time/zones';
-import { assessWorkload, capacityMinutesOf, type Risks } from './assess';
+import { assessWorkload, capacityMinutesOf, clockAt, type Risk, type Risks } from './assess';
 
 /** One member's open tasks, as judged at one moment. */
 export interface Workload {
@@ -16,6 +15,19 @@ export interface Workload {
 
 /** By user id. */
 export type Workloads = ReadonlyMap<string, Workload>;
+
+/** Judged when its risks are first read, so a screen pays only for the people it shows. */
+function workloadOf(member: Member, tasks: Task[], now: number): Workload {
+  let risks: Risks | undefined;
+  return {
+    member,
+    tasks,
+    now,
+    get risks() {
+      return (risks ??= assessWorkload(tasks, member.timeZone, now));
+    },
+  };
+}
 
 /** A person whose tasks and clock are as in `previous` keeps the very same workload. */
 export function assessCompany(
@@ -38,14 +50,14 @@ export function assessCompany(
       before.member === member &&
       before.tasks.length === own.length &&
       before.tasks.every((task, index) => task === own[index]);
-    workloads.set(
-      userId,
-      isUnchanged
-        ? before
-        : { member, tasks: own, risks: assessWorkload(own, member.timeZone, now), now },
-    );
+    workloads.set(userId, isUnchanged ? before : workloadOf(member, own, now));
   }
   return workloads;
+}
+
+/** Undefined for a closed task. */
+export function riskIn(workloads: Workloads, task: Task): Risk | undefined {
+  return workloads.get(task.assigneeId)?.risks.get(task.id);
 }
 
 export interface WeekLoad {
@@ -61,7 +73,7 @@ export function estimatedMinutesOf(tasks: readonly Task[]): number {
 
 /** What is due in the rest of the person's week, against the working time left in it. */
 export function weekLoadOf({ member, tasks, now }: Workload): WeekLoad {
-  const today = dayAt(now, member.timeZone);
+  const { today } = clockAt(now, member.timeZone);
   const sunday = plusDays(mondayOf(today), 6);
   const due = tasks.filter((task) => {
     const seen = dueSeenFrom(task, member.timeZone);
