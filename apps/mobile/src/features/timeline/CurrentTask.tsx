@@ -1,14 +1,35 @@
+import { type Task, type Workload } from '@baton/domain';
+import { createSelector } from '@reduxjs/toolkit';
 import { type ReactNode } from 'react';
 
 import { Text } from '@/components/ui';
-import { useAppSelector } from '@/data';
+import { selectTasks, selectTimeEntries, selectWorkloads, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
-import { selectCurrentTasks } from './people';
+/** Task ids by user id. */
+const selectTimedTaskIds = createSelector(
+  [selectTimeEntries],
+  (entries): ReadonlyMap<string, string> =>
+    new Map(
+      [...entries.values()]
+        .filter(({ endedAt }) => !endedAt)
+        .map(({ userId, taskId }) => [userId, taskId]),
+    ),
+);
 
+function startedLast(person: Workload | undefined): Task | undefined {
+  return person?.tasks
+    .filter(({ status }) => status === 'in_progress')
+    .sort((a, b) => b.statusChangedAt.localeCompare(a.statusChangedAt))[0];
+}
+
+/** The task under a person's running timer, else the one they started last. */
 export function CurrentTask({ userId }: { userId: string }): ReactNode {
   const t = useT();
-  const title = useAppSelector((state) => selectCurrentTasks(state).get(userId)?.title);
+  const title = useAppSelector((state) => {
+    const timed = selectTasks(state).get(selectTimedTaskIds(state).get(userId) ?? '');
+    return (timed ?? startedLast(selectWorkloads(state).get(userId)))?.title;
+  });
   if (!title) return null;
   return (
     <Text variant="caption" color="textMuted" numberOfLines={1}>

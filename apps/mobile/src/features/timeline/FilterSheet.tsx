@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { AssigneeSheet, ProjectSheet, useMemberName } from '@/components/task';
+import { AssigneeSheet, ProjectSheet, useMemberName, useProjectName } from '@/components/task';
 import { Button, Group, ListRow, Sheet, Toggle } from '@/components/ui';
-import { selectProjects, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
 import { type Filters } from './people';
@@ -16,7 +15,7 @@ interface Props {
 export function FilterSheet({ filters, onChange, onClose }: Props): ReactNode {
   const t = useT();
   const nameOf = useMemberName();
-  const project = useAppSelector(selectProjects).get(filters.projectId ?? '');
+  const projectNameOf = useProjectName();
   const [choosing, setChoosing] = useState<'person' | 'project' | null>(null);
   return (
     <Sheet
@@ -27,7 +26,9 @@ export function FilterSheet({ filters, onChange, onClose }: Props): ReactNode {
       <Group>
         <ListRow
           label={t('taskFields.project')}
-          value={project?.name ?? t('timeline.filters.allProjects')}
+          value={
+            filters.projectId ? projectNameOf(filters.projectId) : t('timeline.filters.allProjects')
+          }
           onPress={() => setChoosing('project')}
         />
         <ListRow

@@ -1,35 +1,45 @@
+import { type Workload } from '@baton/domain';
 import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Tappable, Text } from '@/components/ui';
 import { useT } from '@/i18n';
+import { sizes, spacing } from '@/theme';
+
+import { countOf } from './counts';
+import { openCounted } from './links';
+import { type Scope } from './people';
+
+const COLORS = { atRisk: 'danger', tight: 'warning', open: 'textMuted' } as const;
 
 interface Props {
-  atRisk: number;
-  tight: number;
-  open?: number;
+  people: readonly Workload[];
+  kinds: readonly (keyof typeof COLORS)[];
+  /** What `people` was narrowed to, so that each count opens the same tasks. */
+  scope: Scope;
 }
 
-/** "3 at risk · 1 tight · 7 open", without the risks that are zero. */
-export function RiskCounts({ atRisk, tight, open }: Props): ReactNode {
+/** "3 at risk  1 tight  7 open", without the risks that are zero. */
+export function RiskCounts({ people, kinds, scope }: Props): ReactNode {
   const t = useT();
-  const parts = [
-    { shown: atRisk > 0, color: 'danger', text: t('timeline.atRiskCount', { count: atRisk }) },
-    { shown: tight > 0, color: 'warning', text: t('timeline.tightCount', { count: tight }) },
-    {
-      shown: open !== undefined,
-      color: 'textMuted',
-      text: t('timeline.openCount', { count: open ?? 0 }),
-    },
-  ] as const;
   return (
-    <Text variant="chip" color="textMuted">
-      {parts
-        .filter(({ shown }) => shown)
-        .map(({ color, text }, index) => (
-          <Text key={color} variant="chip" color={color}>
-            {index > 0 ? ` · ${text}` : text}
-          </Text>
-        ))}
-    </Text>
+    <View style={styles.counts}>
+      {kinds.map((kind) => {
+        const count = countOf(people, kind);
+        if (count === 0 && kind !== 'open') return null;
+        return (
+          <Tappable key={kind} onPress={() => openCounted(kind, scope)} style={styles.count}>
+            <Text variant="chip" color={COLORS[kind]} maxFontSizeMultiplier={1.3}>
+              {t(`timeline.${kind}Count`, { count })}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', gap: spacing.md },
+  count: { flexShrink: 1, minWidth: sizes.touch, justifyContent: 'center' },
+});

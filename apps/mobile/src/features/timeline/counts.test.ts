@@ -1,12 +1,27 @@
-import { assessCompany, plusDays } from '@baton/domain';
+import { assessCompany, plusDays, riskIn, type Task, type Workloads } from '@baton/domain';
 import { aMember, aTask, dueOn, NOW } from '@baton/domain/testing';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { COUNT_KINDS, openTasksIn, type Scope, tasksCounted } from './counts';
+import {
+  COUNT_KINDS,
+  type CountKind,
+  countOf,
+  countsByProject,
+  flaggedAmong,
+  worstFirst,
+} from './counts';
+import { peopleIn } from './people';
 
 const PEOPLE = ['petr', 'eva'];
 const PROJECTS = ['general', 'shop'];
+
+const companyOf = (tasks: Task[]) =>
+  assessCompany(
+    tasks,
+    PEOPLE.map((userId) => aMember(userId)),
+    NOW,
+  );
 
 const tasks = fc
   .record({
@@ -18,23 +33,63 @@ const tasks = fc
   })
   .map(aTask);
 
-it("lists each of the company's counted tasks under exactly one person and one project", () => {
+const scopes = fc.record({
+  userId: fc.constantFrom(undefined, ...PEOPLE),
+  projectId: fc.constantFrom(undefined, ...PROJECTS),
+});
+
+function isCounted(kind: CountKind, task: Task, workloads: Workloads): boolean {
+  const level = riskIn(workloads, task)?.level;
+  return {
+    open: true,
+    overdue: level === 'overdue',
+    atRisk: level === 'overdue' || level === 'overloaded',
+    tight: level === 'tight',
+    dueThisWeek: task.due !== null && task.due.day <= '2027-01-10',
+    noEstimate: task.estimateMinutes === null,
+    noDeadline: task.due === null,
+  }[kind];
+}
+
+it('counts exactly the tasks that it lists, for the company, a person or a project', () => {
   fc.assert(
-    fc.property(fc.array(tasks), fc.constantFrom(...COUNT_KINDS), (all, kind) => {
-      const workloads = assessCompany(
-        all,
-        PEOPLE.map((userId) => aMember(userId)),
-        NOW,
-      );
-      const risks = new Map([...workloads.values()].flatMap((workload) => [...workload.risks]));
-      const idsIn = (scopes: Scope[]) =>
-        scopes
-          .flatMap((scope) => tasksCounted(kind, openTasksIn(workloads, scope), risks))
-          .map(({ id }) => id)
-          .sort();
-      expect(idsIn(PEOPLE.map((userId) => ({ userId })))).toEqual(idsIn([{}]));
-      expect(idsIn(PROJECTS.map((projectId) => ({ projectId })))).toEqual(idsIn([{}]));
+    fc.property(fc.array(tasks), fc.constantFrom(...COUNT_KINDS), scopes, (all, kind, scope) => {
+      const { userId, projectId } = scope;
+      const workloads = companyOf(all);
+      const expected = all
+        .filter((task) => task.status === 'open' && isCounted(kind, task, workloads))
+        .filter((task) => task.assigneeId === (userId ?? task.assigneeId))
+        .filter((task) => task.projectId === (projectId ?? task.projectId));
+      const people = peopleIn(workloads, scope);
+
+      expect(new Set(worstFirst(people, kind).map(({ task }) => task))).toEqual(new Set(expected));
+      expect(countOf(people, kind)).toBe(expected.length);
+      if (projectId) {
+        const counts = countsByProject(peopleIn(workloads, { userId }), kind);
+        expect(counts.get(projectId) ?? 0).toBe(expected.length);
+      }
     }),
-    { seed: 4 },
+    { seed: 4, numRuns: 200 },
   );
+});
+
+it('puts the worst person first, and reviews overdue, overloaded and then tight tasks', () => {
+  const due = (title: string, assigneeId: string, day: string, hours: number) =>
+    aTask({ title, assigneeId, due: dueOn(day), estimateMinutes: hours * 60 });
+  const people = peopleIn(
+    companyOf([
+      due('tight', 'eva', '2027-01-12', 60),
+      due('fine', 'eva', '2027-01-06', 1),
+      due('overloaded', 'petr', '2027-01-07', 20),
+      due('overdue', 'petr', '2027-01-05', 1),
+      { ...due('urgent and overdue', 'petr', '2027-01-05', 1), priority: 'urgent' },
+    ]),
+  );
+  expect(people.map(({ member }) => member.userId)).toEqual(['petr', 'eva']);
+  expect(flaggedAmong(people).map(({ task }) => task.title)).toEqual([
+    'urgent and overdue',
+    'overdue',
+    'overloaded',
+    'tight',
+  ]);
 });

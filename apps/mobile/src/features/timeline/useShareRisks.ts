@@ -1,11 +1,10 @@
 import { useDueLabel, useMemberName } from '@/components/task';
 import { useToast } from '@/components/ui';
-import { selectCompany, selectRisks, selectToday, selectWorkloads, useAppStore } from '@/data';
+import { selectCompany, selectToday, selectWorkloads, useAppStore } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { shareText } from '@/native/share';
 
-import { openTasksIn, tasksCounted } from './counts';
-import { flaggedAmong } from './riskOrder';
+import { countOf, flaggedAmong } from './counts';
 
 const MOST_LINES = 15;
 
@@ -19,19 +18,19 @@ export function useShareRisks(): () => Promise<void> {
   const dueLabel = useDueLabel();
   return async () => {
     const state = store.getState();
-    const risks = selectRisks(state);
-    const flagged = flaggedAmong(openTasksIn(selectWorkloads(state)), risks);
+    const people = [...selectWorkloads(state).values()];
+    const flagged = flaggedAmong(people);
     const heading = t('timeline.share.heading', {
       company: selectCompany(state).name,
       day: format.day(selectToday(state)),
-      atRisk: tasksCounted('atRisk', flagged, risks).length,
-      tight: tasksCounted('tight', flagged, risks).length,
+      atRisk: countOf(people, 'atRisk'),
+      tight: countOf(people, 'tight'),
     });
-    const lines = flagged.slice(0, MOST_LINES).map((task) =>
+    const lines = flagged.slice(0, MOST_LINES).map(({ task, level }) =>
       t('timeline.share.line', {
         title: task.title,
         name: nameOf(task.assigneeId),
-        level: t(`timeline.levels.${risks.get(task.id)?.level ?? 'fine'}`),
+        level: t(`timeline.levels.${level}`),
         due: dueLabel(task)?.text ?? '',
       }),
     );

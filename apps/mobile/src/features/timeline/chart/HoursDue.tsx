@@ -1,30 +1,30 @@
-import { type Task, WORKING_DAY_MINUTES } from '@baton/domain';
+import { plusDays, type Task, WORKING_DAY_MINUTES } from '@baton/domain';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useFormat, useT } from '@/i18n';
-import { spacing } from '@/theme';
+import { fonts, spacing, typography } from '@/theme';
 
 import { useHoursText } from '../useHoursText';
 import { daysPerCaption, type Grid, minutesDueIn } from './layout';
 
-const UNIT_FITS_FROM = 40;
+export const HOURS_DUE_HEIGHT = typography.caption.lineHeight + spacing.xs;
+const UNIT_FITS_FROM = 36;
+const WORKING_DAYS_A_WEEK = 5;
 
-/** The estimates that fall due under each column, or under each week where columns are narrow. */
-export function HoursDue({ tasks, grid }: { tasks: Task[]; grid: Grid }): ReactNode {
+/** The estimates that fall due under each column, in bold where they exceed its working time. */
+export function HoursDue({ tasks, grid }: { tasks: readonly Task[]; grid: Grid }): ReactNode {
   const t = useT();
   const format = useFormat();
   const hoursText = useHoursText();
   const daysEach = daysPerCaption(grid);
-  const periods = minutesDueIn(tasks, grid, daysEach);
-  const busy = periods.filter(({ minutes }) => minutes > 0);
-  if (busy.length === 0) return null;
-  const days = busy.map(({ firstDay, minutes }) => `${format.day(firstDay)} ${hoursText(minutes)}`);
-  const figureOf = (minutes: number): string =>
-    grid.dayWidth * daysEach >= UNIT_FITS_FROM
-      ? hoursText(minutes)
-      : format.number(Math.ceil(minutes / 60));
+  const width = grid.dayWidth * daysEach;
+  const periods = minutesDueIn(tasks, grid, daysEach).flatMap((minutes, index) =>
+    minutes > 0 ? { minutes, index, day: plusDays(grid.firstDay, index * daysEach) } : [],
+  );
+  if (periods.length === 0) return <View style={styles.row} />;
+  const days = periods.map(({ day, minutes }) => `${format.day(day)} ${hoursText(minutes)}`);
   return (
     <View
       accessible
@@ -32,23 +32,28 @@ export function HoursDue({ tasks, grid }: { tasks: Task[]; grid: Grid }): ReactN
       aria-label={t('timeline.hoursDue', { days: days.join(', ') })}
       style={styles.row}
     >
-      {periods.map(({ firstDay, minutes }) => (
-        <Text
-          key={firstDay}
-          variant="caption"
-          color={minutes > WORKING_DAY_MINUTES * daysEach ? 'text' : 'textMuted'}
-          centered
-          maxFontSizeMultiplier={1.2}
-          style={styles.cell}
-        >
-          {minutes > 0 && figureOf(minutes)}
-        </Text>
-      ))}
+      {periods.map(({ minutes, index }, place) => {
+        const isHeavy = minutes > Math.min(daysEach, WORKING_DAYS_A_WEEK) * WORKING_DAY_MINUTES;
+        return (
+          <Text
+            key={place}
+            variant="caption"
+            color={isHeavy ? 'text' : 'textMuted'}
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={[styles.figure, isHeavy && styles.heavy, { left: index * width, width }]}
+          >
+            {width >= UNIT_FITS_FROM ? hoursText(minutes) : format.number(Math.ceil(minutes / 60))}
+          </Text>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingBottom: spacing.xs },
-  cell: { flex: 1 },
+  row: { height: HOURS_DUE_HEIGHT, pointerEvents: 'none' },
+  figure: { position: 'absolute' },
+  heavy: { fontFamily: fonts.semibold },
 });

@@ -1,106 +1,114 @@
-import { type Task } from '@baton/domain';
+import { type Workload } from '@baton/domain';
 import { useRecyclingState } from '@shopify/flash-list';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Tappable, Text } from '@/components/ui';
+import { Tappable, type TappableProps, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { sizes, spacing, useTheme } from '@/theme';
 
 import { tasksCounted } from '../counts';
-import { CurrentTask } from '../CurrentTask';
-import { openCounted, openMember } from '../links';
-import { type Person } from '../people';
+import { openCounted } from '../links';
+import { type Filters } from '../people';
+import { NAME_INDENT, PersonLink } from '../PersonLink';
 import { RiskCounts } from '../RiskCounts';
-import { DayShading } from './DayColumns';
-import { HoursDue } from './HoursDue';
-import { type Grid, lanesOf } from './layout';
+import { HOURS_DUE_HEIGHT, HoursDue } from './HoursDue';
+import { type Bar, type Grid, lanesOf, lanesShownFolded } from './layout';
 import { TaskBar } from './TaskBar';
 
-const FOLDED_LANES = 3;
-
 interface Props {
-  person: Person;
+  person: Workload;
+  filters: Filters;
   grid: Grid;
-  projectId: string | undefined;
-  onPressTask: (task: Task) => void;
+  /** Zero puts the name above the lanes. */
+  nameWidth: number;
+  onPressBar: (bar: Bar) => void;
 }
 
-export function MemberLanes({ person, grid, projectId, onPressTask }: Props): ReactNode {
+export function MemberLanes({ person, filters, grid, nameWidth, onPressBar }: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
-  const { member, tasks, risks } = person;
-  const { userId, displayName } = member;
-  const [isUnfolded, setIsUnfolded] = useRecyclingState(false, [userId]);
-  const lanes = lanesOf(tasks, risks, grid);
-  const folded = lanes.slice(FOLDED_LANES).flat().length;
-  const undated = tasksCounted('noDeadline', tasks, risks).length;
+  const { member } = person;
+  const [isUnfolded, setIsUnfolded] = useRecyclingState(false, [member.userId]);
+  const lanes = lanesOf(person, grid);
+  const foldAt = lanesShownFolded(lanes);
+  const shown = isUnfolded ? lanes : lanes.slice(0, foldAt);
+  const folded = lanes.slice(foldAt).flat().length;
+  const undated = tasksCounted(person, 'noDeadline').length;
+  const worst = tasksCounted(person, 'atRisk').length > 0 ? 'atRisk' : 'tight';
+  const scope = { userId: member.userId, projectId: filters.projectId };
+  const isBeside = nameWidth > 0;
   return (
-    <View style={[styles.row, { borderColor: colors.separator }]}>
-      <DayShading grid={grid} />
-      <Tappable onPress={() => openMember(userId)} style={styles.person}>
-        <Avatar name={displayName} id={userId} size={28} />
-        <View style={styles.name}>
-          <Text variant="label" numberOfLines={1}>
-            {displayName}
-          </Text>
-          <CurrentTask userId={userId} />
+    <View
+      role="listitem"
+      style={[styles.row, isBeside && styles.beside, { borderColor: colors.separator }]}
+    >
+      <View style={isBeside ? [styles.nameColumn, { width: nameWidth }] : styles.nameLine}>
+        <PersonLink member={member} />
+        <View style={isBeside && styles.underName}>
+          <RiskCounts
+            people={[person]}
+            kinds={filters.atRiskOnly ? [worst] : [worst, 'open']}
+            scope={scope}
+          />
         </View>
-        <RiskCounts
-          atRisk={person.atRisk}
-          tight={person.atRisk ? 0 : person.tight}
-          open={tasks.length}
-        />
-      </Tappable>
-      {lanes.length > 0 && (
-        <View role="list" aria-label={displayName}>
-          {(isUnfolded ? lanes : lanes.slice(0, FOLDED_LANES)).map((bars, lane) => (
-            <View key={lane} style={styles.lane}>
-              {bars.map((bar, place) => (
-                <TaskBar key={place} bar={bar} onPress={onPressTask} />
-              ))}
+      </View>
+      <View style={isBeside && styles.lanes}>
+        {shown.length > 0 && (
+          <>
+            <View
+              role="list"
+              aria-label={member.displayName}
+              style={{ height: shown.length * sizes.touch }}
+            >
+              {shown
+                .flatMap((bars, lane) => bars.map((bar) => ({ bar, lane })))
+                .map(({ bar, lane }, place) => (
+                  <TaskBar key={place} bar={bar} lane={lane} onPress={onPressBar} />
+                ))}
             </View>
-          ))}
+            <HoursDue tasks={person.tasks} grid={grid} />
+          </>
+        )}
+        <View style={[styles.links, shown.length > 0 && folded + undated > 0 && styles.underHours]}>
+          {folded > 0 && (
+            <RowLink
+              label={isUnfolded ? t('timeline.fewer') : t('timeline.more', { count: folded })}
+              aria-expanded={isUnfolded}
+              onPress={() => setIsUnfolded(!isUnfolded)}
+            />
+          )}
+          {undated > 0 && (
+            <RowLink
+              label={t('timeline.undatedCount', { count: undated })}
+              onPress={() => openCounted('noDeadline', scope)}
+            />
+          )}
         </View>
-      )}
-      <HoursDue tasks={tasks} grid={grid} />
-      <View style={styles.links}>
-        {folded > 0 && (
-          <Tappable
-            aria-expanded={isUnfolded}
-            onPress={() => setIsUnfolded(!isUnfolded)}
-            style={styles.link}
-          >
-            <Text variant="chip" color="textMuted">
-              {isUnfolded ? t('timeline.fewer') : t('timeline.more', { count: folded })}
-            </Text>
-          </Tappable>
-        )}
-        {undated > 0 && (
-          <Tappable
-            onPress={() => openCounted('noDeadline', { userId, ...(projectId && { projectId }) })}
-            style={styles.link}
-          >
-            <Text variant="chip" color="textMuted">
-              {t('timeline.undatedCount', { count: undated })}
-            </Text>
-          </Tappable>
-        )}
       </View>
     </View>
   );
 }
 
+function RowLink({ label, ...rest }: TappableProps & { label: string }): ReactNode {
+  return (
+    <Tappable {...rest} style={styles.link}>
+      <Text variant="chip" color="info">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { borderTopWidth: StyleSheet.hairlineWidth },
-  person: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
-  name: { flex: 1 },
-  lane: { height: sizes.touch },
+  row: { paddingTop: spacing.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
+  nameLine: { flexDirection: 'row', gap: spacing.sm },
+  nameColumn: { paddingRight: spacing.lg },
+  underName: { paddingLeft: NAME_INDENT },
+  lanes: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  link: { justifyContent: 'center' },
+  // The hours take no taps, so the links' targets reach up over them and the row stays low.
+  underHours: { marginTop: -HOURS_DUE_HEIGHT },
+  link: { minWidth: sizes.touch, justifyContent: 'flex-end', paddingBottom: spacing.sm },
 });

@@ -4,37 +4,47 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBottomInset } from '@/components/layout';
 import { Chip, IconButton, Tappable, Text } from '@/components/ui';
 import { useFormat, useT } from '@/i18n';
-import { spacing } from '@/theme';
+import { floatingShadow, radii, spacing, useTheme } from '@/theme';
 
-import { type Grid, showsToday } from './layout';
+import { useFrameWidth } from '../useFrameWidth';
+import { type Range, showsToday } from './layout';
 
 const WEEK_COUNTS = [1, 2, 4];
+/** Three chips with longer labels than "4 Wochen" do not fit beside the arrows on a phone. */
+const LONGEST_PHONE_LABEL = 8;
 
-interface Props {
-  grid: Grid;
-  onWeeks: (weeks: number) => void;
-  onStep: (direction: 1 | -1) => void;
-  onToday: () => void;
-}
-
-export function RangePicker({ grid, onWeeks, onStep, onToday }: Props): ReactNode {
-  const t = useT();
+function useRangeText({ firstDay, dayCount }: Range): string {
   const format = useFormat();
-  const { firstDay, dayCount } = grid;
-  const range = t('timeline.range', {
+  return useT()('timeline.range', {
     from: format.day(firstDay),
     to: format.day(plusDays(firstDay, dayCount - 1)),
   });
+}
+
+interface Props {
+  range: Range;
+  onWeeks: (weeks: number) => void;
+  onStep: (direction: 1 | -1) => void;
+}
+
+export function RangePicker({ range, onWeeks, onStep }: Props): ReactNode {
+  const t = useT();
+  const { isNarrow, isWide } = useFrameWidth();
+  const rangeText = useRangeText(range);
+  const isLongWinded = t('timeline.weeks', { count: 4 }).length > LONGEST_PHONE_LABEL;
+  const isShort = isNarrow || (isLongWinded && !isWide);
   return (
     <View style={styles.picker}>
       <View style={styles.weeks}>
         {WEEK_COUNTS.map((count) => (
           <Chip
             key={count}
-            label={t('timeline.weeks', { count })}
-            selected={count * 7 === dayCount}
+            label={t(isShort ? 'timeline.weeksShort' : 'timeline.weeks', { count })}
+            aria-label={t('timeline.weeks', { count })}
+            selected={count * 7 === range.dayCount}
             onPress={() => onWeeks(count)}
           />
         ))}
@@ -45,29 +55,43 @@ export function RangePicker({ grid, onWeeks, onStep, onToday }: Props): ReactNod
           label={t('timeline.previous')}
           onPress={() => onStep(-1)}
         />
+        {isWide && <Text variant="chip">{rangeText}</Text>}
         <IconButton icon={IconChevronRight} label={t('timeline.next')} onPress={() => onStep(1)} />
       </View>
-      {!showsToday(grid) && (
-        <Tappable onPress={onToday} style={styles.away}>
-          <Text variant="chip">{range}</Text>
-          <Text variant="chip" color="info">
-            {t('timeline.backToToday')}
-          </Text>
-        </Tappable>
-      )}
     </View>
+  );
+}
+
+/** Floats over the chart while today is out of its range, so that paging moves nothing else. */
+export function BackToToday({ range, onPress }: { range: Range; onPress: () => void }): ReactNode {
+  const t = useT();
+  const { colors } = useTheme();
+  const bottom = useBottomInset(true);
+  const rangeText = useRangeText(range);
+  if (showsToday(range)) return null;
+  return (
+    <Tappable onPress={onPress} style={[styles.back, { bottom, backgroundColor: colors.accent }]}>
+      <Text variant="caption" color="onAccent">
+        {rangeText}
+      </Text>
+      <Text variant="chip" color="onAccent">
+        {t('timeline.backToToday')}
+      </Text>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   weeks: { flexDirection: 'row', gap: spacing.xs },
-  steps: { flexDirection: 'row' },
-  away: {
-    width: '100%',
-    flexDirection: 'row',
+  steps: { flexDirection: 'row', alignItems: 'center' },
+  back: {
+    ...floatingShadow,
+    position: 'absolute',
+    alignSelf: 'center',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.pill,
   },
 });

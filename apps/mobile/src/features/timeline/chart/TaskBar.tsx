@@ -1,118 +1,100 @@
-import { type Task } from '@baton/domain';
-import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
-import IconGauge from '@tabler/icons-react-native/IconGauge';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useDueLabel } from '@/components/task';
+import { PriorityMarks, useDueLabel } from '@/components/task';
 import { Glyph, Tappable, Text } from '@/components/ui';
 import { useT } from '@/i18n';
-import { sizes, spacing, useTheme } from '@/theme';
+import { sizes, spacing, typography, useTheme } from '@/theme';
 
+import { LEVEL_LOOKS } from '../levelLooks';
+import { BAR_HEIGHT, outlineOf } from './barOutline';
 import { type Bar } from './layout';
 
-const HEIGHT = 32;
-const CORNER = 8;
-/** Room for the outline, which also keeps bars on neighbouring days apart. */
-const INSET = 1;
-const ICON_FITS_FROM = 22;
+const ICON_FITS_FROM = 26;
+/** Two lines of anything larger would not fit on a bar. */
+const LARGEST_TEXT = 1.15;
 
-const AT_RISK = {
-  ground: 'danger',
-  edge: 'danger',
-  ink: 'onAccent',
-  inkBeside: 'danger',
-  icon: IconAlertTriangle,
-} as const;
-const LOOKS = {
-  overdue: AT_RISK,
-  overloaded: AT_RISK,
-  tight: {
-    ground: 'warningSoft',
-    edge: 'warning',
-    ink: 'warning',
-    inkBeside: 'warning',
-    icon: IconGauge,
-  },
-  fine: { ground: 'separator', edge: 'outline', ink: 'text', inkBeside: 'text', icon: null },
-} as const;
-
-/** Rounded where the task starts or ends, and pointed where it runs on beyond the range. */
-function outlineOf({ left, right, isClippedLeft, isClippedRight }: Bar): string {
-  const end = right - left - INSET;
-  const bottom = HEIGHT - INSET;
-  const corner = Math.min(CORNER, (end - INSET) / 2);
-  const side = (
-    edge: number,
-    inner: number,
-    from: number,
-    to: number,
-    isPointed: boolean,
-  ): string => {
-    const step = Math.sign(to - from) * corner;
-    return isPointed
-      ? `L${edge} ${HEIGHT / 2}L${inner} ${to}`
-      : `Q${edge} ${from} ${edge} ${from + step}V${to - step}Q${edge} ${to} ${inner} ${to}`;
-  };
-  const rightSide = side(end, end - corner, INSET, bottom, isClippedRight);
-  const leftSide = side(INSET, INSET + corner, bottom, INSET, isClippedLeft);
-  return `M${INSET + corner} ${INSET}H${end - corner}${rightSide}H${INSET + corner}${leftSide}Z`;
+interface Props {
+  bar: Bar;
+  lane: number;
+  onPress: (bar: Bar) => void;
 }
 
-export function TaskBar({ bar, onPress }: { bar: Bar; onPress: (task: Task) => void }): ReactNode {
+export function TaskBar({ bar, lane, onPress }: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const { task, level, slot, label } = bar;
   const due = useDueLabel()(task)?.text ?? '';
-  const look = LOOKS[level];
+  const { icon: Icon, ...look } = LEVEL_LOOKS[level];
   const width = bar.right - bar.left;
-  const ink = label === 'inside' ? look.ink : look.inkBeside;
-  const isIconOnBar = label !== 'inside' && width >= ICON_FITS_FROM;
-  const besideBar = {
-    inside: null,
-    after: { marginLeft: width },
-    before: { marginRight: width, justifyContent: 'flex-end' },
+  const isInside = label === 'inside';
+  const isLate = level === 'overdue';
+  const ink = isInside ? look.onGround : look.color;
+  const isIconOnBar = !isInside && width >= ICON_FITS_FROM;
+  const textAlign = label === 'before' ? 'right' : 'left';
+  const labelPlaces = {
+    inside: styles.inside,
+    after: { paddingLeft: width + spacing.sm },
+    before: { paddingRight: width + spacing.sm, justifyContent: 'flex-end' },
   } as const;
+  const spoken = [
+    t('timeline.barLabel', { title: task.title, level: t(`timeline.levels.${level}`), due }),
+    task.priority !== 'normal' && t(`taskFields.priorities.${task.priority}`),
+  ];
   return (
-    <View role="listitem" style={[styles.slot, { left: slot.left, width: slot.right - slot.left }]}>
+    <View
+      role="listitem"
+      style={[
+        styles.slot,
+        { top: lane * sizes.touch, left: slot.left, width: slot.right - slot.left },
+      ]}
+    >
       <Tappable
-        aria-label={t('timeline.barLabel', {
-          title: task.title,
-          level: t(`timeline.levels.${level}`),
-          due,
-        })}
-        onPress={() => onPress(task)}
-        style={styles.target}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => onPress(bar)}
+        style={[styles.target, labelPlaces[label]]}
       >
-        <View aria-hidden style={[styles.shape, { left: bar.left - slot.left }]}>
-          <Svg width={width} height={HEIGHT}>
+        <View aria-hidden style={[styles.shape, { left: bar.left - slot.left, width }]}>
+          <Svg width={width} height={BAR_HEIGHT} style={StyleSheet.absoluteFill}>
             <Path
               testID={`bar-${task.id}`}
               d={outlineOf(bar)}
               fill={colors[look.ground]}
               stroke={colors[look.edge]}
+              strokeWidth={0.5}
             />
           </Svg>
-          {look.icon && isIconOnBar && (
-            <View style={[StyleSheet.absoluteFill, styles.centered]}>
-              <Glyph icon={look.icon} color={look.ink} size={sizes.iconSmall} />
-            </View>
+          {Icon && isIconOnBar && (
+            <Glyph icon={Icon} color={look.onGround} size={sizes.iconSmall} />
           )}
         </View>
-        <View style={[styles.label, besideBar[label]]}>
-          {look.icon && !isIconOnBar && (
-            <Glyph icon={look.icon} color={ink} size={sizes.iconSmall} />
-          )}
+        {Icon && !isIconOnBar && <Glyph icon={Icon} color={ink} size={sizes.iconSmall} />}
+        <View style={styles.texts}>
           <Text
             variant="chip"
             color={ink}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
+            numberOfLines={isLate ? 1 : 2}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            style={[styles.title, { textAlign }]}
           >
-            {level === 'overdue' ? `${task.title} · ${due}` : task.title}
+            <PriorityMarks
+              priority={task.priority}
+              variant="chip"
+              color={isInside && Icon ? ink : undefined}
+            />
+            {task.title}
           </Text>
+          {isLate && (
+            <Text
+              variant="caption"
+              color={ink}
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              style={{ textAlign }}
+            >
+              {due}
+            </Text>
+          )}
         </View>
       </Tappable>
     </View>
@@ -121,14 +103,15 @@ export function TaskBar({ bar, onPress }: { bar: Bar; onPress: (task: Task) => v
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute' },
-  target: { justifyContent: 'center' },
-  shape: { position: 'absolute', top: (sizes.touch - HEIGHT) / 2 },
-  label: {
-    flexDirection: 'row',
+  target: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  inside: { paddingLeft: spacing.md, paddingRight: spacing.sm },
+  shape: {
+    position: 'absolute',
+    top: (sizes.touch - BAR_HEIGHT) / 2,
+    height: BAR_HEIGHT,
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    justifyContent: 'center',
   },
-  centered: { alignItems: 'center', justifyContent: 'center' },
-  title: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
+  title: { lineHeight: typography.caption.lineHeight },
 });

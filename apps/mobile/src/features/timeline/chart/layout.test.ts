@@ -1,9 +1,9 @@
-import { plusDays } from '@baton/domain';
-import { aTask, dueOn, PRAGUE } from '@baton/domain/testing';
+import { assessCompany, plusDays, type Task } from '@baton/domain';
+import { aMember, aTask, dueOn, NOW, PRAGUE } from '@baton/domain/testing';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { barOf, type Grid, lanesOf, minutesDueIn } from './layout';
+import { barOf, type Grid, lanesOf, lanesShownFolded, minutesDueIn } from './layout';
 
 // One point per day, so a bar's edges read as columns.
 const WEEK: Grid = {
@@ -14,6 +14,7 @@ const WEEK: Grid = {
   timeZone: PRAGUE,
 };
 const dueBy = (day: string) => aTask({ due: dueOn(day), estimateMinutes: 60 });
+const alenaWith = (tasks: Task[]) => assessCompany(tasks, [aMember('alena')], NOW).get('alena')!;
 
 it('includes the due day in a bar', () => {
   expect(barOf(dueBy('2027-01-06'), 'fine', WEEK)).toMatchObject({ left: 2, right: 3 });
@@ -39,33 +40,55 @@ it('puts a deadline without a time on the same day in every zone', () => {
   expect(barOf(dueBy('2027-01-08'), 'fine', grid)?.right).toBe(5);
 });
 
+it('shows a deadline with a time on the day that it falls for the viewer', () => {
+  const task = aTask({ due: dueOn('2027-01-08', '07:00') });
+  expect(barOf(task, 'fine', { ...WEEK, timeZone: 'America/Los_Angeles' })?.right).toBe(4);
+});
+
+it('marks the ends at which a bar runs beyond the range', () => {
+  const task = aTask({ createdAt: '2026-12-20T09:00:00.000Z', due: dueOn('2027-01-11') });
+  expect(barOf(task, 'fine', WEEK)).toMatchObject({ isClippedLeft: true, isClippedRight: true });
+  expect(barOf(task, 'fine', { ...WEEK, dayCount: 14 })?.isClippedRight).toBe(false);
+});
+
+it('keeps the risks in sight when a row is folded', () => {
+  const days = ['2027-01-08', '2027-01-05', '2027-01-07', '2027-01-05', '2027-01-05'];
+  const lanes = lanesOf(alenaWith(days.map(dueBy)), { ...WEEK, dayWidth: 40 });
+  const shown = lanes.slice(0, lanesShownFolded(lanes)).flat();
+  expect(shown.map(({ level }) => level)).toEqual(['overdue', 'overdue', 'overdue']);
+});
+
 it('adds up the estimates due on each day of the range', () => {
   const tasks = ['2027-01-03', '2027-01-05', '2027-01-05', '2027-01-11'].map(dueBy);
-  expect(minutesDueIn(tasks, WEEK, 1).map(({ minutes }) => minutes)).toEqual([
-    0, 120, 0, 0, 0, 0, 0,
-  ]);
+  expect(minutesDueIn(tasks, WEEK, 1)).toEqual([0, 120, 0, 0, 0, 0, 0]);
 });
 
 it('gives every bar a thumb-sized slot that overlaps no other in its lane', () => {
-  const spans = fc.array(fc.tuple(fc.nat(6), fc.nat(35)), { maxLength: 25 });
+  const spans = fc.array(fc.tuple(fc.nat(6), fc.nat(35), fc.nat(60)), { maxLength: 25 });
   fc.assert(
-    fc.property(spans, fc.constantFrom(7, 14, 28), (drafts, dayCount) => {
-      const tasks = drafts.map(([created, due]) =>
-        aTask({
-          createdAt: `${plusDays(WEEK.firstDay, created)}T09:00:00.000Z`,
-          due: dueOn(plusDays(WEEK.firstDay, due)),
-        }),
-      );
-      const lanes = lanesOf(tasks, new Map(), { ...WEEK, dayCount, dayWidth: 264 / dayCount });
-      expect(lanes.flat()).toHaveLength(tasks.length);
-      for (const lane of lanes) {
-        const slots = lane.map(({ slot }) => slot).sort((a, b) => a.left - b.left);
-        slots.forEach((slot, index) => {
-          expect(slot.right - slot.left).toBeGreaterThanOrEqual(44);
-          expect(slot.left).toBeGreaterThanOrEqual(slots[index - 1]?.right ?? 0);
-        });
-      }
-    }),
+    fc.property(
+      spans,
+      fc.constantFrom(7, 14, 28),
+      fc.constantFrom(264, 814),
+      (drafts, dayCount, width) => {
+        const tasks = drafts.map(([created, due, letters]) =>
+          aTask({
+            title: 'x'.repeat(letters + 1),
+            createdAt: `${plusDays(WEEK.firstDay, created)}T09:00:00.000Z`,
+            due: dueOn(plusDays(WEEK.firstDay, due)),
+          }),
+        );
+        const lanes = lanesOf(alenaWith(tasks), { ...WEEK, dayCount, dayWidth: width / dayCount });
+        expect(lanes.flat()).toHaveLength(tasks.length);
+        for (const lane of lanes) {
+          const slots = lane.map(({ slot }) => slot).sort((a, b) => a.left - b.left);
+          slots.forEach((slot, index) => {
+            expect(slot.right - slot.left).toBeGreaterThanOrEqual(44);
+            expect(slot.left).toBeGreaterThanOrEqual(slots[index - 1]?.right ?? 0);
+          });
+        }
+      },
+    ),
     { seed: 4, numRuns: 60 },
   );
 });

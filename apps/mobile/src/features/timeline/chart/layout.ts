@@ -1,25 +1,35 @@
 import {
   type Day,
   dayAt,
-  daysBetween,
+  dayNumberOf,
   dueSeenFrom,
   plusDays,
   type RiskLevel,
-  type Risks,
   type Task,
+  type Workload,
 } from '@baton/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { worstFirst } from '../riskOrder';
+import { worstFirst } from '../counts';
 
-/** A bar narrower than this has its label beside it, if there is more room there. */
-const LABEL_INSIDE_FROM = 150;
-const LABEL_BESIDE_WIDTH = 280;
+// Text cannot be measured before it is drawn, so a label's width is a generous guess.
+const LETTER_WIDTH = 7.5;
+const LABEL_EXTRAS = 64;
+const NARROWEST_LABEL = 130;
+const WIDEST_TITLE = 320;
+const DAY_CAPTION_FITS_FROM = 18;
+const FEWEST_LANES_SHOWN = 2;
+const MOST_LANES_SHOWN = 4;
 
-export interface Grid {
+/** Whole weeks from a Monday. */
+export interface Range {
   firstDay: Day;
   dayCount: number;
-  dayWidth: number;
   today: Day;
+}
+
+export interface Grid extends Range {
+  dayWidth: number;
   timeZone: string;
 }
 
@@ -38,30 +48,57 @@ export interface Bar extends Span {
   slot: Span;
 }
 
-export function daysOf({ firstDay, dayCount }: Pick<Grid, 'firstDay' | 'dayCount'>): Day[] {
-  return Array.from({ length: dayCount }, (_, index) => plusDays(firstDay, index));
+export function columnOf(day: Day, { firstDay }: Range): number {
+  return dayNumberOf(day) - dayNumberOf(firstDay);
 }
 
-export function showsToday({ firstDay, dayCount, today }: Grid): boolean {
-  return firstDay <= today && today < plusDays(firstDay, dayCount);
+/** Every day of the range, or the first of each run of `daysEach`. */
+export function daysOf({ firstDay, dayCount }: Omit<Range, 'today'>, daysEach = 1): Day[] {
+  const length = dayCount / daysEach;
+  return Array.from({ length }, (_, index) => plusDays(firstDay, index * daysEach));
 }
 
-function labelled({ left, right }: Span, width: number): Pick<Bar, 'label' | 'slot'> {
-  const roomBeside = Math.max(left, width - right);
-  if (right - left >= Math.min(LABEL_INSIDE_FROM, roomBeside))
+export function showsToday(range: Range): boolean {
+  const column = columnOf(range.today, range);
+  return column >= 0 && column < range.dayCount;
+}
+
+/** Columns too narrow for a figure each are captioned by the week. */
+export function daysPerCaption({ dayWidth }: Grid): number {
+  return dayWidth >= DAY_CAPTION_FITS_FROM ? 1 : 7;
+}
+
+/** A label goes inside its bar, unless it would be cut there and has more room beside it. */
+function labelled(
+  { title }: Task,
+  level: RiskLevel,
+  { left, right }: Span,
+  width: number,
+): Pick<Bar, 'label' | 'slot'> {
+  const titleWidth = Math.min(WIDEST_TITLE, title.length * LETTER_WIDTH);
+  const onOneLine = Math.max(NARROWEST_LABEL, titleWidth + LABEL_EXTRAS);
+  // A late task needs its second line to say how late it is.
+  const wrapped =
+    level === 'overdue' ? onOneLine : Math.max(NARROWEST_LABEL, titleWidth / 2 + LABEL_EXTRAS);
+  const roomAfter = width - right;
+  if (right - left >= Math.min(wrapped, Math.max(left, roomAfter)))
     return { label: 'inside', slot: { left, right } };
-  return width - right >= left
-    ? { label: 'after', slot: { left, right: Math.min(width, right + LABEL_BESIDE_WIDTH) } }
-    : { label: 'before', slot: { left: Math.max(0, left - LABEL_BESIDE_WIDTH), right } };
+  return roomAfter >= Math.min(onOneLine, left)
+    ? { label: 'after', slot: { left, right: Math.min(width, right + onOneLine) } }
+    : { label: 'before', slot: { left: Math.max(0, left - onOneLine), right } };
 }
+
+const createdOn = weakMapMemoize((task: Task, timeZone: string): Day =>
+  dayAt(Date.parse(task.createdAt), timeZone),
+);
 
 /** Whole columns from creation through the due day. Null when none of them is in the range. */
 export function barOf(task: Task, level: RiskLevel, grid: Grid): Bar | null {
-  const { firstDay, dayCount, dayWidth, timeZone } = grid;
+  const { dayCount, dayWidth, timeZone } = grid;
   const due = dueSeenFrom(task, timeZone);
   if (!due) return null;
-  const last = daysBetween(firstDay, due.day);
-  const first = Math.min(last, daysBetween(firstDay, dayAt(Date.parse(task.createdAt), timeZone)));
+  const last = columnOf(due.day, grid);
+  const first = Math.min(last, columnOf(createdOn(task, timeZone), grid));
   const isPinned = level === 'overdue' && showsToday(grid);
   if ((last < 0 || first >= dayCount) && !isPinned) return null;
   const visible = (column: number): number => Math.max(0, Math.min(dayCount - 1, column));
@@ -70,17 +107,17 @@ export function barOf(task: Task, level: RiskLevel, grid: Grid): Bar | null {
     task,
     level,
     ...span,
-    ...labelled(span, dayCount * dayWidth),
+    ...labelled(task, level, span, dayCount * dayWidth),
     isClippedLeft: first < 0,
     isClippedRight: last >= dayCount,
   };
 }
 
 /** The worst tasks are placed first, so folding the lower lanes away keeps the risks in sight. */
-export function lanesOf(tasks: readonly Task[], risks: Risks, grid: Grid): Bar[][] {
+export function lanesOf(person: Workload, grid: Grid): Bar[][] {
   const lanes: Bar[][] = [];
-  for (const task of worstFirst(tasks, risks)) {
-    const bar = barOf(task, risks.get(task.id)?.level ?? 'fine', grid);
+  for (const { task, level } of worstFirst([person], 'open')) {
+    const bar = barOf(task, level, grid);
     if (!bar) continue;
     const isClear = ({ slot }: Bar): boolean =>
       slot.right <= bar.slot.left || bar.slot.right <= slot.left;
@@ -91,25 +128,20 @@ export function lanesOf(tasks: readonly Task[], risks: Risks, grid: Grid): Bar[]
   return lanes;
 }
 
-export interface DuePeriod {
-  firstDay: Day;
-  minutes: number;
+/** A folded row grows with its risks, so that a calm colleague takes little of the screen. */
+export function lanesShownFolded(lanes: Bar[][]): number {
+  const withRisks = lanes.filter((bars) => bars.some(({ level }) => level !== 'fine')).length;
+  return Math.max(FEWEST_LANES_SHOWN, Math.min(MOST_LANES_SHOWN, withRisks));
 }
 
 /** The estimates that fall due in each run of `daysEach` days. */
-export function minutesDueIn(tasks: readonly Task[], grid: Grid, daysEach: number): DuePeriod[] {
-  const periods = daysOf(grid)
-    .filter((_, index) => index % daysEach === 0)
-    .map((firstDay) => ({ firstDay, minutes: 0 }));
+export function minutesDueIn(tasks: readonly Task[], grid: Grid, daysEach: number): number[] {
+  const periods = Array<number>(grid.dayCount / daysEach).fill(0);
   for (const task of tasks) {
     const due = dueSeenFrom(task, grid.timeZone);
-    const period = due && periods[Math.floor(daysBetween(grid.firstDay, due.day) / daysEach)];
-    if (period) period.minutes += task.estimateMinutes ?? 0;
+    const period = due ? Math.floor(columnOf(due.day, grid) / daysEach) : -1;
+    const minutes = periods[period];
+    if (minutes !== undefined) periods[period] = minutes + (task.estimateMinutes ?? 0);
   }
   return periods;
-}
-
-/** Columns too narrow for a figure each are captioned by the week. */
-export function daysPerCaption({ dayWidth }: Grid): number {
-  return dayWidth >= 20 ? 1 : 7;
 }

@@ -7,20 +7,24 @@ import { EmptyState, ListRow } from '@/components/ui';
 import { selectTasks, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
-import { entriesOf, selectWeekEntries } from './weekEntries';
+import { useLoggedWeek } from './useLoggedWeek';
 
-/** The time entries behind a week's hours. */
+/** The time entries behind a week's or a day's hours. */
 export function HoursScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
   const nameOf = useMemberName();
-  const { userId } = useLocalSearchParams<{ userId?: string }>();
+  const params = useLocalSearchParams<{ userId?: string; day?: string }>();
   const tasks = useAppSelector(selectTasks);
-  const entries = entriesOf(useAppSelector(selectWeekEntries), userId);
+  const week = useLoggedWeek(params.userId);
+  const day = week.days.find((known) => known === params.day);
+  const title = day
+    ? t('timeline.loggedOn', { day: format.day(day, 'withWeekday') })
+    : t('timeline.loggedThisWeek');
   return (
-    <Screen title={t('timeline.loggedThisWeek')} back mode="list">
+    <Screen title={title} back mode="list">
       <GroupedList
-        items={entries}
+        items={day ? week.entriesOn(day) : week.entries}
         renderRow={(entry) => (
           <ListRow
             label={tasks.get(entry.taskId)?.title ?? t('timeline.olderTask')}
@@ -31,7 +35,7 @@ export function HoursScreen(): ReactNode {
             ]
               .filter(Boolean)
               .join(' · ')}
-            value={format.duration(entry.minutesThisWeek)}
+            value={format.duration(entry.minutesCounted)}
             onPress={() => openTask(entry.taskId)}
           />
         )}

@@ -1,3 +1,4 @@
+import { type Workload } from '@baton/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
@@ -10,46 +11,54 @@ import { selectWorkloads, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { spacing } from '@/theme';
 
+import { type JudgedTask, worstFirst } from '../counts';
 import { CurrentTask } from '../CurrentTask';
-import { worstFirst } from '../riskOrder';
+import { LEVEL_LOOKS } from '../levelLooks';
 import { HoursChart } from './HoursChart';
 import { Totals } from './Totals';
 import { WeekMeter } from './WeekMeter';
+
+/** A task with its place among those of the same risk level. */
+type Row = JudgedTask & { index: number; count: number };
+
+function rowsOf(person: Workload): Row[] {
+  const tasks = worstFirst([person], 'open');
+  return [...new Set(tasks.map(({ level }) => level))].flatMap((level) =>
+    tasks
+      .filter((task) => task.level === level)
+      .map((task, index, group) => ({ ...task, index, count: group.length })),
+  );
+}
 
 export function MemberScreen(): ReactNode {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const name = useMemberName()(id);
   const paddingBottom = useBottomInset(false);
-  const workload = useAppSelector(selectWorkloads).get(id);
-  const tasks = workload ? worstFirst(workload.tasks, workload.risks) : [];
-  const summary = (
-    <View style={styles.summary}>
-      <Totals userId={id} />
-      <Card>
-        <Text role="heading" variant="section" color="textMuted">
-          {t('timeline.loggedThisWeek')}
-        </Text>
-        <HoursChart userId={id} />
-        <Text role="heading" variant="section" color="textMuted">
-          {t('timeline.restOfWeek')}
-        </Text>
-        <WeekMeter userId={id} />
-        <CurrentTask userId={id} />
-      </Card>
-    </View>
-  );
+  const person = useAppSelector((state) => selectWorkloads(state).get(id));
   return (
     <Screen title={name} back mode="list">
       <FlashList
-        data={tasks}
-        keyExtractor={(task) => task.id}
-        renderItem={({ item, index }) => (
-          <GroupCell index={index} count={tasks.length}>
-            <TaskListRow task={item} />
-          </GroupCell>
+        data={person ? rowsOf(person) : []}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item: { task, level, index, count } }) => (
+          <>
+            {index === 0 && (
+              <Text
+                role="heading"
+                variant="section"
+                color={level === 'fine' ? 'textMuted' : LEVEL_LOOKS[level].color}
+                style={styles.caption}
+              >
+                {t(`timeline.levels.${level}`)}
+              </Text>
+            )}
+            <GroupCell index={index} count={count}>
+              <TaskListRow task={task} />
+            </GroupCell>
+          </>
         )}
-        ListHeaderComponent={workload && summary}
+        ListHeaderComponent={person && <Summary person={person} />}
         ListEmptyComponent={<EmptyState title={t('timeline.noTasks')} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
@@ -58,6 +67,31 @@ export function MemberScreen(): ReactNode {
   );
 }
 
+function Summary({ person }: { person: Workload }): ReactNode {
+  const t = useT();
+  const { userId } = person.member;
+  return (
+    <View style={styles.summary}>
+      <Totals people={[person]} userId={userId} />
+      <Card>
+        <Text role="heading" variant="section" color="textMuted">
+          {t('timeline.loggedThisWeek')}
+        </Text>
+        <HoursChart userId={userId} />
+        <View style={styles.rest}>
+          <Text role="heading" variant="section" color="textMuted">
+            {t('timeline.restOfWeek')}
+          </Text>
+          <WeekMeter person={person} />
+          <CurrentTask userId={userId} />
+        </View>
+      </Card>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  summary: { gap: spacing.md, paddingTop: spacing.sm },
+  rest: { paddingTop: spacing.xs },
+  caption: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
 });

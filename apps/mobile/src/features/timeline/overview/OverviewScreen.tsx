@@ -1,101 +1,142 @@
-import { FlashList } from '@shopify/flash-list';
+import { type Workload } from '@baton/domain';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/layout';
-import { compareProjects } from '@/components/task';
-import { Group, GroupCell, ListRow } from '@/components/ui';
-import { selectProjects, selectRisks, selectWorkloads, useAppSelector } from '@/data';
-import { useT } from '@/i18n';
+import { compareProjects, useProjectName } from '@/components/task';
+import { Button, Group, ListRow } from '@/components/ui';
+import { selectProjects, selectWorkloads, useAppSelector } from '@/data';
+import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { openTasksIn, tasksCounted } from '../counts';
+import { countOf, countsByProject } from '../counts';
 import { openCounted } from '../links';
 import { peopleIn } from '../people';
 import { TimelineFrame } from '../TimelineFrame';
+import { useFrameWidth } from '../useFrameWidth';
 import { Figure, FigureHeadings } from './figures';
-import { PersonFigures } from './PersonFigures';
+import { PERSON_COLUMNS, PersonFigures } from './PersonFigures';
 import { Totals } from './Totals';
 
+/** More would push the blind spots and the projects out of reach. */
+const MOST_PEOPLE = 8;
+const PROJECT_COLUMNS = ['open', 'atRisk'] as const;
+
+interface SectionProps {
+  people: Workload[];
+}
+
 export function OverviewScreen(): ReactNode {
-  const t = useT();
+  const { isWide } = useFrameWidth();
   const paddingBottom = useBottomInset(true);
   const people = peopleIn(useAppSelector(selectWorkloads));
-  const columns = [t('timeline.counts.open'), t('timeline.counts.overdue'), t('timeline.hours')];
   return (
     <TimelineFrame view="/overview">
-      <FlashList
-        data={people}
-        keyExtractor={({ member }) => member.userId}
-        renderItem={({ item, index }) => (
-          <GroupCell index={index} count={people.length}>
-            <PersonFigures person={item} />
-          </GroupCell>
-        )}
-        ListHeaderComponent={
-          <>
-            <Totals />
-            <FigureHeadings caption={t('timeline.people')} columns={columns} />
-          </>
-        }
-        ListFooterComponent={<BlindSpotsAndProjects />}
+      <ScrollView
         showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom }}
-      />
+        contentContainerStyle={[styles.sections, styles.page, { paddingBottom }]}
+      >
+        <Totals people={people} />
+        <View style={[styles.sections, isWide && styles.columns]}>
+          <View style={isWide && styles.mainColumn}>
+            <People people={people} />
+          </View>
+          <View style={[styles.sections, isWide && styles.sideColumn]}>
+            <BlindSpots people={people} />
+            <Projects people={people} />
+          </View>
+        </View>
+      </ScrollView>
     </TimelineFrame>
   );
 }
 
-const PROJECT_COLUMNS = ['open', 'atRisk'] as const;
-
-function BlindSpotsAndProjects(): ReactNode {
+function People({ people }: SectionProps): ReactNode {
   const t = useT();
-  const risks = useAppSelector(selectRisks);
-  const tasks = openTasksIn(useAppSelector(selectWorkloads));
-  const projects = [...useAppSelector(selectProjects).values()]
-    .sort(compareProjects)
-    .map((project) => ({
-      project,
-      open: tasks.filter(({ projectId }) => projectId === project.id),
-    }))
-    .filter(({ project, open }) => !project.archived || open.length > 0);
   return (
     <>
-      <FigureHeadings caption={t('timeline.blindSpots')} />
-      <Group>
-        {(['noEstimate', 'noDeadline'] as const).map((kind) => (
-          <ListRow
-            key={kind}
-            label={t(`timeline.counts.${kind}`)}
-            value={String(tasksCounted(kind, tasks, risks).length)}
-            onPress={() => openCounted(kind)}
-          />
-        ))}
-      </Group>
-      <FigureHeadings
-        caption={t('timeline.projects')}
-        columns={PROJECT_COLUMNS.map((kind) => t(`timeline.counts.${kind}`))}
-      />
-      <Group>
-        {projects.map(({ project, open }) => (
-          <ListRow
-            key={project.id}
-            label={project.name}
-            onPress={() => router.push(`/project/${project.id}`)}
-            trailing={PROJECT_COLUMNS.map((kind) => (
-              <Figure
-                key={kind}
-                owner={project.name}
-                label={t(`timeline.counts.${kind}`)}
-                value={tasksCounted(kind, open, risks).length}
-                isWarning={kind === 'atRisk'}
-                onPress={() => openCounted(kind, { projectId: project.id })}
-              />
-            ))}
-          />
-        ))}
-      </Group>
+      <FigureHeadings caption={t('timeline.people')} columns={PERSON_COLUMNS} />
+      <View role="list" aria-label={t('timeline.people')}>
+        <Group>
+          {people.slice(0, MOST_PEOPLE).map((person) => (
+            <PersonFigures key={person.member.userId} person={person} />
+          ))}
+        </Group>
+      </View>
+      {people.length > MOST_PEOPLE && (
+        <Button
+          label={`${t('timeline.everyone')} (${people.length})`}
+          variant="secondary"
+          compact
+          style={styles.everyone}
+          onPress={() => router.push('/people')}
+        />
+      )}
     </>
   );
 }
+
+function BlindSpots({ people }: SectionProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <Group caption={t('timeline.blindSpots')}>
+      {(['noEstimate', 'noDeadline'] as const).map((kind) => (
+        <ListRow
+          key={kind}
+          label={t(`timeline.counts.${kind}`)}
+          value={format.number(countOf(people, kind))}
+          onPress={() => openCounted(kind)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+function Projects({ people }: SectionProps): ReactNode {
+  const t = useT();
+  const nameOf = useProjectName();
+  const counts = {
+    open: countsByProject(people, 'open'),
+    atRisk: countsByProject(people, 'atRisk'),
+  };
+  const projects = [...useAppSelector(selectProjects).values()]
+    .filter(({ id, archived }) => !archived || counts.open.has(id))
+    .sort(compareProjects);
+  return (
+    <View>
+      <FigureHeadings caption={t('timeline.projects')} columns={PROJECT_COLUMNS} />
+      <View role="list" aria-label={t('timeline.projects')}>
+        <Group>
+          {projects.map(({ id }) => (
+            <View key={id} role="listitem">
+              <ListRow
+                label={nameOf(id)}
+                onPress={() => router.push(`/project/${id}`)}
+                trailing={PROJECT_COLUMNS.map((kind) => (
+                  <Figure
+                    key={kind}
+                    owner={nameOf(id)}
+                    column={kind}
+                    value={counts[kind].get(id) ?? 0}
+                    onPress={() => openCounted(kind, { projectId: id })}
+                  />
+                ))}
+              />
+            </View>
+          ))}
+        </Group>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingTop: spacing.sm },
+  sections: { gap: spacing.lg },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  mainColumn: { flex: 3 },
+  sideColumn: { flex: 2 },
+  everyone: { marginTop: spacing.sm },
+});

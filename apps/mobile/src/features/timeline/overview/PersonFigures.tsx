@@ -1,61 +1,52 @@
+import { type Workload } from '@baton/domain';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Tappable, Text } from '@/components/ui';
-import { useAppSelector } from '@/data';
-import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { tasksCounted } from '../counts';
-import { CurrentTask } from '../CurrentTask';
-import { openCounted, openHours, openMember } from '../links';
-import { type Person } from '../people';
+import { openCounted, openHours } from '../links';
+import { NAME_INDENT, PersonLink } from '../PersonLink';
+import { useFrameWidth } from '../useFrameWidth';
 import { Figure } from './figures';
-import { entriesOf, selectWeekEntries, totalMinutesOf } from './weekEntries';
+import { totalMinutesOf, useLoggedWeek } from './useLoggedWeek';
 import { WeekMeter } from './WeekMeter';
 
-export function PersonFigures({ person: { member, tasks, risks } }: { person: Person }): ReactNode {
-  const t = useT();
-  const format = useFormat();
-  const { userId, displayName } = member;
-  const minutes = totalMinutesOf(entriesOf(useAppSelector(selectWeekEntries), userId));
+export const PERSON_COLUMNS = ['open', 'overdue', 'hours'] as const;
+
+export function PersonFigures({ person }: { person: Workload }): ReactNode {
+  const { userId, displayName } = person.member;
+  const { isNarrow } = useFrameWidth();
+  const { entries } = useLoggedWeek(userId);
   return (
-    <View style={styles.row}>
+    <View role="listitem" style={styles.row}>
       <View style={styles.line}>
-        <Tappable onPress={() => openMember(userId)} style={[styles.line, styles.person]}>
-          <Avatar name={displayName} id={userId} />
-          <View style={styles.name}>
-            <Text variant="label" numberOfLines={1}>
-              {displayName}
-            </Text>
-            <CurrentTask userId={userId} />
-          </View>
-        </Tappable>
+        <PersonLink member={person.member} />
         {(['open', 'overdue'] as const).map((kind) => (
           <Figure
             key={kind}
             owner={displayName}
-            label={t(`timeline.counts.${kind}`)}
-            value={tasksCounted(kind, tasks, risks).length}
-            isWarning={kind === 'overdue'}
+            column={kind}
+            value={tasksCounted(person, kind).length}
             onPress={() => openCounted(kind, { userId })}
           />
         ))}
         <Figure
           owner={displayName}
-          label={t('timeline.hours')}
-          value={minutes && format.number(minutes / 60)}
+          column="hours"
+          value={totalMinutesOf(entries) / 60}
           onPress={() => openHours(userId)}
         />
       </View>
-      <WeekMeter userId={userId} />
+      <View style={!isNarrow && styles.underName}>
+        <WeekMeter person={person} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.md, paddingTop: spacing.xs },
+  row: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  underName: { paddingLeft: NAME_INDENT },
   line: { flexDirection: 'row', alignItems: 'center' },
-  person: { flex: 1, gap: spacing.sm },
-  name: { flex: 1 },
 });

@@ -1,15 +1,16 @@
+import { type Workload } from '@baton/domain';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/ui';
-import { selectRisks, selectWorkloads, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
-import { openTasksIn, tasksCounted } from '../counts';
+import { countOf } from '../counts';
 import { openCounted, openHours } from '../links';
+import { useFrameWidth } from '../useFrameWidth';
 import { useHoursText } from '../useHoursText';
-import { entriesOf, selectWeekEntries, totalMinutesOf } from './weekEntries';
+import { totalMinutesOf, useLoggedWeek } from './useLoggedWeek';
 
 const TOTALS = [
   { kind: 'open', id: 'open' },
@@ -18,18 +19,15 @@ const TOTALS = [
 ] as const;
 
 /** The company's four figures, or one member's. */
-export function Totals({ userId }: { userId?: string }): ReactNode {
+export function Totals({ people, userId }: { people: Workload[]; userId?: string }): ReactNode {
   const t = useT();
   const hoursText = useHoursText();
-  const risks = useAppSelector(selectRisks);
-  const scope = userId ? { userId } : {};
-  const tasks = openTasksIn(useAppSelector(selectWorkloads), scope);
-  const entries = entriesOf(useAppSelector(selectWeekEntries), userId);
+  const { entries } = useLoggedWeek(userId);
   const owner = userId ? 'member' : 'total';
   return (
     <View style={styles.tiles}>
       {TOTALS.map(({ kind, id }) => {
-        const count = tasksCounted(kind, tasks, risks).length;
+        const count = countOf(people, kind);
         return (
           <Tile
             key={kind}
@@ -37,7 +35,7 @@ export function Totals({ userId }: { userId?: string }): ReactNode {
             value={String(count)}
             isAlarming={kind !== 'open' && count > 0}
             testID={`${owner}-${id}`}
-            onPress={() => openCounted(kind, scope)}
+            onPress={() => openCounted(kind, { userId })}
           />
         );
       })}
@@ -61,8 +59,12 @@ interface TileProps {
 
 function Tile({ label, value, isAlarming, testID, onPress }: TileProps): ReactNode {
   const { colors } = useTheme();
+  const { isNarrow } = useFrameWidth();
   return (
-    <Tappable onPress={onPress} style={[styles.tile, { backgroundColor: colors.card }]}>
+    <Tappable
+      onPress={onPress}
+      style={[styles.tile, isNarrow && styles.half, { backgroundColor: colors.card }]}
+    >
       <Text variant="title" color={isAlarming ? 'danger' : 'text'} tabular testID={testID}>
         {value}
       </Text>
@@ -75,5 +77,12 @@ function Tile({ label, value, isAlarming, testID, onPress }: TileProps): ReactNo
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, padding: spacing.md, borderRadius: radii.list },
+  tile: {
+    flexGrow: 1,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.list,
+  },
+  half: { flexBasis: '40%' },
 });

@@ -2,60 +2,69 @@ import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/ui';
-import { useT } from '@/i18n';
+import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
-const COLUMN_WIDTH = 52;
+/** Each is as wide as its longest heading in any language. */
+const COLUMNS = {
+  open: { label: 'timeline.counts.open', width: 44, color: 'text' },
+  overdue: { label: 'timeline.counts.overdue', width: 68, color: 'danger' },
+  atRisk: { label: 'timeline.counts.atRisk', width: 76, color: 'danger' },
+  hours: { label: 'timeline.hours', width: 52, color: 'text' },
+} as const;
+
+type Column = keyof typeof COLUMNS;
 
 interface FigureProps {
-  /** Whose figure it is and what it counts, for screen readers. */
+  /** Whose figure it is, for screen readers. */
   owner: string;
-  label: string;
-  value: number | string;
-  isWarning?: boolean;
+  column: Column;
+  value: number;
   onPress: () => void;
 }
 
-export function Figure({ owner, label, value, isWarning, onPress }: FigureProps): ReactNode {
+export function Figure({ owner, column, value, onPress }: FigureProps): ReactNode {
   const t = useT();
-  const nonZeroColor = isWarning ? 'danger' : 'text';
+  const figure = useFormat().number(value);
+  const { label, width, color } = COLUMNS[column];
   return (
     <Tappable
-      aria-label={t('timeline.countOf', { owner, label, value })}
+      aria-label={t('timeline.countOf', { owner, label: t(label), value: figure })}
       onPress={onPress}
-      style={styles.column}
+      style={[styles.figure, { minWidth: width }]}
     >
-      <Text variant="label" color={value === 0 ? 'textMuted' : nonZeroColor} tabular centered>
-        {value}
+      <Text variant="label" color={value === 0 ? 'textMuted' : color} tabular>
+        {figure}
       </Text>
     </Tappable>
   );
 }
 
+interface HeadingsProps {
+  caption?: string;
+  columns?: readonly Column[];
+}
+
 /** A caption with the names of the Figure columns under it. */
-export function FigureHeadings({
-  caption,
-  columns = [],
-}: {
-  caption: string;
-  columns?: string[];
-}): ReactNode {
+export function FigureHeadings({ caption, columns = [] }: HeadingsProps): ReactNode {
+  const t = useT();
   return (
     <View style={styles.headings}>
-      <Text role="heading" variant="section" color="textMuted" style={styles.caption}>
-        {caption}
-      </Text>
+      {caption && (
+        <Text role="heading" variant="section" color="textMuted" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
       {columns.map((column) => (
         <Text
           key={column}
           aria-hidden
           variant="caption"
           color="textMuted"
-          centered
           maxFontSizeMultiplier={1}
-          style={styles.column}
+          style={[styles.heading, { minWidth: COLUMNS[column].width }]}
         >
-          {column}
+          {t(COLUMNS[column].label)}
         </Text>
       ))}
     </View>
@@ -63,14 +72,15 @@ export function FigureHeadings({
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: COLUMN_WIDTH, justifyContent: 'center' },
+  figure: { alignItems: 'flex-end', justifyContent: 'center' },
   headings: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.lg,
+    justifyContent: 'flex-end',
     paddingBottom: spacing.sm,
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
   caption: { flex: 1 },
+  heading: { textAlign: 'right' },
 });

@@ -1,8 +1,9 @@
 import { LIMITS } from '@baton/domain';
 import { type ReactNode } from 'react';
 
-import { Button, Notice, TextField, useToast } from '@/components/ui';
-import { newId, queueWrite, useAppDispatch, useDraft } from '@/data';
+import { Composer } from '@/components/task';
+import { Card, Text, useToast } from '@/components/ui';
+import { newId, queueWrite, useAppDispatch } from '@/data';
 import { useT } from '@/i18n';
 
 /** What is left to someone who may not edit the task. */
@@ -10,24 +11,22 @@ export function CommentBox({ taskId }: { taskId: string }): ReactNode {
   const t = useT();
   const toast = useToast();
   const dispatch = useAppDispatch();
-  const [text, setText] = useDraft(`comment/${taskId}`);
-  const body = text.trim();
-  const send = (): void => {
+  const send = (body: string): void => {
     dispatch(queueWrite({ type: 'comment.add', taskId, comment: { id: dispatch(newId()), body } }));
-    setText('');
     toast({ message: t('timeline.fixes.commented') });
   };
   return (
-    <>
-      <Notice message={t('timeline.fixes.readOnly')} />
-      <TextField
-        label={t('timeline.fixes.comment')}
-        multiline
+    <Card>
+      <Text variant="detail" color="textMuted">
+        {t('timeline.fixes.readOnly')}
+      </Text>
+      <Composer
+        draftKey={`comment/${taskId}`}
+        label={t('task.comments.add')}
+        sendLabel={t('task.comments.send')}
         maxLength={LIMITS.comment}
-        value={text}
-        onChangeText={setText}
+        onSend={send}
       />
-      <Button label={t('common.send')} variant="secondary" disabled={!body} onPress={send} />
-    </>
+    </Card>
   );
 }

@@ -1,5 +1,4 @@
-import { type Risks, type Task } from '@baton/domain';
-import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import { type Workload } from '@baton/domain';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,34 +7,39 @@ import { Button, Card, Glyph, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 
-import { tasksCounted } from '../counts';
+import { countOf } from '../counts';
+import { LEVEL_LOOKS } from '../levelLooks';
+import { type Scope } from '../people';
 import { RiskCounts } from '../RiskCounts';
 
 interface Props {
-  tasks: Task[];
-  risks: Risks;
-  onReview?: () => void;
+  people: readonly Workload[];
+  scope: Scope;
+  onReview: () => void;
 }
 
-export function RiskBanner({ tasks, risks, onReview }: Props): ReactNode {
+export function RiskBanner({ people, scope, onReview }: Props): ReactNode {
   const t = useT();
-  const atRisk = tasksCounted('atRisk', tasks, risks).length;
-  const tight = tasksCounted('tight', tasks, risks).length;
-  if (atRisk + tight === 0) {
+  const atRisk = countOf(people, 'atRisk');
+  if (atRisk + countOf(people, 'tight') === 0) {
+    const hasDeadlines = countOf(people, 'open') > countOf(people, 'noDeadline');
     return (
-      <Card style={styles.banner}>
+      <Card style={[styles.banner, styles.calm]}>
         <Glyph icon={IconCircleCheck} color="success" />
-        <Text variant="chip">{t('timeline.allClear')}</Text>
+        <Text variant="chip" style={styles.message}>
+          {t(hasDeadlines ? 'timeline.allClear' : 'timeline.noOpenTasks')}
+        </Text>
       </Card>
     );
   }
+  const { icon, color } = LEVEL_LOOKS[atRisk > 0 ? 'overloaded' : 'tight'];
   return (
     <Card style={styles.banner}>
-      <Glyph icon={IconAlertTriangle} color={atRisk > 0 ? 'danger' : 'warning'} />
-      <View style={styles.counts}>
-        <RiskCounts atRisk={atRisk} tight={tight} />
+      <Glyph icon={icon} color={color} />
+      <View style={styles.message}>
+        <RiskCounts people={people} kinds={['atRisk', 'tight']} scope={scope} />
       </View>
-      {onReview && <Button label={t('timeline.review.start')} compact onPress={onReview} />}
+      <Button label={t('timeline.review.start')} compact onPress={onReview} />
     </Card>
   );
 }
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
   },
-  counts: { flex: 1 },
+  calm: { paddingRight: spacing.lg },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

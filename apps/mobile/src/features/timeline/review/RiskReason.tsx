@@ -1,38 +1,44 @@
-import { isAtRisk, type Risk, type Task, tasksInLoad } from '@baton/domain';
+import { estimatedMinutesOf, spareMinutesOf, tasksInLoad } from '@baton/domain';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDueLabel, useMemberName, useRiskSentence } from '@/components/task';
+import {
+  PriorityMarks,
+  useDueLabel,
+  useMemberName,
+  useProjectName,
+  useRiskSentence,
+} from '@/components/task';
 import { Card, Text } from '@/components/ui';
-import { selectProjects, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
-import { radii, spacing, useTheme } from '@/theme';
+import { type ColorName, radii, spacing, useTheme } from '@/theme';
 
-const MOST_COMPETITORS = 4;
+import { LEVEL_LOOKS } from '../levelLooks';
+import { type FlaggedTask } from './useFlaggedTask';
 
-interface Props {
-  task: Task;
-  risk: Risk;
-}
+const MOST_COMPETITORS = 3;
 
-export function RiskReason({ task, risk }: Props): ReactNode {
+export function RiskReason({ task, risk }: FlaggedTask): ReactNode {
   const name = useMemberName()(task.assigneeId);
   const due = useDueLabel()(task);
-  const project = useAppSelector(selectProjects).get(task.projectId);
+  const project = useProjectName()(task.projectId);
   const sentence = useRiskSentence(task, risk);
   return (
     <Card>
       <View>
-        <Text variant="heading">{task.title}</Text>
+        <Text variant="heading">
+          <PriorityMarks priority={task.priority} />
+          {task.title}
+        </Text>
         <Text variant="detail" color="textMuted">
-          {[name, due?.text, project?.name].filter(Boolean).join(' · ')}
+          {[name, due?.text, project].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Text>{sentence}</Text>
       {risk.level !== 'overdue' && (
         <>
           <LoadBar task={task} risk={risk} />
-          <Competitors task={task} risk={risk} />
+          <LoadLegend task={task} risk={risk} />
         </>
       )}
     </Card>
@@ -40,17 +46,14 @@ export function RiskReason({ task, risk }: Props): ReactNode {
 }
 
 /** The other tasks, then this one, then whatever does not fit. */
-function LoadBar({ task, risk }: Props): ReactNode {
+function LoadBar({ task, risk }: FlaggedTask): ReactNode {
   const { colors } = useTheme();
   const { loadMinutes, capacityMinutes } = risk;
   const others = Math.min(capacityMinutes, loadMinutes - (task.estimateMinutes ?? 0));
   const parts = [
     { color: colors.outline, minutes: others },
     { color: colors.accent, minutes: capacityMinutes - others },
-    {
-      color: isAtRisk(risk) ? colors.danger : colors.warning,
-      minutes: loadMinutes - capacityMinutes,
-    },
+    { color: colors[LEVEL_LOOKS[risk.level].color], minutes: -spareMinutesOf(risk) },
   ];
   return (
     <View aria-hidden style={styles.bar}>
@@ -63,48 +66,70 @@ function LoadBar({ task, risk }: Props): ReactNode {
   );
 }
 
-function Competitors({ task, risk }: Props): ReactNode {
+/** The biggest competing tasks, this one, and the excess, in the bar's colours. */
+function LoadLegend({ task, risk }: FlaggedTask): ReactNode {
   const t = useT();
-  const format = useFormat();
   const load = tasksInLoad(risk);
   const unestimated = load.filter(({ estimateMinutes }) => estimateMinutes === null).length;
   const others = load
     .filter(({ id }) => id !== task.id)
     .sort((a, b) => (b.estimateMinutes ?? 0) - (a.estimateMinutes ?? 0));
-  const listed = [
-    { ...task, title: t('timeline.why.thisTask') },
-    ...others.slice(0, MOST_COMPETITORS),
-  ];
-  const notes = [
-    others.length > MOST_COMPETITORS &&
-      t('timeline.more', { count: others.length - MOST_COMPETITORS }),
-    unestimated > 0 && t('timeline.why.unestimated', { count: unestimated }),
-  ].filter(Boolean);
+  const unlisted = others.slice(MOST_COMPETITORS);
   return (
-    <View>
-      {listed.map(({ id, title, estimateMinutes }) => (
-        <View key={id} style={styles.competitor}>
-          <Text variant="detail" color="textMuted" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="detail" color="textMuted" tabular>
-            {estimateMinutes === null
-              ? t('taskFields.noEstimate')
-              : format.duration(estimateMinutes)}
-          </Text>
-        </View>
+    <View style={styles.legend}>
+      {others.slice(0, MOST_COMPETITORS).map(({ id, title, estimateMinutes }) => (
+        <LegendLine key={id} dot="outline" label={title} minutes={estimateMinutes} />
       ))}
-      {notes.length > 0 && (
+      {unlisted.length > 0 && (
+        <LegendLine
+          dot="outline"
+          label={t('timeline.more', { count: unlisted.length })}
+          minutes={estimatedMinutesOf(unlisted) || null}
+        />
+      )}
+      <LegendLine dot="accent" label={t('timeline.why.thisTask')} minutes={task.estimateMinutes} />
+      <LegendLine
+        dot={LEVEL_LOOKS[risk.level].color}
+        label={t('timeline.why.over')}
+        minutes={-spareMinutesOf(risk)}
+      />
+      {unestimated > 0 && (
         <Text variant="detail" color="textMuted">
-          {notes.join(' · ')}
+          {t('timeline.why.unestimated', { count: unestimated })}
         </Text>
       )}
     </View>
   );
 }
 
+interface LegendLineProps {
+  dot: ColorName;
+  label: string;
+  minutes: number | null;
+}
+
+function LegendLine({ dot, label, minutes }: LegendLineProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const color = dot === 'outline' ? 'textMuted' : dot;
+  return (
+    <View accessible style={styles.line}>
+      <View style={[styles.dot, { backgroundColor: colors[dot] }]} />
+      <Text variant="detail" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="detail" color={color} tabular>
+        {minutes === null ? t('taskFields.noEstimate') : format.duration(minutes)}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: { height: 12, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radii.pill },
-  competitor: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
+  legend: { gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+  label: { flex: 1 },
 });

@@ -1,0 +1,97 @@
+import { type Workload } from '@baton/domain';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useBottomInset } from '@/components/layout';
+import { selectTimeZone, useAppSelector } from '@/data';
+import { useT } from '@/i18n';
+import { radii, spacing, useTheme } from '@/theme';
+
+import { type Filters } from '../people';
+import { useFrameWidth } from '../useFrameWidth';
+import { DayHeader, DayShading } from './DayColumns';
+import { type Bar, type Grid, type Range } from './layout';
+import { MemberLanes } from './MemberLanes';
+
+const SWIPE_STARTS_AT = 24;
+const SWIPE_TURNS_AT = 60;
+const NAME_COLUMN = 250;
+/** Rows are tall, and each one kept ready off the screen is redrawn when the range changes. */
+const DRAW_DISTANCE = 100;
+
+interface Props {
+  people: Workload[];
+  filters: Filters;
+  range: Range;
+  onStep: (direction: 1 | -1) => void;
+  onPressBar: (bar: Bar) => void;
+}
+
+/** The days, pinned, over a row for each person. A wide screen has the names in a column. */
+export function Chart({ people, filters, range, onStep, onPressBar }: Props): ReactNode {
+  const t = useT();
+  const { colors } = useTheme();
+  const { width, isWide } = useFrameWidth();
+  const paddingBottom = useBottomInset(true);
+  const timeZone = useAppSelector(selectTimeZone);
+  const nameWidth = isWide ? NAME_COLUMN : 0;
+  const dayWidth = (width - 2 * spacing.md - nameWidth) / range.dayCount;
+  const grid: Grid = { ...range, dayWidth, timeZone };
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_STARTS_AT, SWIPE_STARTS_AT])
+    .failOffsetY([-SWIPE_STARTS_AT, SWIPE_STARTS_AT])
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) >= SWIPE_TURNS_AT) onStep(translationX < 0 ? 1 : -1);
+    });
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View style={[styles.card, { backgroundColor: colors.card }]}>
+        <View style={[styles.shading, { left: spacing.md + nameWidth }]}>
+          <DayShading grid={grid} />
+        </View>
+        <View style={{ paddingLeft: nameWidth }}>
+          <DayHeader grid={grid} />
+        </View>
+        <View
+          role="list"
+          aria-label={t('timeline.people')}
+          style={[styles.rows, { borderColor: colors.separator }]}
+        >
+          <FlashList
+            data={people}
+            keyExtractor={({ member }) => member.userId}
+            renderItem={({ item }) => (
+              <MemberLanes
+                person={item}
+                filters={filters}
+                grid={grid}
+                nameWidth={nameWidth}
+                onPressBar={onPressBar}
+              />
+            )}
+            drawDistance={DRAW_DISTANCE}
+            showsVerticalScrollIndicator={false}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingBottom }}
+          />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  shading: { position: 'absolute', top: spacing.sm, bottom: 0 },
+  rows: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
+});
