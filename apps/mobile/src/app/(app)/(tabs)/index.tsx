@@ -1,1 +1,8 @@
-export { TodayScreen as default } from '@/features/today/TodayScreen';
+import { type ReactNode } from 'react';
+
+import { RecoveryPrompt } from '@/features/settings/RecoveryPrompt';
+import { TodayScreen } from '@/features/today/TodayScreen';
+
+export default function Today(): ReactNode {
+  return <TodayScreen footer={<RecoveryPrompt />} />;
+}
