@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS, type Session, type SignIn, toInstant } from '@baton/domain';
 
 import { type ServerContext } from '../../context';
+import { prepare } from '../../db/prepare';
 import { requireUser, upsertRecord } from '../../db/records';
 import { type Transaction } from '../../db/transaction';
 import { type Caller } from '../../http/api';
@@ -12,35 +13,47 @@ import { hashSecret } from './secrets';
 /** A session ends after this long without use. */
 const SESSION_IDLE_MS = 30 * DAY_MS;
 
-export async function authenticate(context: ServerContext, token: unknown): Promise<Caller> {
-  if (typeof token !== 'string') throw new Refusal('unauthenticated');
-  const now = context.clock();
-  const tokenHash = hashSecret(token);
-  const session = await context.db
+const findSession = prepare<{ tokenHash: string; now: string }>()((db, slot) =>
+  db
     .selectFrom('sessions')
     .innerJoin('devices', 'devices.id', 'sessions.deviceId')
     .innerJoin('users', 'users.id', 'devices.userId')
     .select(['userId', 'deviceId', 'timeZone', 'expiresAt'])
+    .where('tokenHash', '=', slot('tokenHash'))
+    .where('expiresAt', '>', slot('now')),
+);
+
+async function renewSession(
+  { db, now }: Transaction,
+  tokenHash: string,
+  deviceId: string,
+): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ expiresAt: toInstant(now + SESSION_IDLE_MS) })
     .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', toInstant(now))
-    .executeTakeFirst();
+    .execute();
+  await db
+    .updateTable('devices')
+    .set({ lastSeenAt: toInstant(now) })
+    .where('id', '=', deviceId)
+    .execute();
+}
+
+export async function authenticate(context: ServerContext, token: unknown): Promise<Caller> {
+  if (typeof token !== 'string') throw new Refusal('unauthenticated');
+  const now = context.clock();
+  const tokenHash = hashSecret(token);
+  const [session] = await findSession(context.db, { tokenHash, now: toInstant(now) });
   if (!session) throw new Refusal('unauthenticated');
 
   const { expiresAt, ...caller } = session;
   // Renewed at most daily, so that reads seldom write.
   if (Date.parse(expiresAt) < now + SESSION_IDLE_MS - DAY_MS) {
-    await context.commit(async ({ db }) => {
-      await db
-        .updateTable('sessions')
-        .set({ expiresAt: toInstant(now + SESSION_IDLE_MS) })
-        .where('tokenHash', '=', tokenHash)
-        .execute();
-      await db
-        .updateTable('devices')
-        .set({ lastSeenAt: toInstant(now) })
-        .where('id', '=', caller.deviceId)
-        .execute();
-    });
+    await context
+      .commit((transaction) => renewSession(transaction, tokenHash, caller.deviceId))
+      // A full disk must not stop people reading. The next request tries again.
+      .catch(() => undefined);
   }
   return caller;
 }
