@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useFormat, useT } from '@/i18n';
@@ -35,6 +35,7 @@ export function TextField({
   ...rest
 }: Props): ReactNode {
   const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   const t = useT();
   const format = useFormat();
   const max = limit ?? rest.maxLength ?? Infinity;
@@ -51,6 +52,7 @@ export function TextField({
         style={[
           styles.box,
           { backgroundColor: colors[ground], borderColor: error ? colors.danger : 'transparent' },
+          isFocused && { outlineColor: colors[error ? 'danger' : 'text'], ...styles.focused },
         ]}
       >
         <TextInput
@@ -60,6 +62,14 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={scheme}
           {...rest}
+          onFocus={(event) => {
+            setIsFocused(true);
+            rest.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            rest.onBlur?.(event);
+          }}
           style={[styles.input, rest.multiline && styles.multiline, { color: colors.text }, style]}
         />
         {trailing}
@@ -88,7 +98,11 @@ const styles = StyleSheet.create({
   aside: { paddingHorizontal: spacing.xs },
   count: { textAlign: 'right' },
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radii.list },
+  // The ring goes round the whole box, since a browser's own would leave out the trailing button.
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
   input: {
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     ...typography.body,
     flex: 1,
     minWidth: 0,

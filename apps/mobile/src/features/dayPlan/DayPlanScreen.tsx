@@ -1,4 +1,5 @@
 import { dayPlanIdOf, type DayPlanItem } from '@baton/domain';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import { type ReactNode, useState } from 'react';
 
@@ -37,7 +38,7 @@ export function DayPlanScreen(): ReactNode {
     <Screen title={t('dayPlan.title')} back mode="list">
       {saved && !isReplanning ? (
         <PlanList items={saved.items}>
-          <Notice tone="success" message={t('dayPlan.confirmed')} />
+          <Notice tone="success" icon={IconCheck} message={t('dayPlan.confirmed')} />
           <Button
             variant="secondary"
             label={t('dayPlan.planAgain')}
@@ -57,10 +58,15 @@ interface DraftProps {
   onConfirm: (items: DayPlanItem[]) => void;
 }
 
+function orderOf(items: DayPlanItem[] = []): string {
+  return items.map(({ taskId }) => taskId).join();
+}
+
 function Draft({ companyId, date, onConfirm }: DraftProps): ReactNode {
   const t = useT();
   const timeZone = useAppSelector(selectTimeZone);
   const [variant, setVariant] = useState(0);
+  const [rejectedOrder, setRejectedOrder] = useState<string | null>(null);
   const [reordered, setReordered] = useState<DayPlanItem[] | null>(null);
   const { currentData, error, isFetching, refetch } = useDraftPlanQuery({
     companyId,
@@ -71,6 +77,7 @@ function Draft({ companyId, date, onConfirm }: DraftProps): ReactNode {
   const items = reordered ?? currentData?.items;
 
   function regenerate(): void {
+    setRejectedOrder(orderOf(currentData?.items));
     setReordered(null);
     setVariant(variant + 1);
   }
@@ -88,6 +95,9 @@ function Draft({ companyId, date, onConfirm }: DraftProps): ReactNode {
     return <EmptyState title={t('dayPlan.empty')} message={t('dayPlan.emptyHint')} />;
   return (
     <PlanList items={items} onReorder={setReordered}>
+      {!reordered && orderOf(items) === rejectedOrder && (
+        <Notice message={t('dayPlan.sameOrder')} />
+      )}
       <Button label={t('dayPlan.confirm')} onPress={() => onConfirm(items)} />
       <Button variant="plain" label={t('dayPlan.regenerate')} onPress={regenerate} />
     </PlanList>

@@ -74,7 +74,11 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
         )}
         <ListRow
           testID={`plan-item-${index + 1}`}
-          leading={<Text color="textMuted">{index + 1}</Text>}
+          leading={
+            <Text color="textMuted" tabular>
+              {index + 1}
+            </Text>
+          }
           label={title}
           subtitle={details.filter(Boolean).join(' · ')}
           onPress={() => openTask(id)}

@@ -27,6 +27,7 @@ export function OnboardingScreen({ exits }: Props): ReactNode {
     <WelcomePage
       title={t(hasCompany ? 'identity.anotherCompany' : 'identity.welcome')}
       text={t('identity.onboardingText')}
+      fromTop
       actions={
         hasCompany ? <Button label={t('common.cancel')} variant="plain" onPress={goBack} /> : exits
       }

@@ -8,16 +8,18 @@ import { spacing } from '@/theme';
 interface Props {
   title: string;
   text?: string;
+  /** Keeps the top still when the content changes its height. */
+  fromTop?: boolean;
   children?: ReactNode;
   /** Buttons, within a thumb's reach at the bottom. */
   actions?: ReactNode;
 }
 
 /** The frame of every screen that comes before a company. */
-export function WelcomePage({ title, text, children, actions }: Props): ReactNode {
+export function WelcomePage({ title, text, fromTop, children, actions }: Props): ReactNode {
   return (
     <Screen>
-      <View style={styles.body}>
+      <View style={[styles.body, fromTop && styles.fromTop]}>
         <View style={styles.intro}>
           <Mark />
           <Text role="heading" variant="pageTitle" centered>
@@ -38,6 +40,7 @@ export function WelcomePage({ title, text, children, actions }: Props): ReactNod
 
 const styles = StyleSheet.create({
   body: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.xl },
+  fromTop: { justifyContent: 'flex-start', paddingTop: 2 * spacing.xxl },
   intro: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
   actions: { gap: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import {
   HOUR_MS,
   LONG_TIMER_HOURS,
+  MINUTE_MS,
   momentOf,
   type TimeEntry,
   toInstant,
@@ -8,7 +9,7 @@ import {
 } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
-import { Button, DateField, Group, Notice, Sheet, Text, TimeField } from '@/components/ui';
+import { Button, DateField, Group, ListRow, Notice, Sheet, Text, TimeField } from '@/components/ui';
 import {
   queueWrite,
   selectNow,
@@ -43,14 +44,15 @@ function EndSheet({ entry, onKeep }: { entry: TimeEntry; onKeep: () => void }): 
   const title = useAppSelector((state) => selectTasks(state).get(entry.taskId)?.title ?? '');
   const [end, setEnd] = useState(() => wallClockAt(now, timeZone));
   const endMoment = momentOf(end.day, end.time, timeZone);
-  const isInRange = endMoment >= Date.parse(entry.startedAt) && endMoment <= now;
+  const minutes = (endMoment - Date.parse(entry.startedAt)) / MINUTE_MS;
+  const isInRange = minutes >= 0 && endMoment <= now;
   const stop = (): void =>
     dispatch(queueWrite({ type: 'timer.stop', entryId: entry.id, endedAt: toInstant(endMoment) }));
 
   return (
     <Sheet visible title={t('longTimer.title')} onClose={onKeep}>
       <Text>{t('longTimer.message', { title, when: format.dateTime(entry.startedAt) })}</Text>
-      <Group>
+      <Group caption={t('longTimer.end')}>
         <DateField
           label={t('taskFields.date')}
           value={end.day}
@@ -61,6 +63,7 @@ function EndSheet({ entry, onKeep }: { entry: TimeEntry; onKeep: () => void }): 
           value={end.time}
           onChange={(time) => setEnd({ ...end, time })}
         />
+        {isInRange && <ListRow label={t('task.timer.total')} value={format.duration(minutes)} />}
       </Group>
       {!isInRange && <Notice tone="danger" message={t('longTimer.outOfRange')} />}
       <Button label={t('task.timer.stop')} disabled={!isInRange} onPress={stop} />

@@ -6,8 +6,14 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { goBack } from '@/components/layout';
 import { useMemberName } from '@/components/task';
 import { Button, Notice, Text, useConfirm, useToast } from '@/components/ui';
-import { queueWrite, selectMe, selectUnsentTaskIds, useAppDispatch, useAppSelector } from '@/data';
-import { selectRisks } from '@/data/risk';
+import {
+  queueWrite,
+  selectMe,
+  selectRiskOf,
+  selectUnsentTaskIds,
+  useAppDispatch,
+  useAppSelector,
+} from '@/data';
 import { useFormat, useT } from '@/i18n';
 
 import { Attachments } from './Attachments';
@@ -39,7 +45,7 @@ export function TaskDetail({ task }: { task: Task }): ReactNode {
   const dispatch = useAppDispatch();
   const canEdit = mayEditTask(useAppSelector(selectMe), task);
   const isUnsent = useAppSelector((state) => selectUnsentTaskIds(state).has(task.id));
-  const risk = useAppSelector(selectRisks).get(task.id);
+  const risk = useAppSelector((state) => selectRiskOf(state, task));
   useMarkSeen(task);
 
   const remove = async (): Promise<void> => {

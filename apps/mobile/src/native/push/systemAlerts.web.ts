@@ -3,8 +3,8 @@ import { type PushPermission, type SystemAlerts } from './types';
 const openListeners = new Set<(path: string) => void>();
 
 function currentPermission(): PushPermission {
-  // Safari on iPhone has no notifications outside an installed web app.
-  if (!('Notification' in window)) return 'denied';
+  // A page cannot make notifications in Safari on iPhone or in Android's browsers.
+  if (!('Notification' in window) || navigator.userAgent.includes('Android')) return 'denied';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 

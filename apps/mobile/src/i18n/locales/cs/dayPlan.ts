@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Pozdější termín',
     no_deadline: 'Bez termínu',
   },
+  sameOrder: 'Termíny a priority jiné pořadí neumožňují.',
 };

@@ -3,7 +3,7 @@ import { type Catalogue } from '../../catalogue';
 export const identity: Catalogue['identity'] = {
   headline: 'Řekněte to jednou.\nSprávný člověk to má.',
   pitch: 'Z jedné věty je úkol v kolegově přehledu Dnes, i s termínem a prioritou.',
-  exampleSentence: '„Petr pošle smlouvu s dodavatelem do pátku, urgentní“',
+  exampleSentence: '„Petr má poslat smlouvu s dodavatelem do pátku, urgentní“',
   exampleTitle: 'Poslat smlouvu s dodavatelem',
   exampleAssignee: 'Petr',
   exampleDue: 'Pátek',

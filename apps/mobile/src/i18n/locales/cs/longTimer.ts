@@ -5,4 +5,5 @@ export const longTimer: Catalogue['longTimer'] = {
   message: 'Stopky u úkolu „%{title}“ běží od %{when}. Nechte je běžet, nebo zadejte konec práce.',
   keep: 'Nechat běžet',
   outOfRange: 'Konec musí být mezi začátkem a současností.',
+  end: 'Konec práce',
 };

@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Später fällig',
     no_deadline: 'Keine Frist',
   },
+  sameOrder: 'Fristen und Prioritäten lassen keine andere Reihenfolge zu.',
 };

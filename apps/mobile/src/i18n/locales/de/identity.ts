@@ -4,7 +4,7 @@ export const identity: Catalogue['identity'] = {
   headline: 'Einmal gesagt.\nRichtig angekommen.',
   pitch: 'Aus einem Satz wird eine Aufgabe bei der richtigen Person, mit Frist und Priorität.',
   exampleSentence: '„Petr soll den Liefervertrag bis Freitag senden, dringend“',
-  exampleTitle: 'Liefervertrag senden',
+  exampleTitle: 'Den Liefervertrag senden',
   exampleAssignee: 'Petr',
   exampleDue: 'Freitag',
   examplePriority: 'Dringend',

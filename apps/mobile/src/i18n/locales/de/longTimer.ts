@@ -6,4 +6,5 @@ export const longTimer: Catalogue['longTimer'] = {
     'Der Timer für „%{title}“ läuft seit %{when}. Weiterlaufen lassen oder das Arbeitsende angeben.',
   keep: 'Weiterlaufen lassen',
   outOfRange: 'Das Ende muss zwischen dem Start und jetzt liegen.',
+  end: 'Ende der Arbeit',
 };

@@ -23,4 +23,5 @@ export const dayPlan = {
     due_later: 'Due later',
     no_deadline: 'No deadline',
   },
+  sameOrder: 'Deadlines and priorities allow no other order.',
 };

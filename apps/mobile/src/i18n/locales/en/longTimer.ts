@@ -3,4 +3,5 @@ export const longTimer = {
   message: 'The timer on “%{title}” started %{when}. Keep it running, or set when the work ended.',
   keep: 'Keep it running',
   outOfRange: 'The end must be between the start and now.',
+  end: 'Work ended',
 };

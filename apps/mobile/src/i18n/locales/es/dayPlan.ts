@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Vence más adelante',
     no_deadline: 'Sin plazo',
   },
+  sameOrder: 'Los plazos y las prioridades no permiten otro orden.',
 };

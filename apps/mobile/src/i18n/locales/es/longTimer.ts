@@ -6,4 +6,5 @@ export const longTimer: Catalogue['longTimer'] = {
     'El temporizador de «%{title}» empezó el %{when}. Puede seguir en marcha o terminar a la hora indicada.',
   keep: 'Dejarlo en marcha',
   outOfRange: 'El final debe estar entre el inicio y ahora.',
+  end: 'Fin del trabajo',
 };

@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Pour plus tard',
     no_deadline: 'Sans échéance',
   },
+  sameOrder: 'Les échéances et les priorités ne permettent pas d’autre ordre.',
 };

@@ -6,4 +6,5 @@ export const longTimer: Catalogue['longTimer'] = {
     'Le chrono de « %{title} » tourne depuis le %{when}. Laissez-le tourner ou indiquez la fin du travail.',
   keep: 'Le laisser tourner',
   outOfRange: 'La fin doit se situer entre le début et maintenant.',
+  end: 'Fin du travail',
 };

@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Scade più avanti',
     no_deadline: 'Senza scadenza',
   },
+  sameOrder: 'Scadenze e priorità non consentono un altro ordine.',
 };

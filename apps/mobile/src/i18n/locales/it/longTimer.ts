@@ -6,4 +6,5 @@ export const longTimer: Catalogue['longTimer'] = {
     'Il timer di «%{title}» è attivo dal %{when}. Lascialo attivo o indica la fine del lavoro.',
   keep: 'Lascia attivo',
   outOfRange: 'La fine deve essere tra l’inizio e adesso.',
+  end: 'Fine del lavoro',
 };

@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Latere deadline',
     no_deadline: 'Geen deadline',
   },
+  sameOrder: 'Deadlines en prioriteiten laten geen andere volgorde toe.',
 };

@@ -3,8 +3,8 @@ import { type Catalogue } from '../../catalogue';
 export const identity: Catalogue['identity'] = {
   headline: 'Zeg het één keer.\nDe juiste persoon heeft het.',
   pitch: 'Eén zin wordt een taak in Vandaag van een collega, met deadline en prioriteit.',
-  exampleSentence: '“Petr stuurt uiterlijk vrijdag het leverancierscontract, urgent”',
-  exampleTitle: 'Leverancierscontract sturen',
+  exampleSentence: '“Petr moet uiterlijk vrijdag het leverancierscontract sturen, urgent”',
+  exampleTitle: 'Het leverancierscontract sturen',
   exampleAssignee: 'Petr',
   exampleDue: 'Vrijdag',
   examplePriority: 'Urgent',

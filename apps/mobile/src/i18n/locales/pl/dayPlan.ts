@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Późniejszy termin',
     no_deadline: 'Bez terminu',
   },
+  sameOrder: 'Terminy i priorytety nie pozwalają na inną kolejność.',
 };

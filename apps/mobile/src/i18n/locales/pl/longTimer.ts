@@ -6,4 +6,5 @@ export const longTimer: Catalogue['longTimer'] = {
     'Stoper zadania „%{title}” działa od %{when}. Zostaw go włączonego lub podaj koniec pracy.',
   keep: 'Zostaw włączony',
   outOfRange: 'Koniec musi przypadać między początkiem a chwilą obecną.',
+  end: 'Koniec pracy',
 };

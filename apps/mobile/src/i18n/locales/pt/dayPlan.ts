@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Para mais tarde',
     no_deadline: 'Sem prazo',
   },
+  sameOrder: 'Os prazos e as prioridades não permitem outra ordem.',
 };

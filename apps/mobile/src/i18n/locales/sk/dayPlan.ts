@@ -25,4 +25,5 @@ export const dayPlan: Catalogue['dayPlan'] = {
     due_later: 'Neskorší termín',
     no_deadline: 'Bez termínu',
   },
+  sameOrder: 'Termíny a priority iné poradie neumožňujú.',
 };

@@ -3,7 +3,7 @@ import { type Catalogue } from '../../catalogue';
 export const identity: Catalogue['identity'] = {
   headline: 'Povedzte to raz.\nSprávny človek to má.',
   pitch: 'Z jednej vety je úloha v kolegovom prehľade Dnes, aj s termínom a prioritou.',
-  exampleSentence: '„Peter pošle zmluvu s dodávateľom do piatku, urgentné“',
+  exampleSentence: '„Peter má poslať zmluvu s dodávateľom do piatku, urgentné“',
   exampleTitle: 'Poslať zmluvu s dodávateľom',
   exampleAssignee: 'Peter',
   exampleDue: 'Piatok',

@@ -6,4 +6,5 @@ export const longTimer: Catalogue['longTimer'] = {
     'Stopky pri úlohe „%{title}“ bežia od %{when}. Nechajte ich bežať alebo zadajte koniec práce.',
   keep: 'Nechať bežať',
   outOfRange: 'Koniec musí byť medzi začiatkom a súčasnosťou.',
+  end: 'Koniec práce',
 };
