@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 
 import { type Database } from './database';
 import { type Revision, startTransaction, type Transaction } from './transaction';
@@ -15,6 +15,9 @@ interface Job {
 }
 
 const MAX_GROUP_SIZE = 64;
+const SAVEPOINT = CompiledQuery.raw('savepoint job');
+const ROLL_BACK = CompiledQuery.raw('rollback to savepoint job');
+const RELEASE = CompiledQuery.raw('release savepoint job');
 
 /**
  * Syncing the disk is most of a write's cost, so the writes that are waiting share one commit.
@@ -31,20 +34,22 @@ export function createCommitter(
   /** Returns what to do for the job once the group has committed. */
   async function attempt(group: Database, job: Job): Promise<() => void> {
     const transaction = startTransaction(group, clock());
-    await sql`savepoint job`.execute(group);
-    try {
-      const result = await job.work(transaction);
-      return () => {
-        job.resolve(result as never);
-        transaction.revisions.forEach(publish);
-      };
-    } catch (error) {
-      job.reject(error);
-      await sql`rollback to savepoint job`.execute(group);
-      return () => undefined;
-    } finally {
-      await sql`release savepoint job`.execute(group);
-    }
+    await group.executeQuery(SAVEPOINT);
+    const finish = await Promise.resolve(transaction)
+      .then(job.work)
+      .then(
+        (result) => () => {
+          job.resolve(result as never);
+          transaction.revisions.forEach(publish);
+        },
+        async (error: unknown) => {
+          // A full disk or a lost connection ends the whole transaction, and fails the whole group.
+          await group.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
+          return () => job.reject(error);
+        },
+      );
+    await group.executeQuery(RELEASE);
+    return finish;
   }
 
   async function commitGroup(): Promise<void> {

@@ -1,6 +1,8 @@
 import { type Author, type ChangeSet, RECORD_KINDS } from '@baton/domain';
 
+import { Refusal } from '../refusal';
 import { type Database } from './database';
+import { prepare } from './prepare';
 import { upsertRecord } from './records';
 
 /** Everything one write changed in one company. */
@@ -24,6 +26,14 @@ export interface Write extends Transaction {
   author: Author;
 }
 
+const nextRevision = prepare<{ companyId: string }>()((db, slot) =>
+  db
+    .updateTable('companies')
+    .set((column) => ({ revision: column('revision', '+', 1) }))
+    .where('id', '=', slot('companyId'))
+    .returning('revision'),
+);
+
 function mergeInto(all: ChangeSet, changes: ChangeSet): void {
   if (changes.company) all.company = changes.company;
   for (const list of [...RECORD_KINDS, 'deleted'] as const) {
@@ -38,13 +48,9 @@ export function startTransaction(db: Database, now: number): Transaction {
   const revisions: Revision[] = [];
 
   async function raiseRevision(companyId: string): Promise<Revision> {
-    const { revision } = await db
-      .updateTable('companies')
-      .set((column) => ({ revision: column('revision', '+', 1) }))
-      .where('id', '=', companyId)
-      .returning('revision')
-      .executeTakeFirstOrThrow();
-    const raised = { companyId, revision, changes: {} };
+    const [company] = await nextRevision(db, { companyId });
+    if (!company) throw new Refusal('not_found');
+    const raised = { companyId, revision: company.revision, changes: {} };
     revisions.push(raised);
     return raised;
   }

@@ -3,6 +3,8 @@ import { type FastifyReply } from 'fastify';
 import * as z from 'zod';
 
 import { type ServerContext } from '../context';
+import { prepare } from '../db/prepare';
+import { type Tables } from '../db/tables';
 import { type Write } from '../db/transaction';
 import { Refusal } from '../refusal';
 
@@ -16,6 +18,24 @@ interface Answer {
   revision: number | null;
 }
 
+const findAnswer = prepare<{ userId: string; key: string }>()((db, slot) =>
+  db
+    .selectFrom('replies')
+    .select(['body', 'revision'])
+    .where('userId', '=', slot('userId'))
+    .where('key', '=', slot('key')),
+);
+
+const keepAnswer = prepare<Tables['replies']>()((db, slot) =>
+  db.insertInto('replies').values({
+    userId: slot('userId'),
+    key: slot('key'),
+    body: slot('body'),
+    revision: slot('revision'),
+    createdAt: slot('createdAt'),
+  }),
+);
+
 /** A device's clock may run ahead, but nothing was made later than it arrived. */
 export function noLaterThan(instant: string | undefined, now: number): string {
   return toInstant(instant ? Math.min(Date.parse(instant), now) : now);
@@ -28,11 +48,7 @@ async function answerOnce(
 ): Promise<Answer> {
   const { userId, storedAt } = write.author;
   if (key) {
-    const first = await write.db
-      .selectFrom('replies')
-      .select(['body', 'revision'])
-      .where((where) => where.and({ userId, key }))
-      .executeTakeFirst();
+    const [first] = await findAnswer(write.db, { userId, key });
     if (first) return first;
   }
   const result = await work(write);
@@ -40,12 +56,7 @@ async function answerOnce(
     body: result === undefined ? null : JSON.stringify(result),
     revision: write.revisions[0]?.revision ?? null,
   };
-  if (key) {
-    await write.db
-      .insertInto('replies')
-      .values({ userId, key, ...answer, createdAt: storedAt })
-      .execute();
-  }
+  if (key) await keepAnswer(write.db, { userId, key, ...answer, createdAt: storedAt });
   return answer;
 }
 

@@ -1,11 +1,18 @@
-import { CLOSED_STATUSES, DAY_MS, isPastDue, type Task, toInstant } from '@baton/domain';
+import {
+  CLOSED_STATUSES,
+  DAY_MS,
+  DUE_SOON_MS,
+  dueSoonMomentOf,
+  isPastDue,
+  type Task,
+  toInstant,
+} from '@baton/domain';
 
 import { type ServerContext } from '../../context';
 import { findRecord } from '../../db/records';
 import { toRecord } from '../../db/rows';
 import { type Notice, notify } from './notify';
 
-const DUE_SOON_MS = DAY_MS;
 /** How long the server may be down and still report what fell due meanwhile. */
 const CATCH_UP_MS = 7 * DAY_MS;
 
@@ -39,8 +46,7 @@ export async function sweepDeadlines(
 
   for (const task of rows.map((row) => toRecord('tasks', row))) {
     const notice = deadlineNotice(task, now);
-    if (notice.type === 'due_soon' && isPastDue(task, Date.parse(task.createdAt) + DUE_SOON_MS))
-      continue;
+    if (notice.type === 'due_soon' && dueSoonMomentOf(task) === null) continue;
     await commit(async (transaction) => {
       const current = await findRecord(transaction.db, 'tasks', task.id);
       if (current?.updatedAt === task.updatedAt)

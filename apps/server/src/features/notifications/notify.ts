@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   derivedId,
-  isClosed,
-  isDueByEndOfToday,
-  isPastDue,
+  isTimeSensitive,
   type NotificationTopic,
   type NotificationType,
   type Task,
@@ -23,12 +21,6 @@ export interface Notice {
   actorId?: string;
   /** Notices that share a key reach each person only once. */
   onceKey?: string;
-}
-
-function isTimeSensitive({ type, task }: Notice, now: number, timeZone: string): boolean {
-  if (!task || isClosed(task)) return false;
-  if (type === 'input_requested') return isDueByEndOfToday(task, now, timeZone);
-  return type === 'overdue' && task.priority === 'urgent' && isPastDue(task, now);
 }
 
 /** Skips the actor, anyone who has left the company, and anyone who muted the type. */
@@ -53,7 +45,7 @@ export async function notify(
       taskId: task?.id ?? null,
       taskTitle: task?.title ?? null,
       actorId: actorId ?? null,
-      timeSensitive: isTimeSensitive(notice, now, user.timeZone),
+      timeSensitive: isTimeSensitive(type, task, now, user.timeZone),
       read: false,
       createdAt: toInstant(now),
     };

@@ -4,6 +4,7 @@ import {
   CLOSED_STATUSES,
   DAY_MS,
   type Deletion,
+  HISTORY_DAYS,
   type Member,
   RECORD_KINDS,
   type RecordKind,
@@ -18,7 +19,6 @@ import { changesFor } from './visibility';
 
 /** Records of one kind per page. A revision is never split, so a page can hold more. */
 export const PAGE_SIZE = 2000;
-const HISTORY_DAYS = 30;
 const FIRST_SYNC_CURSOR = 'first-sync';
 
 interface FeedRequest {
@@ -58,11 +58,15 @@ export async function readChanges(
     .where('id', '=', reader.companyId)
     .executeTakeFirstOrThrow();
 
+  // Lowered below to the last revision that fits on this page.
+  let { revision } = company;
+
   function changed(source: Source): Query {
     let query: Query = untyped(db)
       .selectFrom(source as string)
       .where('companyId', '=', company.id)
-      .where('revision', '>', since);
+      .where('revision', '>', since)
+      .where('revision', '<=', revision);
     if (source === 'notifications' || source === 'dayPlans')
       query = query.where('userId', '=', reader.userId);
     return (isFirstSync ? withoutHistory(query, source, now) : query).orderBy('revision');
@@ -70,29 +74,31 @@ export async function readChanges(
 
   // A client that holds nothing yet has nothing to delete.
   const sources: Source[] = since === 0 ? [...RECORD_KINDS] : [...RECORD_KINDS, 'deletions'];
-  let revision = company.revision;
-  for (const source of sources) {
+  const hasNews = since < revision;
+  for (const source of hasNews ? sources : []) {
     const last = await changed(source)
       .select('revision')
       .limit(1)
       .offset(PAGE_SIZE - 1)
       .executeTakeFirst();
-    if (last) revision = Math.min(revision, Number(last.revision));
+    if (last) revision = Number(last.revision);
   }
-  const rowsOf = (source: Source): Promise<object[]> =>
-    changed(source).selectAll().where('revision', '<=', revision).execute();
+  const rowsOf = async (source: Source): Promise<object[]> =>
+    hasNews ? changed(source).selectAll().execute() : [];
 
   const records: ChangeSet = {};
   for (const kind of RECORD_KINDS) {
     Object.assign(records, { [kind]: (await rowsOf(kind)).map((row) => toRecord(kind, row)) });
   }
-  // A recurring task's successor can be deleted and made again under the same id.
-  const living = new Set(
-    RECORD_KINDS.flatMap((kind) => records[kind]?.map(({ id }) => `${kind}/${id}`) ?? []),
-  );
   const deletions = sources.includes('deletions')
     ? ((await rowsOf('deletions')) as Deletion[])
     : [];
+  // A recurring task's successor can be deleted and made again under the same id.
+  const living = new Set(
+    [...new Set(deletions.map(({ kind }) => kind))].flatMap(
+      (kind) => records[kind]?.map(({ id }) => `${kind}/${id}`) ?? [],
+    ),
+  );
   const more = revision < company.revision;
   return {
     ...changesFor(reader, records as Required<ChangeSet>),

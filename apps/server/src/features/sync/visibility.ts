@@ -1,7 +1,10 @@
 import { type ChangeSet, isAdmin, type Member } from '@baton/domain';
 
 /** Leaves out others' notifications and day plans, and invites unless the reader administers. */
-export function changesFor<Changes extends ChangeSet>(reader: Member, changes: Changes): Changes {
+export function changesFor<Changes extends ChangeSet>(
+  reader: Pick<Member, 'userId' | 'role'>,
+  changes: Changes,
+): Changes {
   const isOwn = ({ userId }: { userId: string }): boolean => userId === reader.userId;
   return {
     ...changes,

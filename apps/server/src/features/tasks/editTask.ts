@@ -14,6 +14,7 @@ import {
 
 import { requireVisibleTask } from '../../db/access';
 import { type Database } from '../../db/database';
+import { prepare } from '../../db/prepare';
 import { findRecord, listRecords } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
@@ -37,14 +38,14 @@ async function mayApply(
   return undo !== undefined && mayUndo(member, task, JSON.parse(undo.replaced), changes);
 }
 
-async function rememberUndo(db: Database, task: Task, changes: TaskChanges): Promise<void> {
-  const replaced = JSON.stringify(replacedValues(task, changes));
-  await db
+const rememberUndo = prepare<{ taskId: string; replaced: string }>()((db, slot) =>
+  db
     .insertInto('taskUndos')
-    .values({ taskId: task.id, replaced })
-    .onConflict((conflict) => conflict.column('taskId').doUpdateSet({ replaced }))
-    .execute();
-}
+    .values({ taskId: slot('taskId'), replaced: slot('replaced') })
+    .onConflict((conflict) =>
+      conflict.column('taskId').doUpdateSet({ replaced: slot('replaced') }),
+    ),
+);
 
 async function surroundingsOf(
   db: Database,
@@ -94,7 +95,7 @@ export async function editTask(
   const [edited] = effects.tasks;
   await write.save(task.companyId, effects);
   if (edited !== task) {
-    await rememberUndo(db, task, changes);
+    await rememberUndo(db, { taskId, replaced: JSON.stringify(replacedValues(task, changes)) });
     await announceEdit(write, task, edited);
   }
   return edited;
