@@ -132,11 +132,15 @@ export const selectMyTasks = createSelector(
   SAME_ROWS,
 );
 
-/** Keyed by user id. */
+/** Keyed by user id, in the order of joining. */
 export const selectMembers = createSelector(
   [tableSelector('members')],
   (members): ReadonlyMap<string, Member> =>
-    new Map([...members.values()].map((member) => [member.userId, member])),
+    new Map(
+      [...members.values()]
+        .sort((a, b) => Date.parse(a.joinedAt) - Date.parse(b.joinedAt))
+        .map((member) => [member.userId, member]),
+    ),
 );
 
 function findMe(state: AppState): Member | undefined {

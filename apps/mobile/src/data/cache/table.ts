@@ -51,10 +51,10 @@ export class Table<Item extends Row> implements ReadonlyMap<string, Item> {
       return pieces[index] as Map<string, Item>;
     };
     for (const id of deletedIds) if (this.has(id)) writable(id).delete(id);
-    for (const given of stored) {
-      const previous = pieces[pieceIndexOf(given.id)]?.get(given.id);
-      const row = keepingUnchanged(previous, given);
-      if (row !== previous) writable(row.id).set(row.id, row);
+    for (const row of stored) {
+      const previous = pieces[pieceIndexOf(row.id)]?.get(row.id);
+      if (!previous || keepingUnchanged(previous, row) !== previous)
+        writable(row.id).set(row.id, row);
     }
     return isChanged ? new Table(pieces) : this;
   }

@@ -2,6 +2,7 @@ import { type Company, pickLanguage, type Session, type User } from '@baton/doma
 
 import { draftKey, remember } from '../device/device';
 import { callServer } from '../http';
+import { keepingUnchanged } from '../keepingUnchanged';
 import { outboxKey } from '../outbox/outbox';
 import { type DeviceServices } from '../services';
 import { type AppThunk } from '../state';
@@ -76,7 +77,7 @@ export function refreshAccount(): AppThunk<Promise<void>> {
     ]);
     // Whatever changed the account meanwhile is newer than these answers.
     if (getState().session.current !== before) return;
-    dispatch(userReceived(user.data));
-    dispatch(companiesReceived(companies.data));
+    dispatch(userReceived(keepingUnchanged(before?.user, user.data)));
+    dispatch(companiesReceived(keepingUnchanged(before?.companies, companies.data)));
   };
 }

@@ -11,7 +11,7 @@ let petr: TestDevice;
 
 beforeEach(async () => {
   server = await startTestServer({ onSqlite: true, logLevel: 'silent' });
-  [alena, petr] = await startCompany(server.url, ['Alena', 'Petr']);
+  [alena, petr] = (await startCompany(server.url, ['Alena', 'Petr'])) as [TestDevice, TestDevice];
 });
 afterEach(() => {
   [alena, petr].forEach((device) => device.close());

@@ -16,6 +16,7 @@ import { type DeviceServices } from '../services';
 import { type Account, companyLeft } from '../session/sessionSlice';
 import { type AppStore } from '../store';
 import { catchUp, changesOwnRole } from './catchUp';
+import { rebaseOvertakenEdits } from './overtakenEdits';
 import { type Job, persistentJob } from './persistentJob';
 import { watch } from './watch';
 
@@ -80,8 +81,11 @@ function listenForChanges(context: SyncContext, companyId: string, catchingUp: J
   // The catch-up finds out why: no network, an ended session or a lost membership.
   socket.on('disconnect', catchingUp.request);
   socket.on('connect_error', catchingUp.request);
-  // The client stops retrying by itself once the server has turned it away.
-  context.onWake(() => socket.active || socket.connect(), signal);
+  context.onWake(() => {
+    // The client stops retrying by itself once the server has turned it away.
+    if (!socket.active) socket.connect();
+    catchingUp.hurry();
+  }, signal);
   signal.addEventListener('abort', () => socket.disconnect());
 }
 
@@ -127,7 +131,12 @@ export async function followCompany(context: SyncContext, companyId: string): Pr
     signal,
     (id) => id && catchingUp.request(),
   );
-  context.onWake(catchingUp.hurry, signal);
+  watch(
+    store,
+    (state) => state.cache?.tables.tasks,
+    signal,
+    () => store.dispatch(rebaseOvertakenEdits()),
+  );
   keepCacheOnDisk(context, scope, loaded);
   listenForChanges(context, companyId, catchingUp);
   resendAfterPurchase(context, companyId);

@@ -156,6 +156,36 @@ test('edits of different fields both survive, and the later editor is told', asy
   expect(alena.select(data.selectUpdatedElsewhereTitle)).toBe('Contract');
 });
 
+test('a newer version that arrives under an unsent edit raises the banner, once', async () => {
+  const id = await delegated('Contract');
+  alena.network.dropWrites();
+  alena.edit(id, { notes: 'Two copies' });
+  petr.edit(id, { priority: 'urgent' });
+  await until(() => expect(alena.select(data.selectUpdatedElsewhereTitle)).toBe('Contract'));
+  expect(alena.task(id)).toMatchObject({ notes: 'Two copies', priority: 'urgent' });
+
+  alena.dispatch(data.updatedElsewhere(null));
+  alena.reconnect();
+  await until(() => expect(petr.task(id)?.notes).toBe('Two copies'));
+  expect(alena.select(data.selectUpdatedElsewhereTitle)).toBeNull();
+});
+
+test('a change leaves other tasks, and lists that it is not in, the very same', async () => {
+  const [first, second] = [await delegated('First'), await delegated('Second')];
+  const mine = petr.select(data.selectMyTasks);
+  const unrelated = alena.create('Her own');
+  await until(() => expect(petr.task(unrelated)).toBeDefined());
+  expect(petr.select(data.selectMyTasks)).toBe(mine);
+  expect(petr.select(data.selectOpenTasks)).toHaveLength(3);
+
+  petr.network.cut();
+  petr.edit(first, { notes: 'Unsent' });
+  const unsent = petr.task(first);
+  petr.edit(second, { status: 'done' });
+  expect(petr.task(first)).toBe(unsent);
+  expect(petr.select(data.selectOpenTasks)).toHaveLength(2);
+});
+
 test("one's own edits and a colleague opening the task raise no banner", async () => {
   const id = await delegated('Contract');
   alena.network.cut();

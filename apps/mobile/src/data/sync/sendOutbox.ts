@@ -3,13 +3,13 @@ import { type AxiosResponse } from 'axios';
 
 import { callServer, type Failure, type FailureCode } from '../http';
 import { amendEntries, removeEntries } from '../outbox/outbox';
-import { updatedElsewhere } from '../outbox/outboxSlice';
 import { requestFor } from '../outbox/requests';
 import { selectWaitingEntries } from '../outbox/selectors';
 import { type OutboxEntry, taskIdOf, type Write } from '../outbox/writes';
-import { selectCompanyId, selectDeviceId } from '../selectors';
+import { selectCompanyId } from '../selectors';
 import { userReceived } from '../session/sessionSlice';
 import { type AppThunk } from '../state';
+import { rebaseEdit } from './overtakenEdits';
 
 const PASSING_FAILURES: FailureCode[] = [
   'offline',
@@ -45,12 +45,10 @@ function recordSuccess(entry: OutboxEntry, response: AxiosResponse): AppThunk {
 }
 
 function recordRefusal(entry: OutboxEntry, { code, task }: Failure): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch) => {
     const { type } = entry.write;
     if (code === 'task_changed' && task) {
-      if (task.updatedByDeviceId !== selectDeviceId(getState()))
-        dispatch(updatedElsewhere(task.title));
-      dispatch(amendEntries([entry], { baseUpdatedAt: task.updatedAt }));
+      dispatch(rebaseEdit(entry.id, task));
     } else if (BOOKKEEPING.includes(type) || (code === 'not_found' && REMOVALS.includes(type))) {
       dispatch(removeEntries([entry]));
     } else {
@@ -67,14 +65,18 @@ export function sendOutbox(signal: AbortSignal): AppThunk<Promise<void>> {
       if (!entry) return;
       const [method, url, data] = requestFor(entry, later);
       const headers = { [HEADERS.idempotencyKey]: entry.id, [HEADERS.madeAt]: entry.madeAt };
+      const company = getState().cache?.company;
       const outcome = await dispatch(callServer({ method, url, data, headers, signal })).then(
         (response) => recordSuccess(entry, response),
         (failure: Failure) => {
           if (!failure.code || PASSING_FAILURES.includes(failure.code)) throw failure;
-          return recordRefusal(entry, failure);
+          // A purchase that arrived meanwhile has already sent whatever was set aside for it.
+          const mayHavePaid =
+            failure.code === 'subscription_required' && company !== getState().cache?.company;
+          return mayHavePaid ? null : recordRefusal(entry, failure);
         },
       );
-      if (!signal.aborted) dispatch(outcome);
+      if (outcome && !signal.aborted) dispatch(outcome);
     }
   };
 }

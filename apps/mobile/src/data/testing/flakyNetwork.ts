@@ -6,6 +6,7 @@ export async function openFlakyNetwork(serverUrl: string) {
   const sockets = new Set<Socket>();
   let isUp = true;
   let repliesToLose = 0;
+  let dropsWrites = false;
 
   const relay = createServer((device) => {
     if (!isUp) return void device.destroy();
@@ -25,6 +26,7 @@ export async function openFlakyNetwork(serverUrl: string) {
         bytes.toString('latin1', 0, 20),
       )?.[1];
       if (method) isWriting = method !== 'GET';
+      if (isWriting && dropsWrites) return void device.destroy();
       server.write(bytes);
     });
     server.on('data', (bytes) => {
@@ -43,7 +45,12 @@ export async function openFlakyNetwork(serverUrl: string) {
   return {
     url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
     cut,
-    restore: () => void (isUp = true),
+    /** Reads and the socket go on. */
+    dropWrites: () => void (dropsWrites = true),
+    restore() {
+      isUp = true;
+      dropsWrites = false;
+    },
     loseNextReply: () => void (repliesToLose += 1),
     close() {
       cut();
