@@ -1,3 +1,5 @@
+import { LANGUAGES } from '@baton/domain';
+import * as plurals from 'make-plural';
 import { describe, expect, it } from 'vitest';
 
 import { CATALOGUES } from './locales';
@@ -12,33 +14,30 @@ function flatten(texts: object, prefix = ''): [string, Record<string, string>][]
 }
 
 const placeholdersOf = (text: string) => [...new Set(text.match(/%\{\w+\}/g))].sort();
-const english = new Map(flatten(CATALOGUES.en.texts));
+const english = new Map(flatten(await CATALOGUES.en()));
 
-describe.each(Object.entries(CATALOGUES))(
-  'the %s catalogue',
-  (_language, { texts, pluralizer }) => {
-    const translated = flatten(texts);
+describe.each(LANGUAGES)('the %s catalogue', async (language) => {
+  const translated = flatten(await CATALOGUES[language]());
 
-    it('has exactly the English keys', () => {
-      expect(translated.map(([key]) => key).sort()).toEqual([...english.keys()].sort());
-    });
+  it('has exactly the English keys', () => {
+    expect(translated.map(([key]) => key).sort()).toEqual([...english.keys()].sort());
+  });
 
-    it('keeps every placeholder', () => {
-      for (const [key, forms] of translated) {
-        const source = english.get(key)!;
-        const wanted = placeholdersOf(source.text ?? source.other);
-        expect(placeholdersOf(forms.text ?? forms.other), key).toEqual(wanted);
-        expect(wanted, key).toEqual(
-          expect.arrayContaining(placeholdersOf(Object.values(forms).join())),
-        );
-      }
-    });
+  it('keeps every placeholder', () => {
+    for (const [key, forms] of translated) {
+      const source = english.get(key)!;
+      const wanted = placeholdersOf(source.text ?? source.other);
+      expect(placeholdersOf(forms.text ?? forms.other), key).toEqual(wanted);
+      expect(wanted, key).toEqual(
+        expect.arrayContaining(placeholdersOf(Object.values(forms).join())),
+      );
+    }
+  });
 
-    it('has a plural form for every whole number', () => {
-      const needed = [0, 1, 2, 5, 22, 1_000_000].map((count) => pluralizer(count));
-      for (const [key, forms] of translated.filter(([, { text }]) => text === undefined)) {
-        expect(Object.keys(forms), key).toEqual(expect.arrayContaining(needed));
-      }
-    });
-  },
-);
+  it('has a plural form for every whole number', () => {
+    const needed = [0, 1, 2, 5, 22, 1_000_000].map((count) => plurals[language](count));
+    for (const [key, forms] of translated.filter(([, { text }]) => text === undefined)) {
+      expect(Object.keys(forms), key).toEqual(expect.arrayContaining(needed));
+    }
+  });
+});

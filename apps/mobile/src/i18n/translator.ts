@@ -1,5 +1,8 @@
+import { type Language } from '@baton/domain';
 import { I18n, useMakePlural as pluralRule } from 'i18n-js';
+import * as plurals from 'make-plural';
 
+import { type Catalogue } from './catalogue';
 import { CATALOGUES } from './locales';
 import * as en from './locales/en';
 
@@ -13,10 +16,14 @@ export type TranslationKey = KeysOf<typeof en>;
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
 const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
-for (const [language, { texts, pluralizer }] of Object.entries(CATALOGUES)) {
-  i18n.store({ [language]: texts });
-  i18n.pluralization.register(language, pluralRule({ pluralizer }));
+
+function learn(language: Language, texts: Catalogue): void {
+  i18n.store({ [language]: { ...texts } });
+  // Hermes has no Intl.PluralRules.
+  i18n.pluralization.register(language, pluralRule({ pluralizer: plurals[language] }));
 }
+
+learn('en', en);
 
 // One pass, so that a task titled "%{name}" or "$&" is shown as it was typed.
 i18n.interpolate = (_i18n, message, values) =>
@@ -24,13 +31,12 @@ i18n.interpolate = (_i18n, message, values) =>
     String(values[name] ?? placeholder),
   );
 
-/** The language itself when Baton has its texts, else English. */
-export function translatedLanguage(tag: string): string {
-  return Object.keys(CATALOGUES).find((language) => language === tag.split(/[-_]/)[0]) ?? 'en';
+export async function loadLanguage(language: Language): Promise<void> {
+  learn(language, await CATALOGUES[language]());
 }
 
-export function translatorFor(language: string): Translate {
-  const locale = translatedLanguage(language);
+/** Speaks English until the language is loaded. */
+export function translatorFor(locale: Language): Translate {
   return (key, values) => i18n.t(key, { ...values, locale });
 }
 

@@ -1,15 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
 import { formatsFor } from './formats';
-import { errorKey, translatorFor } from './translator';
+import { errorKey, loadLanguage, translatorFor } from './translator';
 
 const t = translatorFor('en');
 const format = formatsFor('en-GB', t);
 
 describe('translations', () => {
-  it('fall back to English, plurals included', () => {
-    expect(translatorFor('uk-UA')('common.daysAgo', { count: 1 })).toBe('1 day ago');
-    expect(translatorFor('uk-UA')('common.daysAgo', { count: 3 })).toBe('3 days ago');
+  it('are English until a language is loaded, and then follow its plural rule', async () => {
+    const daysAgo = (count: number) => translatorFor('pl')('common.daysAgo', { count });
+    expect([1, 3].map(daysAgo)).toEqual(['1 day ago', '3 days ago']);
+    await loadLanguage('pl');
+    expect([1, 3].map(daysAgo)).toEqual(['1 dzień temu', '3 dni temu']);
   });
 
   it('show what a person typed as it was typed', () => {

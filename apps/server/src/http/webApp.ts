@@ -7,7 +7,7 @@ import { type Api } from './api';
 
 /** The export names these files after their content, so they never change. */
 function isFingerprinted(path: string): boolean {
-  return path.includes(`${sep}_expo${sep}static${sep}`) || /\.[\da-f]{32}\.\w+$/.test(path);
+  return path.includes(`${sep}_expo${sep}static${sep}`) || /\.[\da-f]{32}\.[\w.]+$/.test(path);
 }
 
 /** Serves the web build. Its routes live in the browser, so any page gets index.html. */
@@ -16,9 +16,12 @@ export async function registerWebApp(app: Api, webDir: string | null): Promise<v
     await app.register(serveStatic, {
       root: webDir,
       cacheControl: false,
+      // The build puts .br and .gz copies beside the large files.
+      preCompressed: true,
       setHeaders(response, path) {
         const policy = isFingerprinted(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
         response.setHeader('cache-control', policy);
+        response.setHeader('vary', 'accept-encoding');
       },
     });
   }

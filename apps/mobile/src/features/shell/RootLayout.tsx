@@ -1,10 +1,10 @@
 import { type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { FeedbackProvider } from '@/components/ui';
 import { selectIsSessionRestored, selectLanguage, useAppSelector, usePreference } from '@/data';
 import { I18nProvider } from '@/i18n';
+import { KeyboardProvider } from '@/native/keyboard/keyboardViews';
 import { type Appearance, ThemeProvider } from '@/theme';
 
 import { PageStack } from './PageStack';
@@ -28,9 +28,13 @@ function ThemedPages(): ReactNode {
   const isRestored = useAppSelector(selectIsSessionRestored);
   return (
     <ThemeProvider appearance={appearance}>
-      <I18nProvider language={language}>
-        <FeedbackProvider>{isRestored && <PageStack />}</FeedbackProvider>
-      </I18nProvider>
+      {isRestored && (
+        <I18nProvider language={language}>
+          <FeedbackProvider>
+            <PageStack />
+          </FeedbackProvider>
+        </I18nProvider>
+      )}
     </ThemeProvider>
   );
 }

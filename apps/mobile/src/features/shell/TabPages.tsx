@@ -12,6 +12,8 @@ import { selectUnreadCount, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { sizes, spacing, useTheme } from '@/theme';
 
+import { PausedWhileHidden } from './PausedWhileHidden';
+
 const TABS = [
   { key: 'today', icon: IconSun, paths: ['/'] },
   { key: 'timeline', icon: IconTimeline, paths: ['/timeline', '/overview'] },
@@ -27,6 +29,9 @@ export function TabPages({ floating }: { floating: ReactNode }): ReactNode {
     <View style={styles.fill}>
       <Tabs
         tabBar={() => null}
+        screenLayout={({ navigation, children }) => (
+          <PausedWhileHidden navigation={navigation}>{children}</PausedWhileHidden>
+        )}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
       />
       {/* Keeps list text from showing in the gaps around the dock. */}

@@ -1,0 +1,1 @@
+export { KeyboardProvider, KeyboardStickyView } from 'react-native-keyboard-controller';
