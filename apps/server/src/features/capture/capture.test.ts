@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Task } from '@baton/domain';
+import { LIMITS, type Task } from '@baton/domain';
 import { expect, test } from 'vitest';
 
 import { createTeam, joinCompany, signIn, type Team } from '../../testing';
@@ -44,4 +44,10 @@ test('an ambiguous assignee stays with the creator, flagged, unless one was chos
     assigneeId: otherEva.id,
     assigneeCandidates: [],
   });
+});
+
+test('a sentence over the limit is refused with the limit', async () => {
+  const team = await createTeam(server);
+  const tooLong = capture(team, 'a'.repeat(LIMITS.sentence + 1));
+  await expect(tooLong).rejects.toThrow(new RegExp(`invalid_input.*${LIMITS.sentence}`));
 });

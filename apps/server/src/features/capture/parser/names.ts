@@ -1,15 +1,13 @@
-import { type Phrase } from './language';
-import { foldInPlace, isPhrase } from './scanner';
+import { LRUCache } from 'lru-cache';
 
-export interface Word {
+import { foldInPlace, type Span } from './scanner';
+
+export interface Word extends Span {
   text: string;
-  start: number;
-  end: number;
 }
 
 const WORD = /[\p{L}\p{N}]+/gu;
-const EXACT = 3;
-const INFLECTED = 2;
+const SHORTEST_INFLECTED = 3;
 
 export function wordsIn(folded: string): Word[] {
   return [...folded.matchAll(WORD)].map(({ 0: text, index }) => ({
@@ -19,34 +17,28 @@ export function wordsIn(folded: string): Word[] {
   }));
 }
 
-export function partsOfName(name: string | null): string[] {
-  return foldInPlace(name?.normalize('NFC') ?? '').match(WORD) ?? [];
+// Folding every name in a large company would cost more than reading the sentence.
+const foldedNames = new LRUCache<string, string[]>({
+  max: 20_000,
+  memoMethod: (name) => foldInPlace(name.normalize('NFC')).match(WORD) ?? [],
+});
+
+export function partsOfName(name: string): string[] {
+  return foldedNames.memo(name);
 }
 
-function fitOfWord(word: string, name: string, endings: Phrase): number {
-  if (word === name) return EXACT;
-  if (word[0] !== name[0] || name.length < 3) return 0;
-  // Endings replace a final vowel (Jana, Janě) or push out the last "e" (Pavel, Pavlovi).
-  const stems = [name, name.replace(/[aeoy]$/, ''), name.replace(/e([klc])$/, '$1')];
-  const inflects = stems.some(
-    (stem) => word.startsWith(stem) && isPhrase(word.slice(stem.length), endings),
-  );
-  // Each gender has endings of its own: Petrovi is never Petra, and Petro never Petr.
-  const foreignEnding = name.endsWith('a') ? /(?:ovi|owi|em|om)$/ : /(?:o|y|ou)$/;
-  return inflects && !foreignEnding.test(word) ? INFLECTED : 0;
+/** The start of a name, which no ending changes. */
+export function rootOf(part: string): string {
+  return part.slice(0, Math.max(2, part.length - 2));
 }
 
-/** How well the words from `at` spell the name: more for more words and exact forms, else zero. */
-export function fitOfName(words: Word[], at: number, parts: string[], endings: Phrase): number {
-  let total = 0;
-  for (const [offset, part] of parts.entries()) {
-    const fit = fitOfWord(words[at + offset]?.text ?? '', part, endings);
-    if (!fit) return 0;
-    total += fit;
-  }
-  return total;
+/** A quick test that spares most names of a large company a closer look. */
+export function mayOccurIn(folded: string, name: string): boolean {
+  return partsOfName(name).some((part) => folded.includes(rootOf(part)));
 }
 
-export function isExactFit(fit: number, wordCount: number): boolean {
-  return fit === EXACT * wordCount;
+/** The name as endings attach to it: whole, and without the "e" that they push out (Pavlovi). */
+export function stemsOf(part: string, word: string): string[] {
+  if (part.length < SHORTEST_INFLECTED || !word.startsWith(rootOf(part))) return [];
+  return [part, part.replace(/(?<=.[^aeiou])e(?=[klcr]$)/, '')];
 }

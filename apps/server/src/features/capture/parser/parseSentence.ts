@@ -1,12 +1,14 @@
-import { fitTitle, pickLanguage, type Sentence, type TaskDraft } from '@baton/domain';
+import { fitTitle, type Sentence, type TaskDraft } from '@baton/domain';
 
-import { takeEstimate } from './amounts';
-import { type Colleague, takeAssignees } from './assignee';
-import { type Vocabulary } from './language';
-import { VOCABULARIES } from './languages';
+import { takeAssignees } from './assignee';
+import { detectLanguage } from './detectLanguage';
+import { takeBareEstimate, takeIntroducedEstimate } from './durations';
+import { type Colleague } from './mentions';
+import { takePriority } from './priority';
 import { type NamedProject, takeProject } from './project';
-import { foldInPlace, pattern, Scanner, TAKEN, wholeWords } from './scanner';
-import { takeSchedule } from './schedule';
+import { Scanner } from './scanner';
+import { takeSchedule } from './schedule/takeSchedule';
+import { takeOpeners, titleOf } from './title';
 
 /** What a sentence may refer to, and what it means when it names nothing. */
 export interface Workplace {
@@ -16,70 +18,39 @@ export interface Workplace {
   generalProjectId: string;
 }
 
-type Utterance = Omit<Sentence, 'companyId'>;
+const ADDRESS = /(?<!\S)(?:https?:\/\/\S+|www\.\S+|[^\s@]+@\S+\.\w+)/g;
+const QUOTATION = /["„“«][^"„“”«»]{1,80}["“”»]/g;
 
-/** Low comes first, because "not urgent" contains "urgent". */
-const CUED_PRIORITIES = ['low', 'urgent', 'high'] as const;
-
-/** The language whose words cover most of the text; the interface's has a head start. */
-function vocabularyFor(text: string, language: string): Vocabulary {
-  const folded = foldInPlace(text);
-  const interfaceCode = pickLanguage(language);
-  const scored = VOCABULARIES.map((words) => {
-    const { common, date, priority, recurrence, person } = words;
-    const telling = [
-      common,
-      person.before,
-      person.after,
-      person.takesOver,
-      date.nextWeek,
-      date.endOfWeek,
-      date.endOfMonth,
-      ...date.nearDays,
-      ...date.weekdays,
-      ...date.months,
-      ...Object.values(priority),
-      ...Object.values(recurrence),
-    ];
-    const covered = folded.match(wholeWords(telling.join('|')))?.join('').length ?? 0;
-    return { words, score: covered + (words.code === interfaceCode ? 3.5 : 0) };
-  });
-  return scored.reduce((best, next) => (next.score > best.score ? next : best)).words;
-}
-
-function titleOf(scanner: Scanner, { filler }: Vocabulary): string {
-  const opening = pattern(`^(?:[ ,:${TAKEN}]|(?:${filler})\\b)+`).exec(scanner.folded);
-  scanner.remove(0, opening?.[0].length ?? 0);
-  const title = scanner
-    .remainder()
-    .replace(pattern(`\\(${TAKEN}+\\)`, 'g'), TAKEN)
-    .replace(pattern(`[ ,;:–-]*${TAKEN}[ ,;:.!–${TAKEN}-]*`, 'g'), (gap) =>
-      /[,;] $/.test(gap) ? ', ' : ' ',
-    )
-    .replace(/^[ ,]+|[ ,]+$/g, '');
-  if (!/[\p{L}\p{N}]/u.test(title)) return scanner.text;
-  // "iPhone" keeps its spelling.
-  return title.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+/** Links, e-mail addresses and quotations are the user's text, whatever words they hold. */
+function keepVerbatim(scanner: Scanner, expression: RegExp): void {
+  for (const { 0: text, index } of scanner.text.matchAll(expression)) {
+    if (text !== scanner.text) scanner.keep({ start: index, end: index + text.length });
+  }
 }
 
 export function parseSentence(
-  { text, language, timeZone, capturedAt }: Utterance,
+  { text, language, timeZone, capturedAt }: Omit<Sentence, 'companyId'>,
   workplace: Workplace,
 ): TaskDraft {
-  const scanner = new Scanner(text.normalize('NFC').replace(/\s+/g, ' '));
-  const words = vocabularyFor(scanner.text, language);
-  const priority = scanner.takeKey(CUED_PRIORITIES, words.priority) ?? 'normal';
-  const estimateMinutes = takeEstimate(scanner, words) ?? null;
+  const scanner = new Scanner(text);
+  keepVerbatim(scanner, ADDRESS);
+  const words = detectLanguage(scanner, language);
+  const projectId = takeProject(scanner, words, workplace.projects);
+  keepVerbatim(scanner, QUOTATION);
+  const priority = takePriority(scanner, words);
+  const estimate = takeIntroducedEstimate(scanner, words);
   // Dates go before names, so that "12 Jan" is not taken for a colleague.
   const schedule = takeSchedule(scanner, words, Date.parse(capturedAt), timeZone);
-  const projectId = takeProject(scanner, words, workplace.projects) ?? workplace.generalProjectId;
+  const estimateMinutes = estimate ?? takeBareEstimate(scanner, words) ?? null;
+  takeOpeners(scanner, words);
   const assignees = takeAssignees(scanner, words, workplace.members);
   const isTie = assignees.length > 1;
   return {
-    ...fitTitle(titleOf(scanner, words), text),
+    // With the date and the name gone, "important" may now stand at an edge.
+    priority: priority ?? takePriority(scanner, words) ?? 'normal',
+    ...fitTitle(titleOf(scanner, words) ?? text, text),
     ...schedule,
-    projectId,
-    priority,
+    projectId: projectId ?? workplace.generalProjectId,
     estimateMinutes,
     assigneeId: isTie ? null : (assignees[0] ?? workplace.creatorId),
     assigneeCandidates: isTie ? assignees : [],

@@ -1,84 +1,153 @@
 import { foldText } from '@baton/domain';
 
-import { type Phrase } from './language';
+import {
+  CLAUSE_END,
+  CLAUSE_START,
+  everyMatch,
+  framed,
+  PAUSE,
+  type Phrase,
+  TAKEN,
+  UNREAD,
+  WORD_END,
+  WORD_START,
+} from './phrases';
 
-/** Stands in for the characters of a phrase that has been understood. */
-export const TAKEN = '\uE000';
+export interface Span {
+  start: number;
+  end: number;
+}
 
 export type Groups = Partial<Record<string, string>>;
 
+export interface Match extends Span {
+  text: string;
+  groups: Groups;
+}
+
+/** No phrase that introduces another is longer than this. */
+const LOOK_BACK = 70;
+const PLAIN_MARKS: Record<string, string> = {
+  '’': "'",
+  '´': "'",
+  '—': '–',
+  '|': '–',
+  º: '°',
+  ª: 'a',
+};
+
+const wholeWords = framed((phrase) => `(?=[^ ])${WORD_START}${phrase}${WORD_END}`, 'g');
+const lastWords = framed((phrase) => `(?=[^ ])(?<!\\w(?=\\w))${phrase}( |(?<!\\w))$`, 'g');
+const nextWords = framed((phrase) => ` ?${phrase}${WORD_END}`, 'y');
+const here = framed((phrase) => phrase, 'y');
+
 /** Folds letter by letter, so that a position means the same in both texts. */
 export function foldInPlace(text: string): string {
-  return text.replace(/[^ -@[-~]/g, (letter) => foldText(letter)[0] ?? letter).replace(/\s/g, ' ');
-}
-
-// Only vocabularies supply the sources, so the cache is bounded.
-const compiled = new Map<string, RegExp>();
-
-export function pattern(source: string, flags = ''): RegExp {
-  const key = flags + '/' + source;
-  const expression = compiled.get(key) ?? new RegExp(source, flags);
-  compiled.set(key, expression);
-  return expression;
-}
-
-/** Matches the phrase, but never a part of a word, an address or a longer number. */
-export function wholeWords(phrase: Phrase): RegExp {
-  return pattern(`(?<![\\w'’/@-]|\\w\\.|\\d:)(?:${phrase})(?![\\w'’/@]|[-.]\\w|[:,]\\d)`, 'g');
-}
-
-export function anyOf(phrases: Phrase[]): Phrase {
-  return `(?:${phrases.join('|')})`;
-}
-
-export function isPhrase(text: string, phrase: Phrase): boolean {
-  return pattern(`^(?:${phrase})$`).test(text);
-}
-
-export function endsInPhrase(text: string, phrase: Phrase): boolean {
-  return pattern(`(?:^|\\W)(?:${phrase}) $`).test(text);
-}
-
-/** The position of the phrase that fits, counted from one; zero when none does. */
-export function placeIn(phrases: Phrase[], text: string): number {
-  return phrases.findIndex((phrase) => isPhrase(text, phrase)) + 1;
+  return text.replace(/[^ -@a-z]/g, (sign) => PLAIN_MARKS[sign] ?? foldText(sign)[0] ?? sign);
 }
 
 /** A sentence from which understood phrases are taken, until only the title is left. */
 export class Scanner {
+  readonly text: string;
   folded: string;
+  /** The folded phrases taken so far. */
+  readonly taken: string[] = [];
 
-  constructor(readonly text: string) {
-    this.folded = foldInPlace(text);
+  constructor(typed: string) {
+    this.text = typed.normalize('NFC').replace(everyMatch(`[\\s${TAKEN}${UNREAD}]+`), ' ');
+    this.folded = foldInPlace(this.text);
   }
 
-  remove(start: number, end: number): void {
-    this.folded = this.folded.slice(0, start) + TAKEN.repeat(end - start) + this.folded.slice(end);
-  }
-
-  /** Takes the first match to which `read` gives a meaning. */
-  take<Value>(
-    phrase: Phrase,
-    read: (groups: Groups, before: string) => Value | undefined,
-  ): Value | undefined {
-    for (const match of this.folded.matchAll(wholeWords(phrase))) {
-      const value = read(match.groups ?? {}, this.folded.slice(0, match.index));
-      if (value === undefined) continue;
-      this.remove(match.index, match.index + match[0].length);
-      return value;
+  /** Each occurrence, but never a part of a word, an address or a longer number. */
+  find(phrase: Phrase): Match[] {
+    // An exec loop, because matchAll would copy the expression on each call.
+    const expression = wholeWords(phrase);
+    const matches: Match[] = [];
+    for (let hit = expression.exec(this.folded); hit; hit = expression.exec(this.folded)) {
+      matches.push(toMatch(hit));
     }
-    return undefined;
+    return matches;
   }
 
-  /** Takes the phrase of the first entry that occurs, and answers with its key. */
-  takeKey<Key extends string>(keys: readonly Key[], phrases: Record<Key, Phrase>): Key | undefined {
-    return keys.find((key) => this.take(phrases[key], () => true));
+  /** The longest such phrase that ends just before the position. */
+  behind(position: number, phrase: Phrase): Match | undefined {
+    const expression = lastWords(phrase);
+    expression.lastIndex = Math.max(0, position - LOOK_BACK);
+    const hit = expression.exec(this.folded.slice(0, position));
+    return hit ? toMatch(hit) : undefined;
+  }
+
+  /** The phrase that starts just after the position. */
+  ahead(position: number, phrase: Phrase): Match | undefined {
+    const hit = this.matchAt(position, nextWords(phrase));
+    return hit ? toMatch(hit) : undefined;
+  }
+
+  opensClause({ start }: Span): boolean {
+    return this.matchAt(start, here(CLAUSE_START)) !== null;
+  }
+
+  endsClause({ end }: Span): boolean {
+    return this.matchAt(end, here(CLAUSE_END)) !== null;
+  }
+
+  precedesPause({ end }: Span): boolean {
+    return this.matchAt(end, here(PAUSE)) !== null;
+  }
+
+  /** Whether a phrase with this mark stands right beside the span. */
+  touches({ start, end }: Span, mark: typeof TAKEN | typeof UNREAD): boolean {
+    return Boolean(
+      this.matchAt(start, here(`(?<=${mark},? ?)`)) ?? this.matchAt(end, here(`,? ?${mark}`)),
+    );
+  }
+
+  /** Whether no ordinary word stands on at least one side of the span. */
+  isAtEdge(span: Span): boolean {
+    return this.opensClause(span) || this.endsClause(span) || this.touches(span, TAKEN);
+  }
+
+  isCapitalised(position: number): boolean {
+    return /^\p{Lu}\p{Ll}/u.test(this.text.slice(position, position + 2));
+  }
+
+  take(span: Span): void {
+    this.taken.push(this.folded.slice(span.start, span.end));
+    this.mask(span, TAKEN);
+  }
+
+  /** Leaves the span in the title and hides it from later rules, as one meaningless word. */
+  keep(span: Span): void {
+    this.mask(span, '_');
+  }
+
+  /** Like `keep`, for a date: a day or time that belongs with it is no deadline either. */
+  leaveUnread(span: Span): void {
+    this.mask(span, UNREAD);
   }
 
   /** The typed text, with `TAKEN` in place of what was understood. */
   remainder(): string {
-    return this.text.replace(/[^]/g, (letter, at: number) =>
-      this.folded[at] === TAKEN ? TAKEN : letter,
+    return this.text.replace(/[^]/g, (sign, at: number) =>
+      this.folded[at] === TAKEN ? TAKEN : sign,
     );
   }
+
+  private matchAt(position: number, expression: RegExp): RegExpExecArray | null {
+    expression.lastIndex = position;
+    return expression.exec(this.folded);
+  }
+
+  private mask({ start, end }: Span, mark: string): void {
+    this.folded = this.folded.slice(0, start) + mark.repeat(end - start) + this.folded.slice(end);
+  }
+}
+
+function toMatch({ 0: text, index, groups = {} }: RegExpExecArray): Match {
+  return { text, groups, start: index, end: index + text.length };
+}
+
+/** The span with the phrases that were found before and after it. */
+export function widen(span: Span, before?: Span, after?: Span): Span {
+  return { start: (before ?? span).start, end: (after ?? span).end };
 }

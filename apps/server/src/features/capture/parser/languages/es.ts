@@ -1,92 +1,181 @@
-import { type Vocabulary } from '../language';
+import { AM, numerals, oneOf, PAUSE, PM, series } from '../phrases';
+import { type Vocabulary } from '../vocabulary';
+
+// The twenties are one word: "veintidós".
+const numbers = numerals(
+  series`
+    un[oa]?, dos|un par de, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce, trece,
+    catorce, quince, dieciseis, diecisiete, dieciocho, diecinueve`,
+  series`veint[ei], treinta, cuarenta, cincuenta`,
+  (ten, unit) => `${ten}( y )?${unit}`,
+);
+const weekdays = series`lunes, martes, miercoles, jueves, viernes, sabados?, domingos?`;
+const endOf = '(al? )?(fin(al(es)?)?|ultimos) del?';
+const startOf = '((a|al) (principios?|primeros|inicios?|comienzos?) del? )?';
+const nextWeek = '(la )?(proxima semana|semana (que (viene|entra)|proxima|siguiente))';
+const nextMonth = '(proximo mes|mes (que (viene|entra)|proximo))';
 
 export const es: Vocabulary = {
   code: 'es',
-  common: 'el|la|los|las|del?|y|para|con|que|una?|al|en|lo',
-  filler: 'por favor|hay que|tengo que|que|recuerdame',
-  numbers: [
-    'un[oa]?',
-    'dos',
-    'tres',
-    'cuatro',
-    'cinco',
-    'seis',
-    'siete',
-    'ocho',
-    'nueve',
-    'diez',
-    'once',
-    'doce',
-    'trece',
-    'catorce',
-    'quince',
-    'dieciseis',
-    'diecisiete',
-    'dieciocho',
-    'diecinueve',
-    'veinte',
-  ],
+  functionWords: oneOf`
+    el|la|los|las|lo|un[oa]?s?|del?|al?|y|o|pero|para|por|con|sin|en|sobre|desde|hasta|entre
+    que|si|cuando|como|cuanto|porque|cual|donde|sus?|mis?
+  `,
+  typicalWords: oneOf`es|no|hay|nuev[oa]s?|hacer|\w+(cion|ciones|dad|miento|ar|ador|ero|illa)|ll\w+`,
+  typicalLetters: '[ñ¿¡áíóú]',
+  title: {
+    opener: oneOf`
+      hola|oye|vale|ok|bueno|pues|a ver|hay que|habria que|tenemos que|hace falta|(necesito|quiero|me gustaria) que|necesitamos|que
+      no (te )?olvid(es|ar)( de)?|acuerdate de|acordarse de|recordar|puedes|podrias|(nueva )?tarea(?=:)
+    `,
+    courtesy: 'por ?favor|porfa|gracias(?=[.!]*$)',
+    conjunction: 'pero|y',
+  },
   priority: {
-    low: 'nada urgente|cuando tengas tiempo|no (?:es )?(?:urgente|importante)|(?:sin|no (?:hay|corre)) prisa|prioridad baja|baja prioridad|cuando puedas',
-    urgent:
-      '(?:es )?(?:muy )?urgente(?:mente)?|con urgencia|asap|cuanto antes|lo antes posible|de inmediato|ahora mismo',
-    high: '(?:es )?(?:muy )?importante|prioridad alta|alta prioridad',
+    low: oneOf`
+      (cuando|si) (tengas?|tienes|haya) (tiempo|un (rato|hueco|momento|ratito))|cuando (puedas?|se pueda)
+      (sin|no (hay|corre|tiene)( ninguna| mucha)?) (prisas?|apuro|urgencia)|no urge|puede esperar|con calma
+      (con |de )?(prioridad:? baja|baja prioridad|poca prioridad)
+    `,
+    urgent: oneOf`
+      urgent(e|emente|isimo)|(con|de) (maxima )?urgencia|urge|corre( mucha)? prisa|cuanto antes|a la (mayor )?brevedad
+      lo (antes|mas (pronto|rapido)) posible|(de inmediato|inmediatamente|enseguida)(?! despues)|(ahora|ya) mismo|para ya
+      (con )?(maxima prioridad|prioridad (maxima|absoluta))
+    `,
+    high: '(con |de )?(prioridad:? alta|alta prioridad)|prioritari[oa]|(con|tiene) prioridad|importantisimo',
+    highAdjective: 'importante',
+    lead: 'esto es|es|muy|super|bastante|realmente|tan|nada',
+    negation: 'no|nada|poco',
+  },
+  amount: {
+    numbers,
+    units: {
+      minute: 'minutos?|mins?',
+      hour: 'horas?|hs?',
+      workingDay: 'dias? (laborables?|habil(es)?)',
+      day: 'dias?',
+      week: 'semanas?',
+      month: 'mes(es)?',
+      year: 'anos?',
+    },
+    durations: { '(una )?hora y media': 90, 'media hora': 30, 'un cuarto de hora': 15 },
+    estimateLead: String.raw`un[oa]s|aproximadamente|aprox\.?|duracion|dura|(lleva|tarda|toma)(ra)?|mas o menos|estimado`,
+    lasting: 'durante|por',
+    spentOn: 'para|de|en',
+    labels: oneOf`
+      version|seccion|apartado|articulo|capitulo|punto|clausula|pagina|sala|despacho|nave|pasillo|muelle
+      factura|pedido|albaran|lote|ticket|numero|planta|piso|trimestre|aniversario|escala
+    `,
+    measures: 'por ?ciento|euros?|unidades|uds|piezas|personas|cajas|pales|copias|metros|litros',
+    plural: String.raw`\w{2,}[aeo]s`,
+    changes: 'aumentar|reducir|rebajar',
   },
   recurrence: {
-    monthlyOn: 'el (?:dia )?(?<day>\\d\\d?) de cada mes',
-    every: 'los|cada|todos los',
-    weekdays:
-      '(?:cada|todos los) dias? (?:laborables?|habil(?:es)?)|de lunes a viernes|entre semana',
-    daily: '(?:cada|todos los) dias?|cada manana|todas las mananas|a diario|diariamente',
-    weekly: 'cada semana|todas las semanas|semanalmente',
-    monthly: 'cada mes|todos los meses|mensualmente',
+    every: 'cada|(todos )?los',
+    weekdays: oneOf`
+      (cada|(todos )?los|en) dias? (laborables?|habil(es)?|de (la )?semana|entre semana)
+      ((todos los dias|cada dia|cada manana) )?(de lunes a viernes|entre semana)
+    `,
+    daily:
+      '(cada|todos los) dias?|(cada|todas las) (manana|tarde|noche)s?|a diario|diariamente|una vez al dia',
+    weekly: '(de )?cada semana|todas las semanas|semanalmente|una vez (a la|por) semana',
+    monthly: '(de )?(cada mes|todos los meses)|mensualmente|una vez (al|por) mes',
+    monthEnd: `(${endOf}|el ultimo dia de) cada mes|cada (fin|final) de mes`,
+    starting: 'a partir del?|desde|empezando',
   },
-  units: {
-    minute: 'min(?:utos?)?',
-    hour: 'h|horas?',
-    day: 'dias?',
-    week: 'semanas?',
-    month: 'mes(?:es)?',
-  },
-  estimateLead: 'un[oa]s|aproximadamente|duracion',
-  projectLead: '(?:(?:en|para) el |del )?proyecto',
   date: {
-    lead: 'para|antes del?|hasta|el|la|este|plazo',
-    nearDays: ['hoy|esta (?:manana|tarde|noche)', '(?<!la )manana', 'pasado manana'],
-    weekdays: ['lunes', 'martes', 'miercoles', 'jueves', 'viernes', 'sabados?', 'domingos?'],
-    months: [
-      'enero',
-      'febrero',
-      'marzo',
-      'abril',
-      'mayo',
-      'junio',
-      'julio',
-      'agosto',
-      'septiembre',
-      'octubre',
-      'noviembre',
-      'diciembre',
+    by: 'para|antes( del?)?|hasta|como (muy tarde|tarde|maximo)|a mas tardar|(con )?(plazo|fecha (limite|tope))|vence',
+    on: 'el|la|este|esta|durante|a lo largo de',
+    for: 'de cara al?',
+    trailer:
+      'como (muy tarde|tarde|maximo)|a mas tardar|sin falta|mismo|a (primera|ultima) hora( de la (manana|tarde))?|en punto',
+    nearDays: {
+      'pasado manana': 2,
+      'hoy|esta (misma )?(manana|tarde|noche)': 0,
+      '(?<!(la|una|media) )manana': 1,
+    },
+    endOfDay: `${endOf} (dia|la jornada)`,
+    weekdays: weekdays.map((name) => `${name}(?! (pasado|santo))`),
+    shortWeekdays: series`lun, mar(\.|(?= \d)), mie, jue, vie, sab, dom`,
+    months: series`
+      ene(ro)?, feb(rero)?, mar(zo)?, abr(il)?, mayo?, jun(io)?, jul(io)?, ago(sto)?,
+      sep?tiembre|sept?, oct(ubre)?, nov(iembre)?, dic(iembre)?`,
+    ordinals: ['primero?|uno', ...numbers.slice(1)],
+    ordinalMark: '°|ro',
+    article: '(el )?dias?|el|(?<=antes )del',
+    of: 'del?',
+    ofMonth: '(del|de este) mes(?! (que|proximo))',
+    next: 'proximo|que viene|siguiente',
+    thisWeek: 'esta (misma )?semana',
+    landmarks: {
+      endOfNextWeek: `${endOf} ${nextWeek}`,
+      endOfNextMonth: `${endOf} ${nextMonth}`,
+      endOfWeek: `${endOf} (la|esta) semana|(al? )?final(es)? de semana|que (acabe|termine) la semana`,
+      endOfMonth: `${endOf} (este )?mes|que (acabe|termine) el mes`,
+      endOfQuarter: `${endOf} (este )?trimestre`,
+      endOfYear: `${endOf} (este )?ano`,
+      nextWeek: startOf + nextWeek,
+      nextMonth: startOf + nextMonth,
+    },
+    endOf,
+    within: 'en( (el|un) plazo de| l[oa]s proxim[oa]s)?|dentro de|de aqui a',
+    after: 'desde|despues de|a partir de',
+    fromNow: 'a partir de ahora',
+    notAfter:
+      'calle|avenida|avda?\\.?|plaza|paseo|del?|desde|no|excepto|salvo|al?|un|don|senor|san(to)?',
+    whichOne: 'pasado|ultimo|primer|segundo|tercer',
+    ranges: [
+      ['del?|de las|desde( el| las)?', 'al?|a las|hasta( el| las)?'],
+      ['entre( el| las)?', 'y( el| las)?'],
     ],
-    next: 'proximo|que viene',
-    nextWeek: 'proxima semana|semana (?:que viene|proxima)',
-    endOfWeek: 'final(?:es)? de (?:la )?semana|esta semana',
-    endOfMonth: '(?:a )?fin(?:al(?:es)?)? del? mes',
-    within: 'en|dentro de',
-    notAfter: 'pasado|del?|desde|version|sala|factura',
+    lookAlikes: oneOf`
+      black friday|${weekdays.join('|')} (pasado|santo|negro|de pascua)|(dias?|semanas?) antes del?
+    `,
+    hasCardinalDays: true,
   },
   time: {
-    at: 'a las?|antes de las?',
-    oClock: 'h|horas|en punto',
-    morning: 'am|(?:de|por) la manana',
-    afternoon: 'pm|(?:de|por) la (?:tarde|noche)',
-    noon: '(?:al? )?mediodia',
-    halfPast: 'y media',
+    at: '(a|antes de|sobre|hacia|para|hasta|a eso de|alrededor de) las?',
+    by: 'antes del?|hasta el|para el|al?',
+    oClock: 'horas|hrs?|hs?|en punto',
+    morning: oneOf`${AM}|(de|por|en|a) la (manana|madrugada)|esta manana|temprano`,
+    afternoon: oneOf`${PM}|(de|por|en|a) la tarde|(esta|cada) tarde|del mediodia`,
+    evening: '(de|por|en|a) la noche|(esta|cada) noche',
+    noon: 'medio ?dia',
+    midnight: '(la )?medianoche',
+    afterHour: { 'y media': 30, 'y cuarto': 15, 'menos cuarto': -15 },
+    plus: 'y',
+    minus: 'menos',
+  },
+  project: {
+    lead: '(en|para)( el)?|del|al',
+    tag: 'para( el| la)?|en',
+    noun: 'proyecto',
+    general: 'general',
   },
   person: {
-    before: '(?:pide(?:le)?|pedir(?:le)?|dile|asignar?) a|para|se encarga',
-    after: 'tiene que|debe|que|va a',
-    takesOver: 'lo lleva|se encarga|tarea para',
-    endings: '(?!)',
+    self: '(recuerdame|recordarme|recordame)( que (tengo que|debo)| que)?|(yo )?(tengo que|debo|deberia|voy a|he de)|para mi(?=[:,])|me toca',
+    article: String.raw`sra?\.|don|dona|(el |la )?senora?`,
+    assigns: '(esto es )?para|puede|podria|responsable',
+    takesOver: oneOf`
+      (se (encarga|ocupa)(ra)?|que se encargue)( de (esto|ello|eso))?|(que )?l[oa] (lleva|hace|hara|haga|gestiona|mira)|tarea para|le toca a
+      (asign|encarg|deleg)(a|ar|ad[oa]|al[eoa]|asel[oa]) a|a cargo de
+    `,
+    frames: [
+      ['(asigna|encarga|delega)(r|le|rle)?', 'a|en'],
+      ['(quien|el que|la que) se (encarga|ocupa) de', 'es'],
+    ],
+    asks: '(pide(le)?|pedir(le)?|di(le)?|decir(le)?|recuerda(le)?|recordarle) a|^a',
+    link: 'que( tiene que| debe)?|si puede',
+    must: oneOf`
+      se (encarga|ocupa)( de (esto|ello|eso))?${PAUSE}|se (encarga|ocupa)(ra)? de(?= \w+[aei]r\b)
+      (tiene|tendra|tienes) que|debe(ra|ria)?|ha de|va a|puedes|podrias|por favor|porfa
+    `,
+    and: 'y|e|o',
+    objectAfter: 'cumpleanos|cumple|despedida',
+    mentionBefore: oneOf`
+      ha (llamado|pedido|dicho)|esta (enferm[oa]|de (baja|vacaciones))|quiere|dice|dijo|llamo|necesita (un|una|el|la)|del?
+    `,
+    ordinaryWords: 'blanco|bueno|campos?|casas?|mesa|flores|sala|calle|marco|rosa(?= de)',
+    invertedVerb: 'l[oa]s? (revisa|prepara|manda|envia|firma|paga|recoge)',
   },
 };
