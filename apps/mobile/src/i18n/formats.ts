@@ -24,6 +24,9 @@ const DAY_STYLES = {
 
 const TIME_STYLE: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
 
+// Winter and summer, because two zones may agree in only one of them.
+const ZONE_PROBES = [Date.UTC(2027, 0), Date.UTC(2027, 6)];
+
 export interface Formats {
   day(day: Day, style?: keyof typeof DAY_STYLES): string;
   /** "Today", "Tomorrow", "Friday" within the coming week, else the date. */
@@ -47,7 +50,12 @@ export interface Formats {
 export function formatsFor(locale: string, t: Translate): Formats {
   // Making a formatter is slow, and a list asks for one per row.
   const formatters = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+  let formattersZone = '';
   const styled = (date: Date, style: Intl.DateTimeFormatOptions): string => {
+    // A formatter keeps the zone it was made in, and the device may have travelled since.
+    const zone = ZONE_PROBES.map((instant) => new Date(instant).getTimezoneOffset()).join();
+    if (zone !== formattersZone) formatters.clear();
+    formattersZone = zone;
     const formatter = formatters.get(style) ?? new Intl.DateTimeFormat(locale, style);
     formatters.set(style, formatter);
     return formatter.format(date);

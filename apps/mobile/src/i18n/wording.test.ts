@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { formatsFor } from './formats';
 import { errorKey, loadLanguage, translatorFor } from './translator';
@@ -47,6 +47,15 @@ describe('formats', () => {
     expect(format.ago('2027-01-06T07:30:00Z', Date.parse('2027-01-06T10:00:00Z'))).toBe(
       '2 hours ago',
     );
+  });
+
+  it('follow the device into another zone', () => {
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const instant = '2027-01-06T22:30:00Z';
+    vi.stubEnv('TZ', 'Europe/Prague');
+    expect([format.time('23:00'), format.date(instant)]).toEqual(['23:00', '6 Jan 2027']);
+    vi.stubEnv('TZ', 'Asia/Tokyo');
+    expect([format.time('23:00'), format.date(instant)]).toEqual(['23:00', '7 Jan 2027']);
   });
 
   it('show cents only when a price has them', () => {
