@@ -39,6 +39,8 @@ export function answerError(
   const status = ERROR_STATUS[code];
   // The route's pattern, because an address can hold an invite or device code.
   if (status >= 500) request.log.error({ route: request.routeOptions.url, stack: error.stack });
+  // An upload refused midway is read to its end, or its sender would wait on a blocked connection.
+  request.raw.unpipe().resume();
   void reply.code(status).send({ code, message, ...details });
 }
 

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 import { createTask, createTeam, fileForm } from '../../testing';
 import { serverForSuite } from '../../testing/suite';
-import { filePathOf, sweepAttachmentFiles } from './files';
+import { filePathOf, removeFile, sweepAttachmentFiles } from './files';
 
 const server = serverForSuite();
 
@@ -49,6 +49,20 @@ test('one byte over the limit is refused and leaves nothing on disk', async () =
     body: { code: 'file_too_large' },
   });
   expect(storedFiles()).toEqual(before);
+});
+
+test('an attachment whose file is gone is not found', async () => {
+  const { companyId, alena } = await createTeam(server);
+  const task = await createTask(alena, companyId);
+  const { id, storageKey } = await alena.send<Attachment>(
+    'POST',
+    `/tasks/${task.id}/attachments`,
+    fileForm('a', 'A'),
+  );
+  await removeFile(server.context.config, storageKey);
+  expect(await alena.request('GET', `/attachments/${id}`)).toMatchObject({
+    body: { code: 'not_found' },
+  });
 });
 
 test("the sweep removes a deleted task's files and no others", async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -9,6 +9,7 @@ import { HOUR_MS } from '@baton/domain';
 
 import { type Config } from '../../config';
 import { type ServerContext } from '../../context';
+import { Refusal } from '../../refusal';
 
 function directoryOf({ dataDir }: Pick<Config, 'dataDir'>): string {
   return join(dataDir, 'attachments');
@@ -17,6 +18,14 @@ function directoryOf({ dataDir }: Pick<Config, 'dataDir'>): string {
 /** Files are named by a key of the server's making, never by anything a client sent. */
 export function filePathOf(config: Pick<Config, 'dataDir'>, storageKey: string): string {
   return join(directoryOf(config), storageKey);
+}
+
+/** A record can outlive its file: one being deleted, or one that a backup reported as gone. */
+export async function openFile(config: Config, storageKey: string): Promise<Readable> {
+  const file = await open(filePathOf(config, storageKey)).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? new Refusal('not_found') : error;
+  });
+  return file.createReadStream();
 }
 
 export function removeFile(config: Config, storageKey: string): Promise<void> {
@@ -35,7 +44,9 @@ export async function storeFile(
     await pipeline(content, file);
   } catch (error) {
     await removeFile(config, storageKey);
-    throw error;
+    // Only the disk's errors name a system call. The others are the sender's.
+    if ((error as NodeJS.ErrnoException).syscall) throw error;
+    throw new Refusal('invalid_input', 'The multipart body ends before its file does.');
   }
   return { storageKey, sizeBytes: file.bytesWritten };
 }

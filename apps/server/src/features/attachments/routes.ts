@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 
-import { type Attachment, attachmentSchema, LIMITS, mayRemoveAttachment } from '@baton/domain';
+import {
+  type Attachment,
+  attachmentSchema,
+  LIMITS,
+  mayRemoveAttachment,
+  storableText,
+} from '@baton/domain';
 import multipart from '@fastify/multipart';
 import contentDisposition from 'content-disposition';
 import { type FastifyReply } from 'fastify';
@@ -12,9 +17,10 @@ import { requireRecord } from '../../db/records';
 import { type Api, idParams } from '../../http/api';
 import { runWrite } from '../../http/pipeline';
 import { Refusal } from '../../refusal';
-import { filePathOf, removeFile, storeFile } from './files';
+import { openFile, removeFile, storeFile } from './files';
 
 const MAX_NAME_LENGTH = 255;
+const MIME_TYPE = /^[\w.+-]{1,127}\/[\w.+-]{1,127}$/;
 
 /** React Native percent-encodes a file's name. One that is not valid as such stays as it came. */
 function decodeName(name: string): string {
@@ -26,12 +32,10 @@ function decodeName(name: string): string {
 }
 
 function fileNameOf(sent = ''): string {
-  return (
-    decodeName(sent)
-      .replace(/\p{Cc}/gu, '')
-      .replace(/[/\\]/g, '_')
-      .slice(-MAX_NAME_LENGTH) || 'file'
-  );
+  const name = decodeName(sent)
+    .replace(/\p{Cc}/gu, '')
+    .replace(/[/\\]/g, '_');
+  return storableText(name.slice(-MAX_NAME_LENGTH)) || 'file';
 }
 
 async function upload(
@@ -64,7 +68,7 @@ async function upload(
         taskId,
         uploaderId: userId,
         fileName: fileNameOf(part.filename),
-        mimeType: part.mimetype.slice(0, MAX_NAME_LENGTH),
+        mimeType: MIME_TYPE.test(part.mimetype) ? part.mimetype : 'application/octet-stream',
         createdAt: author.storedAt,
       };
       await save(companyId, { attachments: [record] });
@@ -102,13 +106,14 @@ export function attachmentRoutes(api: Api, context: ServerContext): void {
     async ({ params, caller }, reply) => {
       const attachment = await requireRecord(context.db, 'attachments', params.id);
       await requireMember(context.db, attachment.companyId, caller.userId);
+      const content = await openFile(context.config, attachment.storageKey);
       // Always a download in a sandbox, so that an uploaded page never runs on this origin.
       return reply
         .type(attachment.mimeType)
         .header('content-length', attachment.sizeBytes)
         .header('content-disposition', contentDisposition(attachment.fileName))
         .header('content-security-policy', "sandbox; default-src 'none'")
-        .send(createReadStream(filePathOf(context.config, attachment.storageKey)));
+        .send(content);
     },
   );
 
