@@ -1,15 +1,24 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { CompiledQuery } from 'kysely';
 
-import { type Database } from './database';
+import { type Database, isPostgres } from './database';
+import { awaitTurn } from './postgres';
 import { type Revision, startTransaction, type Transaction } from './transaction';
 
-/** Runs the work atomically and resolves once it is on disk. Never call it from inside itself. */
+/**
+ * Runs the work atomically and resolves once it is on disk. Never call it from inside itself.
+ * Work that changes one company's records and nothing else may name it in `withinCompany`.
+ * On PostgreSQL it then runs alongside other companies' work.
+ */
 export type Commit = <Result>(
   work: (transaction: Transaction) => Promise<Result>,
+  withinCompany?: string,
 ) => Promise<Result>;
 
 interface Job {
   work: (transaction: Transaction) => Promise<unknown>;
+  withinCompany?: string;
   resolve: (result: never) => void;
   reject: (error: unknown) => void;
 }
@@ -28,12 +37,13 @@ export function createCommitter(
   clock: () => number,
   publish: (revision: Revision) => void,
 ): Commit {
-  const waiting: Job[] = [];
-  let isScheduled = false;
+  const locksCompanies = isPostgres(db);
+  /** The waiting jobs, by the company that they lock. SQLite has one writer, so one queue. */
+  const queues = new Map<string | undefined, Job[]>();
 
   /** Returns what to do for the job once the group has committed. */
   async function attempt(group: Database, job: Job): Promise<() => void> {
-    const transaction = startTransaction(group, clock());
+    const transaction = startTransaction(group, clock(), job.withinCompany);
     await group.executeQuery(SAVEPOINT);
     const finish = await Promise.resolve(transaction)
       .then(job.work)
@@ -52,10 +62,12 @@ export function createCommitter(
     return finish;
   }
 
-  async function commitGroup(): Promise<void> {
-    const jobs = waiting.splice(0, MAX_GROUP_SIZE);
+  async function commitGroup(jobs: Job[], companyId?: string): Promise<void> {
     try {
-      const finishers = await db.transaction().execute(async (group) => {
+      // Whatever the database's default, reads must see what was committed during the wait.
+      const transaction = db.transaction().setIsolationLevel('read committed');
+      const finishers = await transaction.execute(async (group) => {
+        if (locksCompanies) await awaitTurn(group, companyId);
         const attempted = [];
         for (const job of jobs) attempted.push(await attempt(group, job));
         return attempted;
@@ -64,19 +76,24 @@ export function createCommitter(
     } catch (error) {
       for (const job of jobs) job.reject(error);
     }
-    isScheduled = false;
-    schedule();
   }
 
-  function schedule(): void {
-    if (isScheduled || waiting.length === 0) return;
-    isScheduled = true;
-    setImmediate(commitGroup);
+  async function drain(queue: Job[], companyId?: string): Promise<void> {
+    while (queue.length > 0) {
+      // Lets the requests that have already arrived join the group.
+      await setImmediate();
+      await commitGroup(queue.splice(0, MAX_GROUP_SIZE), companyId);
+    }
+    queues.delete(companyId);
   }
 
-  return (work) =>
+  return (work, withinCompany) =>
     new Promise((resolve, reject) => {
-      waiting.push({ work, resolve, reject });
-      schedule();
+      const companyId = locksCompanies ? withinCompany : undefined;
+      const queue = queues.get(companyId) ?? [];
+      queue.push({ work, withinCompany, resolve, reject });
+      if (queues.has(companyId)) return;
+      queues.set(companyId, queue);
+      void drain(queue, companyId);
     });
 }

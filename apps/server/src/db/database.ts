@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { Kysely, Migrator } from 'kysely';
+import { Kysely, Migrator, PostgresAdapter } from 'kysely';
 
 import { type Config } from '../config';
 import { MIGRATIONS } from './migrations';
@@ -23,6 +23,10 @@ export async function openDatabase({ dataDir, databaseUrl }: Config): Promise<Da
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
   return db;
+}
+
+export function isPostgres(db: Database): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
 }
 
 /** Runs several reads against one state of the database. */

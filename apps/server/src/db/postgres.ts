@@ -1,30 +1,22 @@
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  type Dialect,
-  type Driver,
-  PostgresDialect,
-  PostgresDriver,
-  type TransactionSettings,
-} from 'kysely';
+import { type Dialect, PostgresDialect, type QueryExecutorProvider, sql } from 'kysely';
 import pg from 'pg';
 
-const WRITE_LOCK_ID = 1;
+const WRITE_LOCK = sql.lit(1);
 const CONNECT_TIMEOUT_MS = 10_000;
 
 /**
- * Writers take turns across processes, as they do in SQLite, so what a write has checked
- * (a free seat, the last administrator, an unused idempotency key) still holds when it saves.
+ * Writers take turns across processes, so what a write has checked (a free seat, the last
+ * administrator, an unused idempotency key) still holds when it saves. One that stays within a
+ * company waits only for that company's writes; any other waits for all, and holds all up.
  */
-class TurnTakingDriver extends PostgresDriver {
-  override async beginTransaction(
-    connection: DatabaseConnection,
-    settings: TransactionSettings,
-  ): Promise<void> {
-    if (settings.accessMode === 'read only') return super.beginTransaction(connection, settings);
-    const begin = `begin isolation level read committed; select pg_advisory_xact_lock(${WRITE_LOCK_ID})`;
-    await connection.executeQuery(CompiledQuery.raw(begin));
-  }
+export async function awaitTurn(
+  transaction: QueryExecutorProvider,
+  companyId?: string,
+): Promise<void> {
+  const locks = companyId
+    ? sql`pg_advisory_xact_lock_shared(${WRITE_LOCK}), pg_advisory_xact_lock(${WRITE_LOCK}, hashtext(${companyId}))`
+    : sql`pg_advisory_xact_lock(${WRITE_LOCK})`;
+  await sql`select ${locks}`.execute(transaction);
 }
 
 export function openPool(url: string): pg.Pool {
@@ -35,8 +27,5 @@ export function openPool(url: string): pg.Pool {
 }
 
 export function openPostgres(url: string): Dialect {
-  const config = { pool: openPool(url) };
-  return Object.assign(new PostgresDialect(config), {
-    createDriver: (): Driver => new TurnTakingDriver(config),
-  });
+  return new PostgresDialect({ pool: openPool(url) });
 }

@@ -44,7 +44,7 @@ function mergeInto(all: ChangeSet, changes: ChangeSet): void {
   }
 }
 
-export function startTransaction(db: Database, now: number): Transaction {
+export function startTransaction(db: Database, now: number, withinCompany?: string): Transaction {
   const revisions: Revision[] = [];
 
   async function raiseRevision(companyId: string): Promise<Revision> {
@@ -56,6 +56,8 @@ export function startTransaction(db: Database, now: number): Transaction {
   }
 
   async function save(companyId: string, changes: ChangeSet): Promise<void> {
+    if (withinCompany && companyId !== withinCompany)
+      throw new Error('A write saved to a company that it had not locked.');
     if (changes.company) await upsertRecord(db, 'companies', changes.company);
     const { revision, changes: saved } =
       revisions.find((raised) => raised.companyId === companyId) ??

@@ -13,6 +13,10 @@ const writeHeadersSchema = z.object({
   [HEADERS.madeAt]: instantSchema.optional(),
 });
 
+export interface WriteReply extends Pick<FastifyReply, 'request' | 'statusCode'> {
+  header: (name: string, value: number) => unknown;
+}
+
 interface Answer {
   body: string | null;
   revision: number | null;
@@ -63,15 +67,14 @@ async function answerOnce(
 /**
  * The path of every signed-in write. A replay gets the first answer; otherwise `work` checks
  * permission on the stored rows and saves, and its result is kept in the same transaction.
+ * `withinCompany` is passed on to `context.commit`.
  * A route whose answer is a credential uses `context.commit` instead, so that it is not kept.
  */
 export async function runWrite<Result>(
   context: ServerContext,
-  reply: Pick<FastifyReply, 'request'> & {
-    header: (name: string, value: number) => unknown;
-    statusCode: number;
-  },
+  reply: WriteReply,
   work: (write: Write) => Promise<Result>,
+  withinCompany?: string,
 ): Promise<Result> {
   const { data: headers, error } = writeHeadersSchema.safeParse(reply.request.headers);
   if (error) throw new Refusal('invalid_input', z.prettifyError(error));
@@ -83,7 +86,7 @@ export async function runWrite<Result>(
       storedAt: toInstant(transaction.now),
     };
     return answerOnce({ ...transaction, author }, headers[HEADERS.idempotencyKey], work);
-  });
+  }, withinCompany);
 
   if (revision !== null) reply.header(HEADERS.revision, revision);
   if (body === null) reply.statusCode = 204;

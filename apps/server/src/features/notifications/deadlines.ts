@@ -51,6 +51,6 @@ export async function sweepDeadlines(
       const current = await findRecord(transaction.db, 'tasks', task.id);
       if (current?.updatedAt === task.updatedAt)
         await notify(transaction, [task.assigneeId], notice);
-    });
+    }, task.companyId);
   }
 }

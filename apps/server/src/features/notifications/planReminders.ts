@@ -25,8 +25,10 @@ export async function sweepPlanReminders(
     const today = dayAt(now, timeZone);
     const moment = momentOf(today, planReminderTime, timeZone);
     if (moment < from || moment > now) continue;
-    await commit((transaction) =>
-      notify(transaction, [userId], { companyId, type: 'plan_reminder', onceKey: today }),
+    await commit(
+      (transaction) =>
+        notify(transaction, [userId], { companyId, type: 'plan_reminder', onceKey: today }),
+      companyId,
     );
   }
 }

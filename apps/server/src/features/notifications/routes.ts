@@ -11,14 +11,19 @@ export function notificationRoutes(api: Api, context: ServerContext): void {
     '/companies/:id/notifications/read',
     { schema: { params: idParams, body: readNotificationsSchema } },
     ({ params: { id: companyId }, body, caller: { userId } }, reply) =>
-      runWrite(context, reply, async ({ db, save }) => {
-        await requireMember(db, companyId, userId);
-        const ids = new Set(body.ids);
-        const unread = await listRecords(db, 'notifications', { companyId, userId, read: false });
-        const notifications = unread
-          .filter(({ id }) => ids.has(id))
-          .map((notification) => ({ ...notification, read: true }));
-        await save(companyId, { notifications });
-      }),
+      runWrite(
+        context,
+        reply,
+        async ({ db, save }) => {
+          await requireMember(db, companyId, userId);
+          const ids = new Set(body.ids);
+          const unread = await listRecords(db, 'notifications', { companyId, userId, read: false });
+          const notifications = unread
+            .filter(({ id }) => ids.has(id))
+            .map((notification) => ({ ...notification, read: true }));
+          await save(companyId, { notifications });
+        },
+        companyId,
+      ),
   );
 }
