@@ -32,7 +32,10 @@ export function takeIntroducedEstimate(scanner: Scanner, words: Vocabulary): num
   for (const duration of durationsIn(scanner, words)) {
     const lead = scanner.behind(duration.start, `((${amount.estimateLead}|~):? ?){1,4}`);
     if (!lead || scanner.behind(lead.start, `${date.within}|${time.at}`)) continue;
-    scanner.take(widen(duration, lead));
+    const tail = scanner.opensClause(lead)
+      ? scanner.ahead(duration.end, amount.spentOn)
+      : undefined;
+    scanner.take(widen(duration, lead, tail));
     return duration.minutes;
   }
   return undefined;

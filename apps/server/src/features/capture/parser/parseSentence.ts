@@ -1,9 +1,9 @@
 import { fitTitle, type Sentence, type TaskDraft } from '@baton/domain';
 
-import { takeAssignees } from './assignee';
+import { type Colleague } from './assignee/mentions';
+import { takeAssignees } from './assignee/takeAssignees';
 import { detectLanguage } from './detectLanguage';
 import { takeBareEstimate, takeIntroducedEstimate } from './durations';
-import { type Colleague } from './mentions';
 import { takePriority } from './priority';
 import { type NamedProject, takeProject } from './project';
 import { Scanner } from './scanner';

@@ -189,7 +189,7 @@ export const cs: Vocabulary = {
     asks: '^na|rekni|rict|rici|vyrid|napis|pozad(ej|at)|popros(it)?|pripomen|chci po|potrebuj[iu] od',
     link: 'at|aby|ze (ma|musi)|(jestli|zda) (by )?(muze|mohla?)|o(?<=(pozad|popros)\\w* \\w+( \\w+)? o)',
     must: oneOf`
-      (to )?ma na starosti?|to (zaridi|udela|vyridi|vyresi|zajisti)${PAUSE}|se o to postara
+      (to )?ma na starosti?|to (zaridi|udela|vyridi|vyresi|zajisti)${PAUSE}|se o to postara|se postara o( to)?
       at|ma( za ukol)?|musi|by mela?|prosim( te)?|muzes|mohla? bys|nezapomen
     `,
     isGiven: 'zad(ej|at|avam)|prirad(it)?|prirazuj[iu]|rekni',

@@ -1,4 +1,4 @@
-import { CLAUSE_END, numerals, oneOf, PAUSE, series, TAKEN } from '../phrases';
+import { CLAUSE_END, CLAUSE_START, numerals, oneOf, PAUSE, series, TAKEN } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 
 const numbers = numerals(
@@ -181,10 +181,13 @@ export const de: Vocabulary = {
     article: 'frau|herrn?|kolleg(e|in)|(?<![a-z] )(der|die)',
     assigns: '((neue )?aufgabe |das ist )?(fue?r|an)|dass|lass|kann|koe?nnte',
     takesOver: oneOf`
-      (das )?(ue?bernimmt|erledigt|macht)( das)?|(darum )?kue?mmert sich|(zustae?ndig|verantwortlich)( ist)?
+      (das )?(ue?bernimmt|erledigt|macht)( das)?|(darum |${CLAUSE_START})kue?mmert sich|(zustae?ndig|verantwortlich)( ist)?
       aufgabe fue?r|(zuweisen|zugewiesen|delegieren) an|(?<!(ich|man|du) )(soll(te)?|muss)
     `,
-    frames: [['delegiere|ue?bertrage?', '(an)?']],
+    frames: [
+      ['delegiere|ue?bertrage?', '(an)?'],
+      ['um', 'kue?mmert sich'],
+    ],
     asks: 'sage?|frage?|erinnere|beauftrage|bitte',
     link: '(sie|er) (soll(te)?|muss|moe?ge)|dass (er|sie)|ob (er|sie)(?=.* kann)|daran|darum',
     must: oneOf`

@@ -14,6 +14,8 @@ const adverb = (word: string): string => oneOf`
   ${word}(?=${PAUSE}| (at|on|by|for|from|starting|with|to|in|please|${verb}|\w+ (the|all|our))\b)
   on a ${word} basis|(repeat(s|ing)?|recurring):? ${word}
 `;
+/** In "send Friday report" the day describes the report; in "on Friday report back" it does not. */
+const notBeforeItsNoun = String.raw`(?!(?<!^\w+|(by|on|next|this|every) \w+) (meeting|report|shift|newsletter|stand-?up)s?\b)`;
 const partOfDay = (name: string): string => oneOf`
   ((early|late|first thing) )?(in the|this) ${name}
   ((?<=(day|morrow|tmrw|every|each) )|(early|late) )${name}
@@ -117,10 +119,9 @@ export const en: Vocabulary = {
       'in a fortnight': 14,
     },
     endOfDay: `(at )?(eod|cob|${endOf} (work(ing)? ?)?(day|business|play))`,
-    weekdays: weekdays.map(
-      (name) =>
-        `${name}(?! (meeting|report|shift|call|newsletter|stand-?up)s?\\b(?<!^\\w+ \\w+|(by|on|next|this|every) \\w+ \\w+))`,
-    ),
+    weekdays: series`
+      mon(day|(?=$|,)), tue(sday|s)?, wed(nesday|s|(?=$|,)), thu(rsday|rs)?, fri(day)?, saturday,
+      sunday`.map((name) => name + notBeforeItsNoun),
     shortWeekdays: series`mon, tues?, weds?, thu(rs?)?, fri, sat, sun`,
     months: series`
       jan(uary)?, feb(ruary)?, mar(ch)?, apr(il)?, may, june?, july?, aug(ust)?, sep(t|tember)?,

@@ -168,7 +168,7 @@ export const it: Vocabulary = {
     asks: "(chied(i|ere|ete)|di'?|dire|dite|ricorda(re)?) ad?|incarica",
     link: 'di|che deve|se puo',
     must: oneOf`
-      se ne occupa${PAUSE}|ci pensa (lui|lei)|deve|dovr(a|ebbe)|puoi|potresti|per favore|ricordati di
+      se ne occupa${PAUSE}|ci pensa (lui|lei)|deve( assolutamente)?|dovr(a|ebbe)|puoi|potresti|per favore|ricordati di
     `,
     and: 'e|ed|o',
     objectAfter: String.raw`\w+[aei]re|chiama|richiama|invita|avvisa|senti|contatta|compleanno`,

@@ -18,7 +18,7 @@ const ordinalNoun = oneOf`
   fatura|proposta|copia|chave|caixa|revisao|encomenda|entrega|passada|santa
 `;
 /** "A quinta sala" is a room, but "na quinta entrega o carro" names a day. */
-const beforeFeminineNoun = String.raw`(?<=\bn?a \w+) (?!para|pela|ainda)\w{3,}(a|cao|agem|dade)\b(?! (os?|as?|uma?)\b)`;
+const beforeFeminineNoun = String.raw`(?<=\bn?a \w+) (?!para|pela|ainda)\w{3,}(a|cao|agem|dade)`;
 const endOf = '(fim|final) d[aeo]';
 const startOf = '((inicio|comeco) d[ao] )?';
 const nextWeek = '(proxima semana|semana (que vem|seguinte))';
@@ -82,8 +82,8 @@ export const pt: Vocabulary = {
   recurrence: {
     every: '(a )?cada|tod[oa]s [oa]s|tod[oa]|sempre (a|ao|n[oa])',
     onWeekdays: [
-      ...workdays.map((name) => `(n?as )?${name}s([- ]feiras?)?(?! vias)`),
-      ...series`([an]?os )?sabados, ([an]?os )?domingos`,
+      ...workdays.map((name) => `n?as ${name}s([- ]feiras?)?(?! vias)`),
+      ...series`[an]os sabados, [an]os domingos`,
     ],
     weekdays: oneOf`
       (todos os|[an]os|em) dias (uteis|da? ?e? semana)|(todo|cada) dia (util|de semana)
@@ -109,7 +109,8 @@ export const pt: Vocabulary = {
     endOfDay: `(ao )?${endOf} (dia|expediente)`,
     weekdays: [
       ...workdays.map(
-        (name) => `${name}s?([- ]feiras?|(?! ${ordinalNoun}\\b|${beforeFeminineNoun}))`,
+        (name) =>
+          `${name}s?([- ]feiras?|(?!( ${ordinalNoun}|${beforeFeminineNoun})\\b(?! (os?|as?|uma?)\\b)))`,
       ),
       ...series`sabados?, domingos?`,
     ],

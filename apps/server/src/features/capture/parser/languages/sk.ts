@@ -179,7 +179,7 @@ export const sk: Vocabulary = {
     asks: '^na|poved(z|at)|odkaz|napis|poziada[jt]|popros(it)?|pripomen|chcem od|potrebujem od',
     link: 'nech|aby|ze (ma|musi)|ci (by )?(moze|mohol|mohla)|o(?<=(poziad|popros)\\w* \\w+( \\w+)? o)',
     must: oneOf`
-      (to )?ma na starosti|to (zariadi|urobi|spravi|vybavi|vyriesi)${PAUSE}|sa o to postara
+      (to )?ma na starosti|to (zariadi|urobi|spravi|vybavi|vyriesi)${PAUSE}|sa o to postara|sa postara o( to)?
       nech|ma( za ulohu)?|musi|by mala?|prosim( ta)?|mozes|moh(ol|la) by si|nezabudni
     `,
     isGiven: 'zada(j|t|vam)|prirad(it|ujem)?|pridel(it|ujem)?|povedz',

@@ -4,10 +4,15 @@ import { isLabelled, isMeasured, seemsCounted } from '../numbers';
 import { NEVER, once, placeIn, TAKEN } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 import { calendarDay, comingDayOfMonth, endOfNamedMonth, LANDMARKS } from './calendar';
-import { datePieces, dayNumber, type DayRule, type Occurrence, weekdayNumber } from './dayRule';
-
-/** Floors, rows and attempts are seldom counted past this, and no month is. */
-const HIGHEST_SMALL_NUMBER = 12;
+import {
+  datePieces,
+  dayNumber,
+  type DayRule,
+  HIGHEST_SMALL_NUMBER,
+  type Occurrence,
+  weekdayNumber,
+} from './dayRule';
+import { numericDay } from './numericDates';
 
 function writtenDay(found: Occurrence, words: Vocabulary): Day | null {
   const { month = '', year } = found.groups;
@@ -15,48 +20,12 @@ function writtenDay(found: Occurrence, words: Vocabulary): Day | null {
   return calendarDay(found.today, dayNumber(found, words), monthNumber, year) ?? null;
 }
 
-/** Digits alone are as often a fraction, a price or a version, so they need a sign of being a day. */
-function looksLikeDate(found: Occurrence, words: Vocabulary): boolean {
-  const { scanner, groups } = found;
-  const lead =
-    found.lead === 'none' && groups.article && words.date.hasCardinalDays ? 'on' : found.lead;
-  const { first = '', second = '', separator, closing, year, weekday } = groups;
-  if (lead === 'none' && !weekday && isLabelled(scanner, found, words)) return false;
-  if (year) return year.length === 4 || lead !== 'none' || separator === '/' || second.length === 2;
-  if (isMeasured(scanner, found, words) || found.text === '24/7') return false;
-  if (weekday && separator !== '.') return true;
-  const isPadded = second.startsWith('0');
-  if (separator === '/') {
-    const isHigh = Math.max(Number(first), Number(second)) > HIGHEST_SMALL_NUMBER;
-    const isPlaced = scanner.isAtEdge(found) || scanner.ahead(found.end, words.time.at);
-    return lead !== 'none' || isPadded || (isHigh && Boolean(isPlaced));
-  }
-  if (separator === '-') return lead !== 'none' && !seemsCounted(scanner, found, words);
-  if (words.date.isMonthFirst && lead !== 'by') return false;
-  if (closing) return true;
-  if (scanner.behind(found.start, words.time.at)) return false;
-  return lead === 'by' || (isPadded && (lead !== 'none' || scanner.opensClause(found)));
-}
-
-function numericDay(found: Occurrence, words: Vocabulary): Day | null | undefined {
-  if (!looksLikeDate(found, words)) return undefined;
-  const { first, second, separator, closing, year } = found.groups;
-  const dayFirst = calendarDay(found.today, Number(first), Number(second), year);
-  const monthFirst = calendarDay(found.today, Number(second), Number(first), year);
-  const day = words.date.isMonthFirst && separator !== '.' ? (monthFirst ?? dayFirst) : dayFirst;
-  // "By 10.30" is no day, but it may yet be a time.
-  return day ?? (year || separator === '/' || (closing && Number(second) <= 12) ? null : undefined);
-}
-
 /** "Friday the 13th" is the 13th of this month or the next, if that is a Friday. */
 function weekdayWithNumber(found: Occurrence, words: Vocabulary): Day | null | undefined {
   const { scanner, today, groups } = found;
-  const { labels } = words.amount;
-  if (
-    isMeasured(scanner, found, words) ||
-    scanner.ahead(found.end, `${labels}|${words.time.oClock}|${datePieces(words).partOfDay}`)
-  )
-    return;
+  const saysOtherwise = `${words.amount.labels}|${words.time.oClock}|${datePieces(words).partOfDay}`;
+  if (isMeasured(scanner, found, words) || scanner.ahead(found.end, saysOtherwise))
+    return undefined;
   const isMarked = groups.article ?? groups.mark?.replace('.', '');
   if (!isMarked && seemsCounted(scanner, found, words)) return undefined;
   const date = dayNumber(found, words);
@@ -125,8 +94,9 @@ function isDayOfMonth(found: Occurrence, words: Vocabulary): boolean {
   const { article, mark, ordinal } = groups;
   const { amount, time, functionWords } = words;
   if (isMeasured(scanner, found, words) || scanner.ahead(found.end, amount.labels)) return false;
-  if (found.isMonthly && scanner.touches(found, TAKEN))
+  if (found.isMonthly && scanner.touches(found, TAKEN)) {
     return Boolean(article ?? mark ?? ordinal) || lead !== 'none';
+  }
   if (scanner.behind(found.start, time.at)) return false;
   const isHigh = dayNumber(found, words) > HIGHEST_SMALL_NUMBER;
   if (ordinal && lead !== 'by' && !isHigh) return false;

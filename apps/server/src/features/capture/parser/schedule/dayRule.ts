@@ -22,6 +22,9 @@ export interface DayRule {
   read: (occurrence: Occurrence) => Day | null | undefined;
 }
 
+/** Floors, rows and attempts are seldom counted past this, and no month is. */
+export const HIGHEST_SMALL_NUMBER = 12;
+
 /** The pieces from which the rules of one language are built. */
 export const datePieces = once(({ date, amount, time }: Vocabulary) => {
   const article = `(?<article>(${date.article ?? NEVER})( |(?<=')))?`;
@@ -36,6 +39,11 @@ export const datePieces = once(({ date, amount, time }: Vocabulary) => {
     partOfDay: anyOf([time.morning, time.afternoon, time.evening]),
   };
 });
+
+/** Several leads in a row: "due by the", "entro l'". */
+export function leadChain(leads: Phrase[]): Phrase {
+  return `(${anyOf(leads)}:?( |(?<=')|$)){1,4}`;
+}
 
 export function weekdayNumber(name: string, { date }: Vocabulary): number {
   return placeIn(date.weekdays, name) || placeIn(date.shortWeekdays, name);

@@ -1,10 +1,10 @@
 import { type Day, daySchema, type RecurrenceRule } from '@baton/domain';
 
-import { anyOf, hasPhrase, NEVER, once, type Phrase, UNREAD } from '../phrases';
+import { hasPhrase, NEVER, once, UNREAD } from '../phrases';
 import { type Match, type Scanner, type Span, widen } from '../scanner';
 import { type Vocabulary } from '../vocabulary';
 import { calendarRules, dayOfMonthRule } from './calendarRules';
-import { datePieces, type DayRule, type Lead } from './dayRule';
+import { datePieces, type DayRule, type Lead, leadChain } from './dayRule';
 import { relativeRules } from './relativeRules';
 
 interface Candidate extends Span {
@@ -31,10 +31,9 @@ const surroundings = once((words: Vocabulary) => {
   const clock = `(${time.at}) (\\d\\S*|${datePieces(words).count})( (${time.oClock}))?`;
   const ofDay = `(${date.of ?? NEVER})(?<=\\b(${clock}|${time.noon})( ${partOfDay})? \\S+)`;
   const leads = [date.by, date.on, date.for, date.endOfDay, partOfDay, ofDay];
-  const chain = (links: Phrase[]): Phrase => `(${anyOf(links)}:?( |(?<=')|$)){1,4}`;
   return {
-    lead: chain(leads),
-    leadOfSeries: chain([...leads, recurrence.starting]),
+    lead: leadChain(leads),
+    leadOfSeries: leadChain([...leads, recurrence.starting]),
     trailer: `${trailer}( ${trailer})?`,
   };
 });

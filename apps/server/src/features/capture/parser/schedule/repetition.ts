@@ -5,7 +5,7 @@ import { anyOf, isPhrase, NEVER, once, type Phrase, placeIn } from '../phrases';
 import { type Match, type Scanner, widen } from '../scanner';
 import { type Vocabulary } from '../vocabulary';
 import { comingDayOfMonth, comingWeekday, LANDMARKS } from './calendar';
-import { datePieces, dayNumber, weekdayNumber } from './dayRule';
+import { datePieces, dayNumber, HIGHEST_SMALL_NUMBER, weekdayNumber } from './dayRule';
 
 interface Repetition {
   rule: RecurrenceRule;
@@ -32,7 +32,8 @@ function monthlyOn(match: Match, scanner: Scanner, words: Vocabulary): Repetitio
   const date = dayNumber(match, words);
   const saysDay =
     isPhrase(article.trim(), words.amount.units.day) && !isMeasured(scanner, match, words);
-  const isOrdinal = (mark ?? ordinal) && (date > 12 || scanner.precedesPause(match));
+  const isOrdinal =
+    (mark ?? ordinal) && (date > HIGHEST_SMALL_NUMBER || scanner.precedesPause(match));
   if (date < 1 || date > 31 || !(ofMonth ?? (saysDay || isOrdinal))) return undefined;
   return { rule: 'monthly', firstFrom: (day) => comingDayOfMonth(day, date) ?? day };
 }

@@ -3,9 +3,10 @@ import { MINUTE_MS, plusDays, type TaskDraft, wallClockAt } from '@baton/domain'
 import { type Scanner } from '../scanner';
 import { type Vocabulary } from '../vocabulary';
 import { takeDay } from './days';
+import { takeDelay } from './delay';
 import { leaveLookAlikes, leaveRanges, leaveUnsupportedSeries } from './lookAlikes';
 import { takeRepetition } from './repetition';
-import { takeDelay, takeTime } from './times';
+import { takeTime } from './times';
 
 export function takeSchedule(
   scanner: Scanner,

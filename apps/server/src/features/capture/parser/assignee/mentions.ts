@@ -1,9 +1,9 @@
 import { type Member } from '@baton/domain';
 
-import { mayOccurIn, partsOfName, rootOf, stemsOf, type Word, wordsIn } from './names';
-import { framed, isPhrase, NEVER } from './phrases';
-import { type Scanner, type Span, widen } from './scanner';
-import { type Declension, type Vocabulary } from './vocabulary';
+import { mayOccurIn, partsOfName, rootOf, stemsOf, type Word, wordsIn } from '../names';
+import { framed, isPhrase, NEVER } from '../phrases';
+import { type Scanner, type Span, widen } from '../scanner';
+import { type Declension, type Vocabulary } from '../vocabulary';
 
 export type Colleague = Pick<Member, 'userId' | 'displayName' | 'nickname'>;
 
