@@ -121,6 +121,7 @@ test('the server’s copy of a scheduled alert only fills the list', async () =>
 test('closing the app keeps the alerts, and signing out takes them all away', async () => {
   alena.create('Customs', { due: dueIn(3), assigneeId: petr.userId });
   await until(() => expect(centre.pending.size).toBe(2));
+  await petr.settled();
   running.abort();
   await petr.restart();
   running = new AbortController();

@@ -7,8 +7,8 @@ import {
   type AppStore,
   selectCompanyId,
   selectIsCompanyLoaded,
+  selectMyTasks,
   selectNow,
-  selectTasks,
   selectTimeZone,
   selectToday,
   selectUser,
@@ -28,9 +28,9 @@ interface Deadlines {
 
 /** It keeps its identity while colleagues' tasks change. */
 const selectOwnDatedTasks = createSelector(
-  [selectTasks, (state: AppState) => selectUser(state)?.id],
+  [selectMyTasks, (state: AppState) => selectUser(state)?.id],
   (tasks, userId) =>
-    [...tasks.values()].filter((task) => task.assigneeId === userId && task.due && !isClosed(task)),
+    tasks.filter((task) => task.assigneeId === userId && task.due && !isClosed(task)),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 

@@ -1,4 +1,4 @@
-import { isAdmin, isClosed, type Task } from '@baton/domain';
+import { isAdmin, type Task } from '@baton/domain';
 import IconArchive from '@tabler/icons-react-native/IconArchive';
 import IconFolder from '@tabler/icons-react-native/IconFolder';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
@@ -8,16 +8,14 @@ import { type ReactNode, useState } from 'react';
 import { GroupedList, Screen } from '@/components/layout';
 import { compareProjects, useProjectName } from '@/components/task';
 import { IconButton, ListRow } from '@/components/ui';
-import { selectMe, selectProjects, selectTasks, useAppSelector } from '@/data';
+import { selectMe, selectOpenTasks, selectProjects, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
 import { ProjectEditor } from './ProjectEditor';
 
-function openCountsByProject(tasks: ReadonlyMap<string, Task>): Map<string, number> {
+function countsByProject(tasks: Task[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const task of tasks.values()) {
-    if (!isClosed(task)) counts.set(task.projectId, (counts.get(task.projectId) ?? 0) + 1);
-  }
+  for (const { projectId } of tasks) counts.set(projectId, (counts.get(projectId) ?? 0) + 1);
   return counts;
 }
 
@@ -26,7 +24,7 @@ export function ProjectsScreen(): ReactNode {
   const nameOf = useProjectName();
   const canManage = isAdmin(useAppSelector(selectMe));
   const projects = [...useAppSelector(selectProjects).values()].sort(compareProjects);
-  const openCounts = openCountsByProject(useAppSelector(selectTasks));
+  const openCounts = countsByProject(useAppSelector(selectOpenTasks));
   const [isCreating, setIsCreating] = useState(false);
   return (
     <Screen

@@ -1,16 +1,23 @@
+import { isClosed } from '@baton/domain';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconX from '@tabler/icons-react-native/IconX';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupedList, Screen } from '@/components/layout';
-import { compareListedTasks, TaskListRow, useProjectName } from '@/components/task';
-import { EmptyState, IconButton, TextField } from '@/components/ui';
-import { selectMembers, selectProjects, selectTasks, useAppSelector } from '@/data';
+import { TaskListRow, useProjectName } from '@/components/task';
+import { EmptyState, IconButton, Text, TextField } from '@/components/ui';
+import {
+  selectMembers,
+  selectOpenTasks,
+  selectProjects,
+  selectTasks,
+  useAppSelector,
+} from '@/data';
 import { useT } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { findTasks } from './findTasks';
+import { findTasks, MOST_RESULTS } from './findTasks';
 
 export function SearchScreen(): ReactNode {
   const t = useT();
@@ -40,7 +47,8 @@ export function SearchScreen(): ReactNode {
 
 function Results({ query }: { query: string }): ReactNode {
   const t = useT();
-  const tasks = useAppSelector(selectTasks);
+  const open = useAppSelector(selectOpenTasks);
+  const closed = useAppSelector(selectTasks).where(isClosed);
   const members = useAppSelector(selectMembers);
   const projects = useAppSelector(selectProjects);
   const projectNameOf = useProjectName();
@@ -48,11 +56,19 @@ function Results({ query }: { query: string }): ReactNode {
     ...[...members.values()].map(({ userId, displayName }) => [userId, displayName] as const),
     ...[...projects.keys()].map((id) => [id, projectNameOf(id)] as const),
   ]);
+  const found = findTasks({ open, closed }, namesById, query);
   return (
     <GroupedList
       tab
-      items={findTasks(tasks.values(), namesById, query).sort(compareListedTasks)}
+      items={found}
       renderRow={(task) => <TaskListRow task={task} />}
+      footer={
+        found.length === MOST_RESULTS ? (
+          <Text variant="detail" color="textMuted" centered style={styles.note}>
+            {t('search.more', { count: MOST_RESULTS })}
+          </Text>
+        ) : undefined
+      }
       empty={
         <EmptyState
           icon={IconSearch}
@@ -65,5 +81,6 @@ function Results({ query }: { query: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  note: { padding: spacing.lg },
   field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

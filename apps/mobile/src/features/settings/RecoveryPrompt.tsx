@@ -6,7 +6,7 @@ import { Button, Card, Text } from '@/components/ui';
 import {
   type AppState,
   selectMe,
-  selectTasks,
+  selectMyTasks,
   selectUser,
   useAppSelector,
   usePreference,
@@ -18,11 +18,9 @@ import { RecoveryCodeSheet } from './RecoveryCodeSheet';
 import { useRecoveryCode } from './useRecoveryCode';
 
 const selectHasWorked = createSelector(
-  [selectTasks, (state: AppState) => selectMe(state).userId],
+  [selectMyTasks, (state: AppState) => selectMe(state).userId],
   (tasks, userId) =>
-    [...tasks.values()].some(
-      ({ creatorId, updatedBy }) => creatorId === userId || updatedBy === userId,
-    ),
+    tasks.some(({ creatorId, updatedBy }) => creatorId === userId || updatedBy === userId),
 );
 
 /** Asks once to save a recovery code, when the person has work that a lost phone would cut off. */

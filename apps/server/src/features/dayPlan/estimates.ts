@@ -4,6 +4,9 @@ export interface FinishedWork {
   title: string;
   minutes: number;
 }
+interface IndexedWork extends FinishedWork {
+  wordCount: number;
+}
 export type Estimate = Pick<DayPlanItem, 'estimateMinutes' | 'estimateSource'>;
 
 const DEFAULT_MINUTES = 30;
@@ -15,27 +18,43 @@ function wordsOf(title: string): Set<string> {
   return new Set(foldText(title).match(/\p{L}{4,}/gu));
 }
 
-function areAlike(a: Set<string>, b: Set<string>): boolean {
-  let shared = 0;
-  for (const word of a) if (b.has(word)) shared += 1;
-  return shared > 0 && shared / (a.size + b.size - shared) >= MIN_SHARED_WORDS;
+/** Indexed by word, so that a title is compared only with those it has a word in common with. */
+function createFinder(history: FinishedWork[]): (title: string) => FinishedWork[] {
+  const byWord = new Map<string, IndexedWork[]>();
+  for (const work of history) {
+    const words = wordsOf(work.title);
+    const entry = { ...work, wordCount: words.size };
+    for (const word of words) {
+      if (!byWord.has(word)) byWord.set(word, []);
+      byWord.get(word)?.push(entry);
+    }
+  }
+  return (title) => {
+    const words = wordsOf(title);
+    const sharedCounts = new Map<IndexedWork, number>();
+    for (const word of words) {
+      for (const work of byWord.get(word) ?? [])
+        sharedCounts.set(work, (sharedCounts.get(work) ?? 0) + 1);
+    }
+    return [...sharedCounts]
+      .filter(
+        ([{ wordCount }, shared]) => shared / (words.size + wordCount - shared) >= MIN_SHARED_WORDS,
+      )
+      .map(([work]) => work);
+  };
 }
 
 /** A task's own estimate, else the median time logged on tasks like it, else a default. */
 export function createEstimator(history: FinishedWork[]): (task: Task) => Estimate {
-  const finished = history
-    .map(({ title, minutes }) => ({ words: wordsOf(title), minutes }))
-    .sort((a, b) => a.minutes - b.minutes);
+  const findAlike = createFinder(history);
   return ({ title, estimateMinutes }) => {
     if (estimateMinutes !== null) return { estimateMinutes, estimateSource: 'task' };
-    const words = wordsOf(title);
-    const alike = finished.filter((work) => areAlike(words, work.words));
-    const median = alike[Math.floor(alike.length / 2)];
+    const logged = findAlike(title)
+      .map(({ minutes }) => minutes)
+      .sort((a, b) => a - b);
+    const median = logged[Math.floor(logged.length / 2)];
     return median
-      ? {
-          estimateMinutes: Math.min(median.minutes, LIMITS.estimateMinutes),
-          estimateSource: 'similar',
-        }
+      ? { estimateMinutes: Math.min(median, LIMITS.estimateMinutes), estimateSource: 'similar' }
       : { estimateMinutes: DEFAULT_MINUTES, estimateSource: 'default' };
   };
 }

@@ -4,7 +4,8 @@ import { DAY_MS, MINUTE_MS, toInstant } from '@baton/domain';
 import { expect, test } from 'vitest';
 
 import { createInvite, createTask, createTeam, readChanges, signIn } from '../../testing';
-import { NOW, serverForSuite } from '../../testing/suite';
+import { dueOn, NOW, serverForSuite } from '../../testing/suite';
+import { sweepDeadlines } from '../notifications/deadlines';
 
 const server = serverForSuite();
 
@@ -62,6 +63,28 @@ test('removal hands open work to the owner and stops the timer', async () => {
     status: 403,
     body: { code: 'not_a_member' },
   });
+});
+
+test('a removed member keeps no notification and gets no new one', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const { id } = await createTask(petr, companyId, { due: dueOn('2027-01-07') });
+  const stored = () =>
+    server.context.db
+      .selectFrom('notifications')
+      .select('type')
+      .where('userId', '=', petr.id)
+      .execute();
+  await alena.send('PATCH', `/tasks/${id}`, { title: 'Sign the contract' });
+  expect(await stored()).toHaveLength(1);
+
+  await alena.send('DELETE', `/companies/${companyId}/members/${petr.id}`);
+  await alena.send('PATCH', `/tasks/${id}`, { priority: 'urgent' });
+  server.setNow(NOW + 2 * DAY_MS);
+  await sweepDeadlines(server.context);
+  expect(await stored()).toEqual([]);
+  expect((await readChanges(alena, companyId)).notifications).toContainEqual(
+    expect.objectContaining({ type: 'overdue', taskId: id }),
+  );
 });
 
 test('a removed member needs a fresh invite', async () => {

@@ -7,4 +7,5 @@ export const search: Catalogue['search'] = {
   empty: 'Žádné úkoly nenalezeny',
   emptyHint: 'Zkuste méně slov. Úkoly uzavřené před více než 30 dny se nemusí zobrazit.',
   clear: 'Vymazat hledání',
+  more: 'Zobrazuje se jen prvních %{count}. Hledání zúžíte dalším slovem.',
 };

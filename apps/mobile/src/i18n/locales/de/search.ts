@@ -7,4 +7,5 @@ export const search: Catalogue['search'] = {
   empty: 'Keine Aufgaben gefunden',
   emptyHint: 'Versuchen Sie weniger Wörter. Vor über 30 Tagen geschlossene Aufgaben können fehlen.',
   clear: 'Suche leeren',
+  more: 'Nur die ersten %{count} werden gezeigt. Ein weiteres Wort grenzt die Suche ein.',
 };

@@ -5,4 +5,5 @@ export const search = {
   empty: 'No tasks found',
   emptyHint: 'Try fewer words. Tasks closed more than 30 days ago may not be listed.',
   clear: 'Clear search',
+  more: 'Only the first %{count} are shown. Add a word to narrow the search.',
 };

@@ -8,4 +8,5 @@ export const search: Catalogue['search'] = {
   emptyHint:
     'Prueba con menos palabras. Las tareas cerradas hace más de 30 días pueden no aparecer.',
   clear: 'Borrar búsqueda',
+  more: 'Solo se muestran los primeros %{count} resultados. Añade una palabra para afinar.',
 };

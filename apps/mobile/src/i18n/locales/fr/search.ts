@@ -8,4 +8,5 @@ export const search: Catalogue['search'] = {
   emptyHint:
     'Essayez avec moins de mots. Les tâches closes depuis plus de 30 jours peuvent manquer.',
   clear: 'Effacer la recherche',
+  more: 'Seuls les %{count} premiers résultats sont affichés. Ajoutez un mot pour affiner.',
 };

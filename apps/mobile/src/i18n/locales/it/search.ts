@@ -8,4 +8,5 @@ export const search: Catalogue['search'] = {
   emptyHint:
     'Prova con meno parole. Le attività chiuse da oltre 30 giorni potrebbero non comparire.',
   clear: 'Cancella ricerca',
+  more: 'Sono mostrati solo i primi %{count} risultati. Aggiungi una parola per restringere.',
 };

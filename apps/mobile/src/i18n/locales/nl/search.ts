@@ -8,4 +8,5 @@ export const search: Catalogue['search'] = {
   emptyHint:
     'Probeer minder woorden. Taken die meer dan 30 dagen geleden zijn gesloten, ontbreken mogelijk.',
   clear: 'Zoekopdracht wissen',
+  more: 'Alleen de eerste %{count} worden getoond. Voeg een woord toe om te verfijnen.',
 };

@@ -7,4 +7,5 @@ export const search: Catalogue['search'] = {
   empty: 'Nie znaleziono zadań',
   emptyHint: 'Wpisz mniej słów. Zadania zamknięte ponad 30 dni temu mogą być niewidoczne.',
   clear: 'Wyczyść wyszukiwanie',
+  more: 'Widać tylko pierwsze %{count} wyników. Dodaj słowo, aby zawęzić wyszukiwanie.',
 };

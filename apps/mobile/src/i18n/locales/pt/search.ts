@@ -7,4 +7,5 @@ export const search: Catalogue['search'] = {
   empty: 'Nenhuma tarefa encontrada',
   emptyHint: 'Tente com menos palavras. As tarefas fechadas há mais de 30 dias podem não aparecer.',
   clear: 'Limpar pesquisa',
+  more: 'Só são mostrados os primeiros %{count} resultados. Acrescente uma palavra para refinar.',
 };

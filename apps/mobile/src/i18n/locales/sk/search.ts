@@ -7,4 +7,5 @@ export const search: Catalogue['search'] = {
   empty: 'Nenašli sa žiadne úlohy',
   emptyHint: 'Skúste menej slov. Úlohy uzavreté pred viac ako 30 dňami sa nemusia zobraziť.',
   clear: 'Vymazať hľadanie',
+  more: 'Zobrazuje sa len prvých %{count}. Hľadanie zúžite ďalším slovom.',
 };
