@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type BillingStatus, type ExportKind, phaseOf } from '@baton/domain';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import {
   createCompany,
@@ -297,16 +297,10 @@ it.each([
 it('guards a task write with the company row alone, even when a renewal is due', async () => {
   await buy(5);
   server.setNow('2027-03-01T09:00:00Z');
-  const queries: string[] = [];
-  await server.context.commit((transaction) => {
-    const db = transaction.db.withPlugin({
-      transformQuery({ node, queryId }) {
-        queries.push(transaction.db.getExecutor().compileQuery(node, queryId).sql);
-        return node;
-      },
-      transformResult: async ({ result }) => result,
-    });
-    return requireSubscription({ ...transaction, db }, companyId);
+  const queries = await server.context.commit(async (transaction) => {
+    const executed = vi.spyOn(transaction.db.getExecutor(), 'executeQuery');
+    await requireSubscription(transaction, companyId);
+    return executed.mock.calls.map(([query]) => query.sql);
   });
   expect(queries).toEqual([expect.stringMatching(/^select .* from "companies" where "id" = \S+$/)]);
 });
