@@ -2,7 +2,6 @@ import {
   assessCompany,
   type Risk,
   riskIn,
-  type Risks,
   type Task,
   type WeekLoad,
   weekLoadOf,
@@ -32,13 +31,6 @@ export const selectWorkloads = createSelector(
 export function selectRiskOf(state: AppState, task: Task): Risk | undefined {
   return riskIn(selectWorkloads(state), task);
 }
-
-/** Every open task's risk, by task id. */
-export const selectRisks = createSelector([selectWorkloads], (workloads): Risks => {
-  const all = new Map<string, Risk>();
-  for (const { risks } of workloads.values()) risks.forEach((risk, id) => all.set(id, risk));
-  return all;
-});
 
 /** Each member's load and capacity in the rest of this week, by user id. */
 export const selectWeekLoads = createSelector(

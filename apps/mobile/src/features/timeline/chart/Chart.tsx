@@ -7,7 +7,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useBottomInset } from '@/components/layout';
 import { selectTimeZone, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
-import { radii, spacing, useTheme } from '@/theme';
+import { cancelPressUnderDrag } from '@/native/pointer';
+import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { type Filters } from '../people';
 import { useFrameWidth } from '../useFrameWidth';
@@ -19,7 +20,7 @@ const SWIPE_STARTS_AT = 24;
 const SWIPE_TURNS_AT = 60;
 const NAME_COLUMN = 250;
 /** Rows are tall, and each one kept ready off the screen is redrawn when the range changes. */
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 60;
 
 interface Props {
   people: Workload[];
@@ -34,21 +35,23 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
   const t = useT();
   const { colors } = useTheme();
   const { width, isWide } = useFrameWidth();
-  const paddingBottom = useBottomInset(true);
+  const marginBottom = useBottomInset(true) - spacing.sm;
   const timeZone = useAppSelector(selectTimeZone);
   const nameWidth = isWide ? NAME_COLUMN : 0;
   const dayWidth = (width - 2 * spacing.md - nameWidth) / range.dayCount;
   const grid: Grid = { ...range, dayWidth, timeZone };
+  const isAlone = people.length === 1;
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_STARTS_AT, SWIPE_STARTS_AT])
     .failOffsetY([-SWIPE_STARTS_AT, SWIPE_STARTS_AT])
     .onEnd(({ translationX }) => {
+      cancelPressUnderDrag();
       if (Math.abs(translationX) >= SWIPE_TURNS_AT) onStep(translationX < 0 ? 1 : -1);
     });
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <View style={[styles.card, { marginBottom, backgroundColor: colors.card }]}>
         <View style={[styles.shading, { left: spacing.md + nameWidth }]}>
           <DayShading grid={grid} />
         </View>
@@ -69,13 +72,14 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
                 filters={filters}
                 grid={grid}
                 nameWidth={nameWidth}
+                isAlone={isAlone}
                 onPressBar={onPressBar}
               />
             )}
             drawDistance={DRAW_DISTANCE}
             showsVerticalScrollIndicator={false}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom }}
+            contentContainerStyle={styles.content}
           />
         </View>
       </View>
@@ -89,9 +93,11 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
+    borderRadius: radii.card,
+    overflow: 'hidden',
   },
   shading: { position: 'absolute', top: spacing.sm, bottom: 0 },
+  // Lets the last row scroll clear of "Back to today".
+  content: { paddingBottom: sizes.row + spacing.sm },
   rows: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.control,
     borderTopRightRadius: radii.control,
   },
-  weekend: { opacity: 0.45 },
+  weekend: { opacity: 0.4 },
   header: { flexDirection: 'row' },
   day: { flex: 1, paddingVertical: spacing.xs },
   centered: { alignItems: 'center' },

@@ -16,22 +16,33 @@ import { HOURS_DUE_HEIGHT, HoursDue } from './HoursDue';
 import { type Bar, type Grid, lanesOf, lanesShownFolded } from './layout';
 import { TaskBar } from './TaskBar';
 
+const LANES_WHEN_ALONE = 12;
+
 interface Props {
   person: Workload;
   filters: Filters;
   grid: Grid;
   /** Zero puts the name above the lanes. */
   nameWidth: number;
+  /** The only row has the chart to itself, and folds later. */
+  isAlone: boolean;
   onPressBar: (bar: Bar) => void;
 }
 
-export function MemberLanes({ person, filters, grid, nameWidth, onPressBar }: Props): ReactNode {
+export function MemberLanes({
+  person,
+  filters,
+  grid,
+  nameWidth,
+  isAlone,
+  onPressBar,
+}: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const { member } = person;
   const [isUnfolded, setIsUnfolded] = useRecyclingState(false, [member.userId]);
   const lanes = lanesOf(person, grid);
-  const foldAt = lanesShownFolded(lanes);
+  const foldAt = isAlone ? LANES_WHEN_ALONE : lanesShownFolded(lanes);
   const shown = isUnfolded ? lanes : lanes.slice(0, foldAt);
   const folded = lanes.slice(foldAt).flat().length;
   const undated = tasksCounted(person, 'noDeadline').length;

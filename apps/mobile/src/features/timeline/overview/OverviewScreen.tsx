@@ -1,6 +1,6 @@
 import { type Workload } from '@baton/domain';
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/layout';
@@ -21,6 +21,7 @@ import { Totals } from './Totals';
 
 /** More would push the blind spots and the projects out of reach. */
 const MOST_PEOPLE = 8;
+const PEOPLE_ON_FIRST_SCREEN = 6;
 const PROJECT_COLUMNS = ['open', 'atRisk'] as const;
 
 interface SectionProps {
@@ -31,6 +32,8 @@ export function OverviewScreen(): ReactNode {
   const { isWide } = useFrameWidth();
   const paddingBottom = useBottomInset(true);
   const people = peopleIn(useAppSelector(selectWorkloads));
+  // What lies below a phone's first screen is drawn just after it.
+  const isWhole = useDeferredValue(true, isWide || people.length < PEOPLE_ON_FIRST_SCREEN);
   return (
     <TimelineFrame view="/overview">
       <ScrollView
@@ -40,26 +43,28 @@ export function OverviewScreen(): ReactNode {
         <Totals people={people} />
         <View style={[styles.sections, isWide && styles.columns]}>
           <View style={isWide && styles.mainColumn}>
-            <People people={people} />
+            <People people={people} shown={isWhole ? MOST_PEOPLE : PEOPLE_ON_FIRST_SCREEN} />
           </View>
-          <View style={[styles.sections, isWide && styles.sideColumn]}>
-            <BlindSpots people={people} />
-            <Projects people={people} />
-          </View>
+          {isWhole && (
+            <View style={[styles.sections, isWide && styles.sideColumn]}>
+              <BlindSpots people={people} />
+              <Projects people={people} />
+            </View>
+          )}
         </View>
       </ScrollView>
     </TimelineFrame>
   );
 }
 
-function People({ people }: SectionProps): ReactNode {
+function People({ people, shown }: SectionProps & { shown: number }): ReactNode {
   const t = useT();
   return (
     <>
       <FigureHeadings caption={t('timeline.people')} columns={PERSON_COLUMNS} />
       <View role="list" aria-label={t('timeline.people')}>
         <Group>
-          {people.slice(0, MOST_PEOPLE).map((person) => (
+          {people.slice(0, shown).map((person) => (
             <PersonFigures key={person.member.userId} person={person} />
           ))}
         </Group>

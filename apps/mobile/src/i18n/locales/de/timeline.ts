@@ -91,7 +91,7 @@ export const timeline: Catalogue['timeline'] = {
   noTasks: 'Keine Aufgaben',
   people: 'Personen',
   everyone: 'Alle anzeigen',
-  hours: 'Stunden',
+  hours: 'Std.',
   thisWeek: 'Diese Woche',
   loggedThisWeek: 'Diese Woche erfasst',
   loggedOn: 'Erfasst: %{day}',
