@@ -41,7 +41,7 @@ test('a write that meets a full disk waits, and arrives by itself when there is 
 test('devices ahead of a restored server load it afresh, and keep their unsent work', async () => {
   const kept = alena.create('In the backup');
   await alena.settled();
-  const restoreBackup = await takeBackup(server);
+  const rollServerBack = await takeBackup(server);
   alena.edit(kept, { title: 'Renamed since' });
   alena.create('Made since');
   await until(() => expect(titlesOn(petr)).toEqual(['Made since', 'Renamed since']));
@@ -49,7 +49,7 @@ test('devices ahead of a restored server load it afresh, and keep their unsent w
   petr.network.cut();
   petr.create('Unsent');
 
-  await restoreBackup();
+  await rollServerBack();
   await until(() => expect(titlesOn(alena)).toEqual(['In the backup']));
   // The server passes the revision that Petr holds, so only its epoch can tell him.
   for (const title of ['X', 'Y', 'Z']) alena.create(title);
