@@ -1,7 +1,7 @@
 import { plusDays } from '@baton/domain';
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { type ReactNode } from 'react';
+import { type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/layout';
@@ -16,12 +16,12 @@ const WEEK_COUNTS = [1, 2, 4];
 /** Three chips with longer labels than "4 Wochen" do not fit beside the arrows on a phone. */
 const LONGEST_PHONE_LABEL = 8;
 
-function useRangeText({ firstDay, dayCount }: Range): string {
+function RangeText({ range, ...rest }: { range: Range } & ComponentProps<typeof Text>): ReactNode {
+  const t = useT();
   const format = useFormat();
-  return useT()('timeline.range', {
-    from: format.day(firstDay),
-    to: format.day(plusDays(firstDay, dayCount - 1)),
-  });
+  const { firstDay, dayCount } = range;
+  const [from, to] = [format.day(firstDay), format.day(plusDays(firstDay, dayCount - 1))];
+  return <Text {...rest}>{t('timeline.range', { from, to })}</Text>;
 }
 
 interface Props {
@@ -33,7 +33,6 @@ interface Props {
 export function RangePicker({ range, onWeeks, onStep }: Props): ReactNode {
   const t = useT();
   const { isNarrow, isWide } = useFrameWidth();
-  const rangeText = useRangeText(range);
   const isLongWinded = t('timeline.weeks', { count: 4 }).length > LONGEST_PHONE_LABEL;
   const isShort = isNarrow || (isLongWinded && !isWide);
   return (
@@ -55,7 +54,7 @@ export function RangePicker({ range, onWeeks, onStep }: Props): ReactNode {
           label={t('timeline.previous')}
           onPress={() => onStep(-1)}
         />
-        {isWide && <Text variant="chip">{rangeText}</Text>}
+        {isWide && <RangeText range={range} variant="chip" />}
         <IconButton icon={IconChevronRight} label={t('timeline.next')} onPress={() => onStep(1)} />
       </View>
     </View>
@@ -67,13 +66,10 @@ export function BackToToday({ range, onPress }: { range: Range; onPress: () => v
   const t = useT();
   const { colors } = useTheme();
   const bottom = useBottomInset(true);
-  const rangeText = useRangeText(range);
   if (showsToday(range)) return null;
   return (
     <Tappable onPress={onPress} style={[styles.back, { bottom, backgroundColor: colors.accent }]}>
-      <Text variant="caption" color="onAccent">
-        {rangeText}
-      </Text>
+      <RangeText range={range} variant="caption" color="onAccent" />
       <Text variant="chip" color="onAccent">
         {t('timeline.backToToday')}
       </Text>

@@ -30,7 +30,9 @@ export function TaskBar({ bar, lane, onPress }: Props): ReactNode {
   const { icon: Icon, ground, edge, onGround, color } = LEVEL_LOOKS[level];
   const { iconLeft, isIconOnBar, ...padding } = placesOf(bar, Icon !== null);
   const width = slot.right - slot.left;
-  const iconColor = colors[isIconOnBar ? onGround : color];
+  const icon = Icon && (
+    <Icon size={sizes.iconSmall} color={colors[isIconOnBar ? onGround : color]} />
+  );
   return (
     <View
       role="listitem"
@@ -46,9 +48,9 @@ export function TaskBar({ bar, lane, onPress }: Props): ReactNode {
             strokeWidth={0.5}
           />
         </Svg>
-        {Icon && (
+        {icon && (
           <View aria-hidden style={[styles.icon, { left: iconLeft }]}>
-            <Icon size={sizes.iconSmall} color={iconColor} />
+            {icon}
           </View>
         )}
         <BarLabel task={task} level={level} due={due} place={bar.label} />

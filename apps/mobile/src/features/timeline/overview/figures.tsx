@@ -5,12 +5,12 @@ import { Tappable, Text } from '@/components/ui';
 import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
-/** Each is as wide as its longest heading in any language. */
+/** Wide enough to keep the headings apart in every language. */
 const COLUMNS = {
   open: { label: 'timeline.counts.open', width: 44, color: 'text' },
-  overdue: { label: 'timeline.counts.overdue', width: 68, color: 'danger' },
+  overdue: { label: 'timeline.counts.overdue', width: 72, color: 'danger' },
   atRisk: { label: 'timeline.counts.atRisk', width: 76, color: 'danger' },
-  hours: { label: 'timeline.hours', width: 52, color: 'text' },
+  hours: { label: 'timeline.hours', width: 54, color: 'text' },
 } as const;
 
 type Column = keyof typeof COLUMNS;

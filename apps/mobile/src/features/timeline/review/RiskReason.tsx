@@ -45,22 +45,42 @@ export function RiskReason({ task, risk }: FlaggedTask): ReactNode {
   );
 }
 
-/** The other tasks, then this one, then whatever does not fit. */
+/** The other tasks and this one, over the working time and what does not fit into it. */
 function LoadBar({ task, risk }: FlaggedTask): ReactNode {
-  const { colors } = useTheme();
-  const { loadMinutes, capacityMinutes } = risk;
-  const others = Math.min(capacityMinutes, loadMinutes - (task.estimateMinutes ?? 0));
-  const parts = [
-    { color: colors.outline, minutes: others },
-    { color: colors.accent, minutes: capacityMinutes - others },
-    { color: colors[LEVEL_LOOKS[risk.level].color], minutes: -spareMinutesOf(risk) },
-  ];
+  const own = task.estimateMinutes ?? 0;
   return (
-    <View aria-hidden style={styles.bar}>
+    <View aria-hidden style={styles.bars}>
+      <Strip
+        height={spacing.md}
+        parts={[
+          ['outline', risk.loadMinutes - own],
+          ['accent', own],
+        ]}
+      />
+      <Strip
+        height={spacing.sm}
+        parts={[
+          ['fillStrong', risk.capacityMinutes],
+          [LEVEL_LOOKS[risk.level].color, -spareMinutesOf(risk)],
+        ]}
+      />
+    </View>
+  );
+}
+
+interface StripProps {
+  height: number;
+  parts: [color: ColorName, minutes: number][];
+}
+
+function Strip({ height, parts }: StripProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.strip, { height }]}>
       {parts
-        .filter(({ minutes }) => minutes > 0)
-        .map(({ color, minutes }) => (
-          <View key={color} style={{ flex: minutes, backgroundColor: color }} />
+        .filter(([, minutes]) => minutes > 0)
+        .map(([color, minutes]) => (
+          <View key={color} style={{ flex: minutes, backgroundColor: colors[color] }} />
         ))}
     </View>
   );
@@ -127,7 +147,8 @@ function LegendLine({ dot, label, minutes }: LegendLineProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 12, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radii.pill },
+  bars: { gap: spacing.xs },
+  strip: { flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radii.pill },
   legend: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
