@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { type ChangesPage, type Company, type Session } from '@baton/domain';
 import axios, { type AxiosInstance } from 'axios';
+import * as Haptics from 'expo-haptics';
 import { ExpoRoot, router } from 'expo-router';
 import {
   act,
@@ -12,9 +13,14 @@ import {
   screen,
   waitFor,
 } from 'expo-router/testing-library';
-import { Share } from 'react-native';
+import { RefreshControl, Share } from 'react-native';
 
 import { type ServerProcess, startServerProcess } from './serverProcess';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
 
 let server: ServerProcess;
 
@@ -44,7 +50,7 @@ async function press(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-test('Alena creates Acme, invites Petr and hands him a task in one sentence', async () => {
+test('Alena creates Acme, invites Petr and hands him a task and runs it by screen reader', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   // Not renderRouter(), whose fake timers would stall the network.
   render(<ExpoRoot context={getMockContext(`${__dirname}/../app`)} location="/" />);
@@ -77,4 +83,24 @@ test('Alena creates Acme, invites Petr and hands him a task in one sentence', as
       { title: 'Send the supplier contract', assigneeId: petr.id, priority: 'urgent' },
     ]);
   });
+
+  // Only a phone has a screen reader's actions, haptics and the system's pull to refresh.
+  const buzz = jest.mocked(Haptics.notificationAsync);
+  const row = screen.getByRole('button', { name: /^(?!Actions).*supplier contract/ });
+  expect(row.props.accessibilityActions).toMatchObject(
+    ['Complete', 'Postpone', 'Delegate', 'Request input', 'Remind'].map((label) => ({ label })),
+  );
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delegate' } });
+  await press(/Alena/);
+  await waitFor(() => expect(screen.getByTestId('count-start-now')).toHaveTextContent('1'));
+  fireEvent(
+    screen.getByRole('button', { name: /^(?!Actions|Complete).*supplier contract/ }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'complete' } },
+  );
+  await screen.findByText('Nothing due today');
+  expect(buzz).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Success);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await waitFor(() => expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true));
 });

@@ -11,7 +11,7 @@ export type Horizon = (typeof HORIZONS)[number];
 // Sorts after every real instant.
 const NEVER = '9';
 
-const ascending = (a: string, b: string): number => Number(a > b) - Number(a < b);
+const ascending = (a: string, b: string): number => (a === b ? 0 : a < b ? -1 : 1);
 
 /** A total order, so that rows never swap places without a cause. */
 function byDeadline({ task: a }: TodayEntry, { task: b }: TodayEntry): number {

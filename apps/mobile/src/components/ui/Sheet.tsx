@@ -1,6 +1,6 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconX from '@tabler/icons-react-native/IconX';
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,9 @@ import { type Action } from './action';
 import { FeedbackOutlet } from './feedback/FeedbackOutlet';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** A toast goes above the sheet, or at its foot when it would cover the header. */
+const TOAST_ROOM = 72;
 
 export interface SheetProps {
   /** Leave it out to open the sheet by mounting it. */
@@ -35,6 +38,7 @@ export function Sheet({
   const t = useT();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [hasRoomAbove, setHasRoomAbove] = useState(true);
   if (!visible) return null;
   const body = [styles.body, { paddingBottom: insets.bottom + spacing.lg }];
   return (
@@ -59,8 +63,10 @@ export function Sheet({
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <FeedbackOutlet />
         <View
+          onLayout={({ nativeEvent }) =>
+            setHasRoomAbove(nativeEvent.layout.y >= insets.top + TOAST_ROOM)
+          }
           style={[
             styles.sheet,
             !scroll && styles.tall,
@@ -86,6 +92,14 @@ export function Sheet({
             <View style={[body, styles.tall]}>{children}</View>
           )}
         </View>
+        <View
+          style={[
+            styles.toasts,
+            hasRoomAbove ? { top: insets.top + spacing.sm } : { bottom: insets.bottom },
+          ]}
+        >
+          <FeedbackOutlet />
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -102,6 +116,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
+  toasts: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   tall: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   spacer: { width: sizes.touch },

@@ -14,9 +14,9 @@ import { ChoiceSheet } from '@/components/ui';
 import { selectInputRequests, selectTasks, selectWeekLoads, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
-import { type Act, MENU_LABELS, type MenuAction, selectMenuActions } from './rowActions';
+import { type Act, MENU_LABELS, type Offer, selectOffers } from './rowActions';
 
-const MENU_ICONS: Record<MenuAction, Icon> = {
+const MENU_ICONS: Record<Offer, Icon> = {
   complete: IconCheck,
   postpone: IconCalendar,
   delegate: IconUserShare,
@@ -66,7 +66,7 @@ export function ActionSheets({ sheet, onAct, onClose }: Props): ReactNode {
 
 function Menu({ entry, onAct, onClose }: Omit<Props, 'sheet'> & { entry: TodayEntry }): ReactNode {
   const t = useT();
-  const actions = useAppSelector((state) => selectMenuActions(state, entry), shallowEqual);
+  const actions = useAppSelector((state) => selectOffers(state, entry), shallowEqual);
   return (
     <ChoiceSheet
       title={entry.task.title}

@@ -10,6 +10,10 @@ import { spacing, useTheme } from '@/theme';
 import { CardSlice, type SliceHandlers } from './CardSlice';
 import { type ListItem } from './listItems';
 import { MovingCell, ShownItems } from './MovingCell';
+import { PaintedState } from './PaintedState';
+
+/** Each cell beyond the screen's edge has to be moved too when a row leaves. */
+const DRAW_DISTANCE = 200;
 
 const keyOf = ({ key }: ListItem): string => key;
 // A task keeps its cell from group to group, which lets it glide there.
@@ -29,7 +33,9 @@ export function AgendaList({
   header,
   footer,
   onScroll,
-  ...handlers
+  onFold,
+  onAct,
+  onMoveOverdue,
 }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
@@ -39,23 +45,28 @@ export function AgendaList({
   const page = { backgroundColor: colors.page };
   return (
     <ShownItems value={{ items, hasChanged: items !== firstItems }}>
-      <FlashList
-        ref={ref}
-        testID="today-list"
-        data={items}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={({ item }) => <CardSlice item={item} {...handlers} />}
-        CellRendererComponent={isMotionReduced ? undefined : MovingCell}
-        contentContainerStyle={[styles.cards, { backgroundColor: colors.card }]}
-        ListHeaderComponent={<View style={[styles.header, page]}>{header}</View>}
-        ListFooterComponent={<View style={[page, { paddingBottom: bottomInset }]}>{footer}</View>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<PullToRefresh onRefresh={() => dispatch(refresh())} />}
-        onScroll={onScroll}
-      />
+      <PaintedState>
+        <FlashList
+          ref={ref}
+          testID="today-list"
+          data={items}
+          drawDistance={DRAW_DISTANCE}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          renderItem={({ item }) => (
+            <CardSlice item={item} onFold={onFold} onAct={onAct} onMoveOverdue={onMoveOverdue} />
+          )}
+          CellRendererComponent={isMotionReduced ? undefined : MovingCell}
+          contentContainerStyle={[styles.cards, { backgroundColor: colors.card }]}
+          ListHeaderComponent={<View style={[styles.header, page]}>{header}</View>}
+          ListFooterComponent={<View style={[page, { paddingBottom: bottomInset }]}>{footer}</View>}
+          maintainVisibleContentPosition={{ disabled: true }}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<PullToRefresh onRefresh={() => dispatch(refresh())} />}
+          onScroll={onScroll}
+        />
+      </PaintedState>
     </ShownItems>
   );
 }

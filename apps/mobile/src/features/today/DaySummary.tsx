@@ -9,13 +9,13 @@ import { useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { selectAgenda } from './selectors';
+import { selectTasksToStart } from './selectors';
 
 /** How much work is in Start now, and the way to order it. */
 export function DaySummary(): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { toStart } = useAppSelector(selectAgenda);
+  const toStart = useAppSelector(selectTasksToStart);
   const minutes = estimatedMinutesOf(toStart);
   return (
     <View style={styles.line}>

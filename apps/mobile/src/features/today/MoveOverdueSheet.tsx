@@ -14,7 +14,7 @@ import {
 import { useFormat, useT } from '@/i18n';
 import { haptics } from '@/native/haptics';
 
-import { selectAgenda } from './selectors';
+import { selectOverdue } from './selectors';
 
 /** Moves every late task in Start now to one day. Each keeps its own time. */
 export function MoveOverdueSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -24,7 +24,7 @@ export function MoveOverdueSheet({ onClose }: { onClose: () => void }): ReactNod
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
-  const { overdue } = useAppSelector(selectAgenda);
+  const overdue = useAppSelector(selectOverdue);
   const [picked, setPicked] = useState(today);
 
   const setDeadlines = (dueOf: (task: Task) => Due | null): void => {

@@ -1,20 +1,8 @@
 import { createContext, type ReactNode, type Ref, use, useState } from 'react';
-import { type View, type ViewProps, type ViewStyle } from 'react-native';
-import Animated, { type CSSStyle } from 'react-native-reanimated';
+import { type View, type ViewProps } from 'react-native';
 
-import { motion } from '@/theme';
-
+import { cellMotion, MotionView } from './cellMotion';
 import { type ListItem } from './listItems';
-
-const GLIDE: CSSStyle<ViewStyle> = {
-  transitionProperty: 'top',
-  transitionDuration: motion.duration.regular,
-  transitionTimingFunction: 'ease-out',
-};
-const APPEAR: CSSStyle<ViewStyle> = {
-  animationName: { from: { opacity: 0 } },
-  animationDuration: motion.duration.slow,
-};
 
 /** What the list shows now, and whether that has changed since it opened. */
 export const ShownItems = createContext<{ items: ListItem[]; hasChanged: boolean }>({
@@ -36,5 +24,10 @@ export function MovingCell({
   const [held, setHeld] = useState({ items, key, glides: false, appears: hasChanged });
   if (held.key !== key) setHeld({ items, key, glides: false, appears: held.items !== items });
   else if (held.items !== items) setHeld({ ...held, items, glides: true });
-  return <Animated.View {...rest} style={[style, held.glides && GLIDE, held.appears && APPEAR]} />;
+  return (
+    <MotionView
+      {...rest}
+      style={[style, held.glides && cellMotion.glide, held.appears && cellMotion.appear]}
+    />
+  );
 }

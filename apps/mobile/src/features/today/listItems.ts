@@ -3,7 +3,12 @@ import { type Horizon, TODAY_GROUPS, type TodayEntry, type TodayGroup } from '@b
 export type SectionName = TodayGroup | 'finished';
 type Heading =
   { kind: 'horizon'; horizon: Horizon } | { kind: 'person'; personId: string; count: number };
-export type Sections = Record<SectionName, { heading?: Heading; entries: TodayEntry[] }[]>;
+/** Rows that share a heading. */
+export interface Run {
+  heading?: Heading;
+  entries: TodayEntry[];
+}
+export type Sections = Record<SectionName, Run[]>;
 
 export type Fold = 'closed' | 'short' | 'full';
 export type Folds = Record<SectionName, Fold>;
@@ -36,12 +41,7 @@ type Content =
 /** A slice of a section's card. The cards are cut up so that the list can virtualise them. */
 export type ListItem = Content & { key: string; section: SectionName };
 
-function bodyOf(
-  section: SectionName,
-  runs: Sections[SectionName],
-  count: number,
-  fold: Fold,
-): ListItem[] {
+function bodyOf(section: SectionName, runs: Run[], count: number, fold: Fold): ListItem[] {
   // "+1 more" would take the room of the row it hides.
   const isLong = count > SHORT_LENGTHS[section] + 1;
   const shown = isLong && fold === 'short' ? SHORT_LENGTHS[section] : count;

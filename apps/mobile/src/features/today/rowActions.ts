@@ -21,19 +21,19 @@ export const MENU_LABELS = {
   withdraw: 'task.input.withdraw',
 } as const satisfies Record<string, TranslationKey>;
 
-export type MenuAction = keyof typeof MENU_LABELS;
-export type RowAction = MenuAction | 'menu' | 'reopen' | 'start' | 'cancel' | 'continue';
+export type Offer = keyof typeof MENU_LABELS;
+export type RowAction = Offer | 'menu' | 'reopen' | 'start' | 'cancel' | 'continue';
 export type Act = (action: RowAction, entry: TodayEntry) => void;
 
 /** Only what the viewer may do to this task now. */
-export function selectMenuActions(state: AppState, entry: TodayEntry): MenuAction[] {
+export function selectOffers(state: AppState, entry: TodayEntry): Offer[] {
   const { task, request } = entry;
   if (isClosed(task)) return [];
   const me = selectMe(state);
   const mayEdit = mayEditTask(me, task);
   const mayInvolveOthers = mayEdit && selectHasColleagues(state);
   const awaitsColleague = awaitedUserId(entry) !== me.userId && request?.status !== 'answered';
-  const isOffered: Record<MenuAction, boolean> = {
+  const isOffered: Record<Offer, boolean> = {
     complete: mayEdit,
     postpone: mayEdit,
     delegate: mayInvolveOthers,
@@ -41,5 +41,5 @@ export function selectMenuActions(state: AppState, entry: TodayEntry): MenuActio
     remind: awaitsColleague && mayRemindAgain(task, selectNow(state)),
     withdraw: request?.status === 'open' && request.fromUserId === me.userId,
   };
-  return (Object.keys(isOffered) as MenuAction[]).filter((action) => isOffered[action]);
+  return (Object.keys(isOffered) as Offer[]).filter((action) => isOffered[action]);
 }

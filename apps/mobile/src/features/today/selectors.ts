@@ -6,6 +6,8 @@ import {
   inDeadlineOrder,
   inStartOrder,
   isPastDue,
+  type TodayEntry,
+  type TodayGroup,
   type TodayViewer,
 } from '@baton/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
@@ -22,7 +24,7 @@ import {
   selectTimeZone,
 } from '@/data';
 
-import { type Sections } from './listItems';
+import { type Run, type Sections } from './listItems';
 
 // The default memoiser would keep a result for every minute of the clock.
 const LATEST_ONLY = { memoize: lruMemoize };
@@ -44,29 +46,93 @@ const selectMyRequests = createSelector(
   { ...LATEST_ONLY, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-export const selectAgenda = createSelector(
-  [selectMyTasks, selectMyRequests, selectDayPlans, selectViewer],
-  (tasks, requests, plans, viewer) => {
-    const groups = groupToday(tasks, requests, viewer);
-    const finished = finishedSinceYesterday(tasks, viewer);
-    const sections: Sections = {
-      startNow: [{ entries: inStartOrder(groups.startNow, [...plans.values()], viewer) }],
-      canWait: byHorizon(groups.canWait, viewer).map(([horizon, entries]) => ({
-        heading: { kind: 'horizon', horizon },
-        entries,
-      })),
-      waitingFor: byAwaitedPerson(groups.waitingFor).map(([personId, entries]) => ({
-        heading: { kind: 'person', personId, count: entries.length },
-        entries,
-      })),
-      needsDecision: [{ entries: inDeadlineOrder(groups.needsDecision) }],
-      finished: [{ entries: finished.map((task) => ({ task, request: undefined })) }],
-    };
-    const toStart = groups.startNow.map(({ task }) => task);
-    const overdue = toStart.filter((task) => isPastDue(task, viewer.now));
-    return { groups, sections, toStart, overdue };
-  },
+export const selectGroups = createSelector(
+  [selectMyTasks, selectMyRequests, selectViewer],
+  groupToday,
   LATEST_ONLY,
+);
+
+function areSameEntries(a: TodayEntry[], b: TodayEntry[]): boolean {
+  return (
+    a.length === b.length &&
+    a.every(({ task, request }, index) => task === b[index]?.task && request === b[index].request)
+  );
+}
+
+/** Keeps its identity while other groups change, so that only a changed group is sorted again. */
+function groupSelector(group: TodayGroup): (state: AppState) => TodayEntry[] {
+  return createSelector([selectGroups], (groups) => groups[group], {
+    ...LATEST_ONLY,
+    memoizeOptions: { resultEqualityCheck: areSameEntries },
+  });
+}
+
+const selectStartNow = groupSelector('startNow');
+
+export const selectTasksToStart = createSelector([selectStartNow], (entries) =>
+  entries.map(({ task }) => task),
+);
+
+export const selectOverdue = createSelector(
+  [selectTasksToStart, selectNow],
+  (tasks, now) => tasks.filter((task) => isPastDue(task, now)),
+  LATEST_ONLY,
+);
+
+const selectStartNowRuns = createSelector(
+  [selectStartNow, selectDayPlans, selectViewer],
+  (entries, plans, viewer): Run[] => [
+    { entries: inStartOrder(entries, [...plans.values()], viewer) },
+  ],
+  LATEST_ONLY,
+);
+
+const selectCanWaitRuns = createSelector(
+  [groupSelector('canWait'), selectViewer],
+  (all, viewer): Run[] =>
+    byHorizon(all, viewer).map(([horizon, entries]) => ({
+      heading: { kind: 'horizon', horizon },
+      entries,
+    })),
+  LATEST_ONLY,
+);
+
+const selectWaitingRuns = createSelector([groupSelector('waitingFor')], (all): Run[] =>
+  byAwaitedPerson(all).map(([personId, entries]) => ({
+    heading: { kind: 'person', personId, count: entries.length },
+    entries,
+  })),
+);
+
+const selectDecisionRuns = createSelector([groupSelector('needsDecision')], (entries): Run[] => [
+  { entries: inDeadlineOrder(entries) },
+]);
+
+const selectFinishedRuns = createSelector(
+  [selectMyTasks, selectViewer],
+  (tasks, viewer): Run[] => [
+    {
+      entries: finishedSinceYesterday(tasks, viewer).map((task) => ({ task, request: undefined })),
+    },
+  ],
+  LATEST_ONLY,
+);
+
+export const selectSections = createSelector(
+  [
+    selectStartNowRuns,
+    selectCanWaitRuns,
+    selectWaitingRuns,
+    selectDecisionRuns,
+    selectFinishedRuns,
+  ],
+  (startNow, canWait, waitingFor, needsDecision, finished): Sections => ({
+    startNow,
+    canWait,
+    waitingFor,
+    needsDecision,
+    finished,
+  }),
 );
 
 export const selectHasColleagues = (state: AppState): boolean => selectMembers(state).size > 1;

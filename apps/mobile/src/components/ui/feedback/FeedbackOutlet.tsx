@@ -5,8 +5,8 @@ import { ShownContext, useFeedbackActions } from './contexts';
 import { ToastBar } from './ToastBar';
 
 /**
- * Shows toasts in the flow of its parent, clear of that parent's controls, and questions from
- * inside it, because iOS presents a second modal only from inside the first. The outlet that was
+ * Shows toasts where its parent has room for them, and questions from
+ * inside that parent, because iOS presents a second modal only from inside the first. The outlet that was
  * mounted last is the one that shows them.
  */
 export function FeedbackOutlet(): ReactNode {

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,7 +22,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
   const [question, setQuestion] = useState<ShownFeedback['question']>(null);
   const [layers, setLayers] = useState<string[]>([]);
   const [actions] = useState<FeedbackActions>(() => ({
-    toast: setToast,
+    // The change that a toast tells of is painted first.
+    toast: (told) => startTransition(() => setToast(told)),
     dismissToast: () => setToast(null),
     confirm: (asked) =>
       new Promise((resolve) => {

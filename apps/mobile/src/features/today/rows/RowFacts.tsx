@@ -2,9 +2,10 @@ import { cutAtWord, type InputRequest, type Task } from '@baton/domain';
 import { type ReactNode } from 'react';
 
 import { useDueLabel, useProjectName } from '@/components/task';
-import { selectWorkloads, useAppSelector } from '@/data';
+import { selectRiskOf, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
+import { usePaintedSelector } from '../PaintedState';
 import { selectViewer } from '../selectors';
 import { type Fact, FactLine } from './FactLine';
 import { useShortName } from './useShortName';
@@ -30,9 +31,7 @@ export function RowFacts({ task, question, isUnsent }: Props): ReactNode {
   const due = useDueLabel()(task);
   const { userId, now } = useAppSelector(selectViewer);
   const project = shortened(useProjectName()(task.projectId));
-  const risk = useAppSelector(
-    (state) => selectWorkloads(state).get(task.assigneeId)?.risks.get(task.id)?.level,
-  );
+  const risk = usePaintedSelector((state) => selectRiskOf(state, task)?.level);
   const unsent = isUnsent && t('common.notSentYet');
 
   if (task.status === 'done') {

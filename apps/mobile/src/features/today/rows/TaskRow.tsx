@@ -13,13 +13,7 @@ import { haptics } from '@/native/haptics';
 import { sizes, spacing } from '@/theme';
 
 import { type SectionName } from '../listItems';
-import {
-  type Act,
-  MENU_LABELS,
-  type MenuAction,
-  type RowAction,
-  selectMenuActions,
-} from '../rowActions';
+import { type Act, MENU_LABELS, type Offer, type RowAction, selectOffers } from '../rowActions';
 import { selectViewer } from '../selectors';
 import { DecisionControls } from './DecisionControls';
 import { DoneRing } from './DoneRing';
@@ -40,7 +34,7 @@ export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
   const t = useT();
   const offset = useSharedValue(0);
   const entry = { task, request };
-  const actions = useAppSelector((state) => selectMenuActions(state, entry), shallowEqual);
+  const actions = useAppSelector((state) => selectOffers(state, entry), shallowEqual);
   const isUnsent = useAppSelector((state) => selectUnsentTaskIds(state).has(task.id));
   const question = useAppSelector((state) =>
     request?.toUserId === selectViewer(state).userId ? request : undefined,
@@ -86,7 +80,7 @@ export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
             onPress={() => unlessSwiped(() => openTask(task.id))}
             onLongPress={hasMenu ? hold : undefined}
             accessibilityActions={actions.map((name) => ({ name, label: t(MENU_LABELS[name]) }))}
-            onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as MenuAction)}
+            onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as Offer)}
             style={styles.texts}
           >
             <Text

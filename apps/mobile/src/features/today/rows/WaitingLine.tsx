@@ -13,10 +13,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsCramped } from '@/components/layout';
 import { Chip, IconButton } from '@/components/ui';
-import { selectWorkloads, useAppSelector } from '@/data';
+import { selectRiskOf, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
+import { usePaintedSelector } from '../PaintedState';
 import { type RowAction } from '../rowActions';
 import { selectViewer } from '../selectors';
 import { type Fact, FactLine } from './FactLine';
@@ -41,10 +42,7 @@ export function WaitingLine({ entry, isUnsent, mayRemind, onAct }: Props): React
   const isCramped = useIsCramped();
   const viewer = useAppSelector(selectViewer);
   const { task, request } = entry;
-  const isAtRisk = useAppSelector(
-    (state) =>
-      selectWorkloads(state).get(task.assigneeId)?.risks.get(task.id)?.level === 'overloaded',
-  );
+  const isAtRisk = usePaintedSelector((state) => selectRiskOf(state, task)?.level === 'overloaded');
 
   if (request?.answer) {
     const answered: Fact = { text: t('today.facts.answered'), color: 'success' };
