@@ -18,6 +18,12 @@ describe('a deadline', () => {
     );
   });
 
+  it("in a zone that this phone does not know is read on the phone's own clock", () => {
+    expect(dueAtOf(dueOn('2027-01-15', '08:00', 'Europe/Renamed'))).toBe(
+      new Date(2027, 0, 15, 8).toISOString(),
+    );
+  });
+
   it('keeps its time when its day moves', () => {
     expect(dueMovedTo(aTask({ due: dueOn('2027-01-06', '16:30') }), '2027-01-08', PRAGUE)).toEqual(
       dueOn('2027-01-08', '16:30'),

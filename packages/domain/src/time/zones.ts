@@ -17,7 +17,10 @@ export function toInstant(moment: number): Instant {
 }
 
 function offsetAt(moment: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(moment)) * MINUTE_MS;
+  const date = new Date(moment);
+  const minutes = tzOffset(timeZone, date);
+  // Phones know fewer zones than the server, such as a newly renamed one. Theirs is the best guess.
+  return (Number.isNaN(minutes) ? -date.getTimezoneOffset() : minutes) * MINUTE_MS;
 }
 
 export function wallClockAt(moment: number, timeZone: string): { day: Day; time: TimeOfDay } {
