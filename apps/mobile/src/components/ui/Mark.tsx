@@ -10,7 +10,7 @@ export function Mark({ size = 56 }: { size?: number }): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   return (
-    <View role="img" aria-label={t('common.appName')}>
+    <View accessible role="img" aria-label={t('common.appName')}>
       <Svg width={size} height={size} viewBox="0 0 64 64">
         <Rect width={64} height={64} rx={16} fill={colors.accent} />
         <Path d="M20 44 44 20" stroke={colors.onAccent} strokeWidth={11} strokeLinecap="round" />

@@ -15,6 +15,7 @@ export function Meter({ label, value, max = 1, color = 'accent' }: Props): React
   const percent = value > 0 ? Math.round(Math.min(1, value / max) * 100) : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,8 +1,5 @@
 import { dateToDay, dayToDate } from '@baton/domain';
-import DateTimePicker, {
-  DateTimePickerAndroid,
-  type DateTimePickerEvent,
-} from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -20,10 +17,8 @@ export function Picker({ mode, label, value, onChange }: PickerProps): ReactNode
   const picker = {
     mode,
     value: isDate ? dayToDate(value) : new Date(`2001-01-15T${value}:00`),
-    onChange: (event: DateTimePickerEvent, picked?: Date): void => {
-      if (event.type === 'set' && picked)
-        onChange(isDate ? dateToDay(picked) : lightFormat(picked, 'HH:mm'));
-    },
+    onValueChange: (_event: unknown, picked: Date): void =>
+      onChange(isDate ? dateToDay(picked) : lightFormat(picked, 'HH:mm')),
   };
   if (Platform.OS === 'ios') {
     return (
