@@ -28,6 +28,15 @@ const SAVEPOINT = CompiledQuery.raw('savepoint job');
 const ROLL_BACK = CompiledQuery.raw('rollback to savepoint job');
 const RELEASE = CompiledQuery.raw('release savepoint job');
 
+/** Lets writes join for as long as each turn of the event loop brings more. It never idles. */
+async function gather(queue: Job[]): Promise<void> {
+  let gathered;
+  do {
+    gathered = queue.length;
+    await setImmediate();
+  } while (queue.length > gathered && queue.length < MAX_GROUP_SIZE);
+}
+
 /**
  * Syncing the disk is most of a write's cost, so the writes that are waiting share one commit.
  * Each has its own savepoint, and none is answered or published before that commit.
@@ -80,8 +89,7 @@ export function createCommitter(
 
   async function drain(queue: Job[], companyId?: string): Promise<void> {
     while (queue.length > 0) {
-      // Lets the requests that have already arrived join the group.
-      await setImmediate();
+      await gather(queue);
       await commitGroup(queue.splice(0, MAX_GROUP_SIZE), companyId);
     }
     queues.delete(companyId);

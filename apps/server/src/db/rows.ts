@@ -21,8 +21,9 @@ function toColumn(value: unknown): unknown {
 }
 
 export function toRow<Fields extends object>(record: Fields): Row<Fields> {
-  const columns = Object.entries(record).map(([name, value]) => [name, toColumn(value)]);
-  return Object.fromEntries(columns) as Row<Fields>;
+  const row = { ...record } as Record<string, unknown>;
+  for (const name in row) row[name] = toColumn(row[name]);
+  return row as Row<Fields>;
 }
 
 /** The record that a whole row of the table holds. */

@@ -23,6 +23,12 @@ export interface Notice {
   onceKey?: string;
 }
 
+/** A version 7 UUID. New ones share the end of the index, so a commit has fewer pages to write. */
+function timeOrderedId(now: number): string {
+  const time = now.toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8, 12)}-7${randomUUID().slice(15)}`;
+}
+
 /** Skips the actor, anyone who has left the company, and anyone who muted the type. */
 export async function notify(
   { db, now, save }: Transaction,
@@ -34,7 +40,9 @@ export async function notify(
     if (userId === actorId || !(await findMember(db, companyId, userId))) continue;
     const user = await requireUser(db, userId);
     if (user.mutedNotificationTypes.includes(type)) continue;
-    const id = onceKey ? derivedId('notification', companyId, userId, type, onceKey) : randomUUID();
+    const id = onceKey
+      ? derivedId('notification', companyId, userId, type, onceKey)
+      : timeOrderedId(now);
     if (onceKey && (await findRecord(db, 'notifications', id))) continue;
     const notification = {
       id,

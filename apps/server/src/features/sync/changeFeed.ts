@@ -18,7 +18,7 @@ import { toRecord } from '../../db/rows';
 import { changesFor } from './visibility';
 
 /** Records of one kind per page. A revision is never split, so a page can hold more. */
-export const PAGE_SIZE = 2000;
+export const PAGE_SIZE = 1000;
 const FIRST_SYNC_CURSOR = 'first-sync';
 
 interface FeedRequest {

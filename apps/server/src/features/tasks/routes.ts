@@ -2,6 +2,7 @@ import { newTaskSchema, reminderSchema, taskEditSchema, taskSchema } from '@bato
 
 import { type ServerContext } from '../../context';
 import { requireEditableTask, requireVisibleTask } from '../../db/access';
+import { isPostgres } from '../../db/database';
 import { prepare } from '../../db/prepare';
 import { type Write } from '../../db/transaction';
 import { type Api, idParams } from '../../http/api';
@@ -18,13 +19,13 @@ export function taskRoutes(api: Api, context: ServerContext): void {
   const response = { 200: taskSchema };
   const schema = { params: idParams, response };
 
-  /** A task never moves to another company, so the one to lock can be read ahead of the write. */
+  /** A task never moves to another company, so the one that PostgreSQL locks can be read ahead. */
   async function writeToTask<Result>(
     id: string,
     reply: WriteReply,
     work: (write: Write) => Promise<Result>,
   ): Promise<Result> {
-    const [task] = await companyOfTask(context.db, { id });
+    const [task] = isPostgres(context.db) ? await companyOfTask(context.db, { id }) : [];
     return runWrite(context, reply, work, task?.companyId);
   }
 
