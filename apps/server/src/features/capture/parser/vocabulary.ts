@@ -197,7 +197,7 @@ interface PersonWords {
   link: Phrase;
   /** Hands the task to the name before it: "should". */
   must: Phrase;
-  /** Does the same, to a name in the dative: "Petrovi zadej". */
+  /** Does the same to a name that is its object: "Petrovi zadej", "an Eva delegieren". */
   isGiven?: Phrase;
   /** Joins two names. */
   and: Phrase;

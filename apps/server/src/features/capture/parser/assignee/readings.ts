@@ -1,4 +1,4 @@
-import { CLAUSE_START, isPhrase, NEVER, type Phrase, TAKEN } from '../phrases';
+import { anyOf, CLAUSE_START, isPhrase, NEVER, type Phrase, TAKEN } from '../phrases';
 import { type Scanner, type Span, widen } from '../scanner';
 import { takeInfinitiveMark } from '../title';
 import { type Vocabulary } from '../vocabulary';
@@ -66,10 +66,18 @@ const enclosed: Reading = (scanner, name, { person }) => {
   return undefined;
 };
 
+/** "Evě zadej", "an Eva delegieren". */
+const given: Reading = (scanner, name, words) => {
+  const { isGiven = NEVER, frames } = words.person;
+  if (!scanner.ahead(name.end, `${GAP}(${isGiven})`)) return undefined;
+  const link = scanner.behind(name.start, anyOf(frames.map(([, closing]) => closing)));
+  if (!link && isOnlyMentioned(scanner, name, words)) return undefined;
+  return widen(name, link, cueAfter(scanner, name, words));
+};
+
 /** "Eva should", wherever a clause could start. */
 const obliged: Reading = (scanner, name, words) => {
-  const { must, isGiven = NEVER } = words.person;
-  const hasCue = scanner.ahead(name.end, `${GAP}(${name.isExact ? must : NEVER}|${isGiven})`);
+  const hasCue = name.isExact && scanner.ahead(name.end, `${GAP}(${words.person.must})`);
   if (!hasCue || isOnlyMentioned(scanner, name, words)) return undefined;
   return widen(name, undefined, cueAfter(scanner, name, words));
 };
@@ -109,4 +117,13 @@ const unmarkedSubject: Reading = (scanner, name, words) => {
 };
 
 /** The surest sign comes first, so that "Eva is ill, Petr should cover" goes to Petr. */
-export const READINGS = [marked, setApart, requested, enclosed, obliged, opening, unmarkedSubject];
+export const READINGS = [
+  marked,
+  setApart,
+  requested,
+  enclosed,
+  given,
+  obliged,
+  opening,
+  unmarkedSubject,
+];

@@ -134,7 +134,7 @@ export const de: Vocabulary = {
     after: 'ab|nach',
     fromNow: 'ab jetzt',
     notAfter:
-      'frau|herrn?|familie|firma|strass?e des|platz des|vom|von|seit|ab|nach|nicht|auf|ausser|mitte|der|des',
+      'frau|herrn?|[hf]r\\.|familie|firma|strass?e des|platz des|vom|von|seit|ab|nach|nicht|auf|ausser|mitte|der|des',
     whichOne: '(letzte|vorige|vergangene|erste|zweite|dritte|vierte|ue?bernae?chste)[nrm]?',
     ranges: [
       ['vo[nm]', 'bis( zum)?|auf( den)?'],
@@ -192,8 +192,9 @@ export const de: Vocabulary = {
     link: '(sie|er) (soll(te)?|muss|moe?ge)|dass (er|sie)|ob (er|sie)(?=.* kann)|daran|darum',
     must: oneOf`
       (ue?bernimmt( das)?|(macht|erledigt) (das|es))${PAUSE}|kue?mmert sich( darum| drum)?${PAUSE}|ist (dafue?r )?(zustae?ndig|verantwortlich)( fue?r)?
-      soll(te)?|muss|moe?ge|wird|bitte|(kannst|koe?nntest) du( mal)?|zuweisen
+      soll(te)?|muss|moe?ge|wird|bitte|(kannst|koe?nntest) du( mal)?
     `,
+    isGiven: 'zuweisen|delegieren|ue?bertragen',
     and: 'und|oder',
     objectAfter: 'rufe?|frage?|schicke?|schreibe?|gib|sage?|zeige?|geburtstag|man',
     mentionBefore: oneOf`

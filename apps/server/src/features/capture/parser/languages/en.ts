@@ -153,7 +153,8 @@ export const en: Vocabulary = {
     within: '(with)?in( the next)?',
     after: 'from|after|on',
     fromNow: 'from now|time',
-    notAfter: 'the|our|my|of|from|since|after|not|to|than|dated|about|starting|mrs?|ms|except',
+    notAfter:
+      'the|our|my|of|from|since|after|not|to|than|dated|about|starting|(mrs?|ms|dr)\\.?|except',
     whichOne: 'last|previous|past|other|first|second|third|fourth|1st|2nd|3rd|4th',
     ranges: [
       ['from', 'to|until|till|through'],

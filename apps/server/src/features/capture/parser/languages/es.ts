@@ -122,7 +122,7 @@ export const es: Vocabulary = {
     after: 'desde|despues de|a partir de',
     fromNow: 'a partir de ahora',
     notAfter:
-      'calle|avenida|avda?\\.?|plaza|paseo|del?|desde|no|excepto|salvo|al?|un|don|senor|san(to)?',
+      'calle|avenida|avda?\\.?|plaza|paseo|del?|desde|no|excepto|salvo|al?|un|don|senor|sr\\.?|san(to)?',
     whichOne: 'pasado|ultimo|primer|segundo|tercer',
     ranges: [
       ['del?|de las|desde( el| las)?', 'al?|a las|hasta( el| las)?'],

@@ -119,7 +119,7 @@ export const fr: Vocabulary = {
     within: "dans( les)?|sous|d'ici( a)?",
     after: 'apres|a partir de',
     fromNow: 'a partir de maintenant',
-    notAfter: "rue|avenue|du|de|d'|depuis|apres|pas|sauf|au|a|un|monsieur|madame|mme",
+    notAfter: "rue|avenue|du|de|d'|depuis|apres|pas|sauf|au|a|un|monsieur|madame|mme|m\\.",
     whichOne: 'dernier|premier|deuxieme|troisieme',
     ranges: [
       ['d[eu]', 'au?'],

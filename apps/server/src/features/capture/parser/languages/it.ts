@@ -126,7 +126,7 @@ export const it: Vocabulary = {
     after: 'da|dopo',
     fromNow: 'da (ora|adesso)',
     notAfter:
-      "via(le)?|piazza(le)?|corso|largo|di|del(la)?|dell'|dal?|dalla|dopo|non|tranne|al?|una?|signora?|meta",
+      "via(le)?|piazza(le)?|corso|largo|di|del(la)?|dell'|dal?|dalla|dopo|non|tranne|al?|una?|signora?|sig\\.(ra)?|meta",
     whichOne: 'scors[oa]|ultim[oa]|prim[oa]|second[oa]|terz[oa]',
     ranges: [
       ['da(l|lle)?', 'a(l|lle)?'],

@@ -124,7 +124,8 @@ export const nl: Vocabulary = {
     within: 'over|binnen',
     after: 'na|vanaf',
     fromNow: 'vanaf nu',
-    notAfter: 'meneer|mevrouw|van|vanaf|sinds|na|naar|niet|behalve|de|halverwege|midden',
+    notAfter:
+      'meneer|mevrouw|(dhr|mevr|mw)\\.?|van|vanaf|sinds|na|naar|niet|behalve|de|halverwege|midden',
     whichOne: 'vorige|afgelopen|laatste|eerste|tweede|derde|vierde|andere',
     ranges: [
       ['van', 'tot( en met)?|t/m|naar'],
@@ -159,7 +160,7 @@ export const nl: Vocabulary = {
       (moet|ga|wil|zal) ik( nog)?|voor (mij|mezelf|mijzelf)
     `,
     article: 'meneer|mevrouw|collega',
-    assigns: '((nieuwe )?(taak|actie|klus) |dit is )?voor|dat|laat|kan|wil|zou',
+    assigns: '((nieuwe )?(taak|actie|klus) |dit is )?voor|dat|doet|regelt|laat|kan|wil|zou',
     takesOver: oneOf`
       (toewijzen|toegewezen|wijs( dit)? toe|delegeren) aan|(actie|taak|klus)(je)? voor|actie(?=:)|verantwoordelijke?( is)?
       (dat|dit) (doet|regelt)|(?<!(ik|je|men) )moet|(?<=te \w+en )door|geef (dit|het) aan
@@ -175,6 +176,7 @@ export const nl: Vocabulary = {
       (pakt|neemt) (dit|het|dat) (op|over)|(doet|regelt) (dit|het|dat)${PAUSE}|is (hiervoor )?verantwoordelijk( voor)?
       moet|gaat|zal|graag|(kun|kan|wil|zou) j(e|ij)( even)?
     `,
+    isGiven: 'toewijzen|delegeren|overdragen',
     and: 'en|of',
     objectAfter: 'bel|mail|app|vraag|stuur|geef|bedank|feliciteer|verjaardag|afscheid|cadeau',
     mentionBefore: oneOf`

@@ -140,7 +140,7 @@ export const pt: Vocabulary = {
     after: 'depois de|a partir de',
     fromNow: 'a partir de agora',
     notAfter:
-      'rua|avenida|av\\.?|praca|largo|ponte|d[eoa]|desde|apos|nao|exceto|uma?|senhora?|meados',
+      'rua|avenida|av\\.?|praca|largo|ponte|d[eoa]|desde|apos|nao|exceto|uma?|senhora?|[sd]ra?\\.?|meados',
     whichOne: 'ultim[oa]|primeir[oa]|terceir[oa]|passad[oa]',
     ranges: [
       ['d[eoa]|das', 'as?|ate( as)?|para'],
