@@ -37,13 +37,14 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useAppSelector(selectIsOnline);
-  const count = useAppSelector(selectHeldUpCount);
-  const refusedCount = useAppSelector((state) => selectSetAsideEntries(state).length);
-  const title = useAppSelector(selectUpdatedElsewhereTitle);
+  // The list of unsent changes needs no banner to count them.
   const isReviewing = usePathname() === '/unsent';
-  const review = isReviewing
-    ? undefined
-    : { label: t('sync.review'), onPress: () => router.push('/unsent') };
+  const count = useAppSelector((state) => (isReviewing ? 0 : selectHeldUpCount(state)));
+  const refusedCount = useAppSelector((state) =>
+    isReviewing ? 0 : selectSetAsideEntries(state).length,
+  );
+  const title = useAppSelector(selectUpdatedElsewhereTitle);
+  const review = { label: t('sync.review'), onPress: () => router.push('/unsent') };
   const hasBanner = !isOnline || count > 0 || refusedCount > 0 || title !== null;
 
   return (

@@ -1,8 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import IconCloudCheck from '@tabler/icons-react-native/IconCloudCheck';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/layout';
+import { Screen, useBottomInset } from '@/components/layout';
 import { Button, Card, EmptyState, Text, useConfirm } from '@/components/ui';
 import {
   discardEntry,
@@ -14,30 +15,35 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '@/data';
-import { errorKey, useT } from '@/i18n';
+import { errorKey, type TranslationKey, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { typedTextOf, WRITE_LABELS } from './describeWrite';
+import { EditedFields } from './EditedFields';
 
 export function UnsentScreen(): ReactNode {
   const t = useT();
   const setAside = useAppSelector(selectSetAsideEntries);
   const waiting = useAppSelector(selectWaitingEntries);
+  const paddingBottom = useBottomInset(false);
+  const reasonOf = (entry: OutboxEntry): TranslationKey => {
+    if (entry.refusal) return errorKey(entry.refusal);
+    return setAside.includes(entry) ? 'sync.blocked' : 'sync.waiting';
+  };
   return (
-    <Screen title={t('sync.title')} back>
-      {setAside.map((entry) => (
-        <EntryCard
-          key={entry.id}
-          entry={entry}
-          reason={t(entry.refusal ? errorKey(entry.refusal) : 'sync.blocked')}
-        />
-      ))}
-      {waiting.map((entry) => (
-        <EntryCard key={entry.id} entry={entry} reason={t('sync.waiting')} />
-      ))}
-      {setAside.length + waiting.length === 0 && (
-        <EmptyState icon={IconCloudCheck} title={t('sync.allSent')} />
-      )}
+    <Screen title={t('sync.title')} back mode="list">
+      <FlashList
+        data={[...setAside, ...waiting]}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={styles.entry}>
+            <EntryCard entry={item} reason={t(reasonOf(item))} />
+          </View>
+        )}
+        ListEmptyComponent={<EmptyState icon={IconCloudCheck} title={t('sync.allSent')} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      />
     </Screen>
   );
 }
@@ -63,6 +69,7 @@ function EntryCard({ entry, reason }: { entry: OutboxEntry; reason: string }): R
       <Text variant="detail" color="textMuted">
         {[t(WRITE_LABELS[write.type]), taskTitle].filter(Boolean).join(' · ')}
       </Text>
+      {write.type === 'task.edit' && <EditedFields changes={write.changes} />}
       {typed ? <Text selectable>{typed}</Text> : null}
       <Text variant="detail" color={entry.refusal ? 'danger' : 'textMuted'}>
         {reason}
@@ -82,5 +89,6 @@ function EntryCard({ entry, reason }: { entry: OutboxEntry; reason: string }): R
 }
 
 const styles = StyleSheet.create({
+  entry: { paddingTop: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
