@@ -18,7 +18,8 @@ export type Translate = (key: TranslationKey, values?: Record<string, string | n
 const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
 
 function learn(language: Language, texts: Catalogue): void {
-  i18n.store({ [language]: { ...texts } });
+  // `store` would copy every text, which delays the first screen.
+  i18n.translations[language] = texts;
   // Hermes has no Intl.PluralRules.
   i18n.pluralization.register(language, pluralRule({ pluralizer: plurals[language] }));
 }

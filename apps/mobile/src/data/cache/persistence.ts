@@ -45,8 +45,10 @@ export async function loadCache(storage: CacheStorage, scope: string): Promise<C
   const { [HEAD]: storedHead, ...pieces } = await storage.read(scope);
   const head = storedHead ? (JSON.parse(storedHead) as Head) : null;
   if (head?.format !== FORMAT) return null;
-  return cacheFrom(
-    head,
-    Object.values(pieces).map((piece) => JSON.parse(piece) as ChangeSet),
-  );
+  const parsed = Object.values(pieces).map((piece) => JSON.parse(piece) as ChangeSet);
+  const rows = RECORD_KINDS.map((kind) => [
+    kind,
+    parsed.flatMap<object>((piece) => piece[kind] ?? []),
+  ]);
+  return cacheFrom(head, [Object.fromEntries(rows)]);
 }
