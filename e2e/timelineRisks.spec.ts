@@ -93,6 +93,10 @@ test('Review steps through the risks, offline too, and ends on what is left', as
   await expect(step('At risk · 2 of 4')).toContainText('Petr has 17 h due');
   await button(page, /Move to Fri/).click();
   await expect(step('Tight · 4 of 4')).toContainText('Price list');
+  // The fix's toast must not lie where the thumb goes next.
+  const undo = await button(page, 'Undo').boundingBox();
+  const next = await button(page, 'Next').boundingBox();
+  expect(undo!.y + undo!.height).toBeLessThanOrEqual(next!.y);
   await button(page, 'Next').click();
 
   await expect(step('Review finished')).toContainText('Cleared: 3 of 4');

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { openTask } from '@/components/task';
 import { Button, IconButton, Meter, Sheet } from '@/components/ui';
 import { useT } from '@/i18n';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { ReviewOutcome } from './ReviewOutcome';
 import { RiskDetails } from './RiskSheet';
@@ -39,8 +39,35 @@ export function ReviewSheet({ taskIds, onClose }: Props): ReactNode {
         total: taskIds.length,
       })
     : t('timeline.review.finished');
+  const buttons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon={IconChevronLeft}
+        label={t('timeline.review.previous')}
+        variant="fill"
+        disabled={!previous}
+        onPress={() => setPassed(previous?.position ?? 0)}
+      />
+      {current && (
+        <Button
+          label={t('timeline.review.openTask')}
+          variant="secondary"
+          style={styles.button}
+          onPress={() => {
+            onClose();
+            openTask(current.task.id);
+          }}
+        />
+      )}
+      <Button
+        label={t(current ? 'timeline.review.next' : 'common.done')}
+        style={styles.button}
+        onPress={current ? () => setPassed(position + 1) : onClose}
+      />
+    </View>
+  );
   return (
-    <Sheet title={title} onClose={onClose} scroll={false}>
+    <Sheet title={title} onClose={onClose} scroll={false} footer={buttons}>
       <Meter label={t('timeline.review.start')} value={position} max={taskIds.length} />
       <ScrollView
         ref={scroller}
@@ -53,37 +80,13 @@ export function ReviewSheet({ taskIds, onClose }: Props): ReactNode {
           <ReviewOutcome left={left} total={taskIds.length} onReturnTo={setPassed} />
         )}
       </ScrollView>
-      <View style={styles.buttons}>
-        <IconButton
-          icon={IconChevronLeft}
-          label={t('timeline.review.previous')}
-          variant="fill"
-          disabled={!previous}
-          onPress={() => setPassed(previous?.position ?? 0)}
-        />
-        {current && (
-          <Button
-            label={t('timeline.review.openTask')}
-            variant="secondary"
-            style={styles.button}
-            onPress={() => {
-              onClose();
-              openTask(current.task.id);
-            }}
-          />
-        )}
-        <Button
-          label={t(current ? 'timeline.review.next' : 'common.done')}
-          style={styles.button}
-          onPress={current ? () => setPassed(position + 1) : onClose}
-        />
-      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  // The last row can scroll clear of the toast that a fix brings up.
+  content: { gap: spacing.lg, paddingBottom: sizes.row + spacing.lg },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 });
