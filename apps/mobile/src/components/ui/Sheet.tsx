@@ -24,6 +24,8 @@ export interface SheetProps {
   submit?: Action & { disabled?: boolean };
   /** False when the content is a list that scrolls itself; the sheet is then full height. */
   scroll?: boolean;
+  /** Pinned under the content, and never covered by a toast. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -33,14 +35,17 @@ export function Sheet({
   onClose,
   submit,
   scroll = true,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [hasRoomAbove, setHasRoomAbove] = useState(true);
+  const [hasRoomAbove, setHasRoomAbove] = useState(scroll);
+  const [footerHeight, setFooterHeight] = useState(0);
   if (!visible) return null;
-  const body = [styles.body, { paddingBottom: insets.bottom + spacing.lg }];
+  const foot = { paddingBottom: insets.bottom + spacing.lg };
+  const body = [styles.body, !footer && foot];
   return (
     <Modal
       transparent
@@ -91,11 +96,21 @@ export function Sheet({
           ) : (
             <View style={[body, styles.tall]}>{children}</View>
           )}
+          {footer ? (
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={[styles.footer, foot]}
+            >
+              {footer}
+            </View>
+          ) : null}
         </View>
         <View
           style={[
             styles.toasts,
-            hasRoomAbove ? { top: insets.top + spacing.sm } : { bottom: insets.bottom },
+            hasRoomAbove
+              ? { top: insets.top + spacing.sm }
+              : { bottom: footer ? footerHeight : insets.bottom },
           ]}
         >
           <FeedbackOutlet />
@@ -119,6 +134,7 @@ const styles = StyleSheet.create({
   toasts: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   tall: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   spacer: { width: sizes.touch },
   body: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -28,9 +28,12 @@ export function useSectionInView(
     lastJump.current = group;
     setSection(group);
     if (index === 0) return list.current?.scrollToTop();
-    // The first scroll goes by estimated heights, and can fall short. It measures the real ones.
-    const scroll = async (): Promise<void> => list.current?.scrollToIndex({ index });
-    void scroll().then(scroll);
+    // Scrolling to an index measures the rows on the way, but goes by their estimated heights and
+    // never into the list's footer, so it can fall short.
+    void list.current?.scrollToIndex({ index }).then(() => {
+      const offset = list.current?.getLayout(index)?.y ?? 0;
+      list.current?.scrollToOffset({ offset, skipFirstItemOffset: false });
+    });
   };
 
   const onScroll: SectionInView['onScroll'] = ({ nativeEvent }) => {

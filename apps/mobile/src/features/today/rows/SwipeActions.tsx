@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
-  type SharedValue,
   useAnimatedStyle,
+  useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Glyph } from '@/components/ui';
 import { haptics } from '@/native/haptics';
+import { cancelPressUnderDrag } from '@/native/pointer';
 import { motion, spacing, useTheme } from '@/theme';
 
 const ARMED_AT = 58;
@@ -21,8 +22,6 @@ const RETURN_SPRING = motion.spring.swipe;
 const tick = haptics.select;
 
 interface Props {
-  /** How far the row is pulled aside. */
-  offset: SharedValue<number>;
   /** A row does not give in a direction that does nothing. */
   onRight: (() => void) | undefined;
   onLeft: (() => void) | undefined;
@@ -30,9 +29,10 @@ interface Props {
 }
 
 /** Always springs back, so a recycled row never shows another task's half-made swipe. */
-export function SwipeActions({ offset, onRight, onLeft, children }: Props): ReactNode {
+export function SwipeActions({ onRight, onLeft, children }: Props): ReactNode {
   const { colors } = useTheme();
   const [isAside, setAside] = useState(false);
+  const offset = useSharedValue(0);
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const swipe = Gesture.Pan()
     .enabled(Boolean(onRight ?? onLeft))
@@ -56,6 +56,7 @@ export function SwipeActions({ offset, onRight, onLeft, children }: Props): Reac
           if (isBack) scheduleOnRN(setAside, false);
         }),
       );
+      scheduleOnRN(cancelPressUnderDrag);
       const action = translationX > 0 ? onRight : onLeft;
       if (action && isReleased && Math.abs(translationX) >= ARMED_AT) scheduleOnRN(action);
     });

@@ -2,7 +2,6 @@ import { type InputRequest, isClosed, type Task } from '@baton/domain';
 import IconDotsVertical from '@tabler/icons-react-native/IconDotsVertical';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
 import { openTask, PriorityMarks, useMemberName } from '@/components/task';
@@ -32,7 +31,6 @@ interface Props {
 
 export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
   const t = useT();
-  const offset = useSharedValue(0);
   const entry = { task, request };
   const actions = useAppSelector((state) => selectOffers(state, entry), shallowEqual);
   const isUnsent = useAppSelector((state) => selectUnsentTaskIds(state).has(task.id));
@@ -47,21 +45,15 @@ export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
   const isAwaited = section === 'waitingFor' || (request !== undefined && !question);
   const hasMenu = actions.length > 0;
 
-  // A browser ends a swipe with a click on whatever was dragged.
-  const unlessSwiped = (press: () => void): void => {
-    if (Math.abs(offset.get()) < spacing.xs) press();
-  };
   const act = (action: RowAction): void => onAct(action, entry);
-  const press = (action: RowAction): void => unlessSwiped(() => act(action));
   const hold = (): void => {
     haptics.select();
-    press('menu');
+    act('menu');
   };
 
   return (
     <View testID={`row-${section}`}>
       <SwipeActions
-        offset={offset}
         onRight={actions.includes('complete') ? () => act('complete') : undefined}
         onLeft={hasMenu ? () => act('menu') : undefined}
       >
@@ -72,12 +64,12 @@ export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
               <DoneRing
                 title={task.title}
                 isDone={isDone}
-                onPress={() => press(isDone ? 'reopen' : 'complete')}
+                onPress={() => act(isDone ? 'reopen' : 'complete')}
               />
             )}
           </View>
           <Tappable
-            onPress={() => unlessSwiped(() => openTask(task.id))}
+            onPress={() => openTask(task.id)}
             onLongPress={hasMenu ? hold : undefined}
             accessibilityActions={actions.map((name) => ({ name, label: t(MENU_LABELS[name]) }))}
             onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as Offer)}
@@ -102,7 +94,7 @@ export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
           {hasMenu && (
             <Tappable
               aria-label={t('today.actions.menu', { title: task.title })}
-              onPress={() => press('menu')}
+              onPress={() => act('menu')}
               style={styles.menu}
             >
               <Glyph icon={IconDotsVertical} color="outline" size={sizes.iconSmall} />
@@ -114,7 +106,7 @@ export function TaskRow({ section, task, request, onAct }: Props): ReactNode {
             entry={entry}
             isUnsent={isUnsent}
             mayRemind={actions.includes('remind')}
-            onAct={press}
+            onAct={act}
           />
         )}
       </SwipeActions>
