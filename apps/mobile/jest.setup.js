@@ -7,15 +7,7 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('expo-speech-recognition', () => ({
-  ExpoSpeechRecognitionModule: {
-    isRecognitionAvailable: () => true,
-    addListener: () => ({ remove() {} }),
-    abort() {},
-    stop() {},
-  },
-  useSpeechRecognitionEvent() {},
-}));
+jest.mock('expo-speech-recognition', () => require('./src/testing/recognizer'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
@@ -69,4 +61,20 @@ jest.mock('expo-notifications', () => require('./src/native/push/testing/notific
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: 'Europe/Prague' }],
+}));
+
+jest.mock('expo-clipboard', () => {
+  let held = '';
+  return {
+    getStringAsync: async () => held,
+    setStringAsync: async (text) => Boolean((held = text)),
+  };
+});
+
+// Jest cannot run import(), by which a language arrives.
+jest.mock('./src/i18n/locales', () => ({
+  CATALOGUES: new Proxy(
+    {},
+    { get: (_all, language) => async () => require(`./src/i18n/locales/${language}`) },
+  ),
 }));
