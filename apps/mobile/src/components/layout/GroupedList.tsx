@@ -34,6 +34,7 @@ export function GroupedList<Item extends { id: string }>({
       )}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{

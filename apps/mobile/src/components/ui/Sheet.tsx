@@ -1,15 +1,17 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconX from '@tabler/icons-react-native/IconX';
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/i18n';
+import { KeyboardAvoidingView } from '@/native/keyboard/keyboardViews';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { type Action } from './action';
 import { FeedbackOutlet } from './feedback/FeedbackOutlet';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 /** A toast goes above the sheet, or at its foot when it would cover the header. */
@@ -41,26 +43,18 @@ export function Sheet({
   const t = useT();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Under a banner a screen is told of no top inset, but a sheet covers the banner too.
+  const top = Math.max(insets.top, initialWindowMetrics?.insets.top ?? 0);
   const [hasRoomAbove, setHasRoomAbove] = useState(scroll);
   const [footerHeight, setFooterHeight] = useState(0);
   if (!visible) return null;
   const foot = { paddingBottom: insets.bottom + spacing.lg };
   const body = [styles.body, !footer && foot];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[
-          styles.stage,
-          { backgroundColor: colors.backdrop, paddingTop: insets.top + spacing.xl },
-        ]}
+        style={[styles.stage, { backgroundColor: colors.backdrop, paddingTop: top + spacing.xl }]}
       >
         <View
           aria-hidden
@@ -69,9 +63,7 @@ export function Sheet({
           onResponderRelease={onClose}
         />
         <View
-          onLayout={({ nativeEvent }) =>
-            setHasRoomAbove(nativeEvent.layout.y >= insets.top + TOAST_ROOM)
-          }
+          onLayout={({ nativeEvent }) => setHasRoomAbove(nativeEvent.layout.y >= top + TOAST_ROOM)}
           style={[
             styles.sheet,
             !scroll && styles.tall,
@@ -109,14 +101,14 @@ export function Sheet({
           style={[
             styles.toasts,
             hasRoomAbove
-              ? { top: insets.top + spacing.sm }
+              ? { top: top + spacing.sm }
               : { bottom: footer ? footerHeight : insets.bottom },
           ]}
         >
           <FeedbackOutlet />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,11 +1,12 @@
 import { type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useT } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Overlay } from '../Overlay';
 import { Text } from '../Text';
 import { type Question } from './contexts';
 
@@ -24,13 +25,7 @@ export function ConfirmDialog({
   const t = useT();
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={title} onClose={() => answer(false)}>
       <ScrollView
         style={{ backgroundColor: colors.backdrop }}
         contentContainerStyle={styles.backdrop}
@@ -52,7 +47,7 @@ export function ConfirmDialog({
           />
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 
