@@ -1,13 +1,19 @@
 import { dayAt, dayToDate, plusDays } from '@baton/domain';
 import { setStringAsync } from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { Linking, Modal, Share } from 'react-native';
+import { Linking, Modal, RefreshControl, Share } from 'react-native';
 
 import { centre } from '@/native/push/testing/notificationCentre';
 
 import { type Acme, newAcme } from './people';
 import { eventually, launch, openAs, pickOnSystemPicker, press, setUpPhone, type } from './phone';
 import { ExpoSpeechRecognitionModule as recognizer, speech } from './recognizer';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
 
 const TIME_ZONE = 'Europe/Prague';
 
@@ -111,6 +117,38 @@ describe('Today and Day plan', () => {
         expect.objectContaining({ id: rent.id, status: 'done' }),
       ]),
     });
+  });
+
+  test('a screen reader takes a task back and completes it', async () => {
+    await acme.addTask('Order toner', { assigneeId: acme.petr.id, priority: 'urgent' });
+    await openAs(acme.alena);
+    const row = () => screen.findByRole('button', { name: /^(?!Actions|Complete).*Order toner/ });
+    const perform = async (actionName: string) =>
+      fireEvent(await row(), 'accessibilityAction', { nativeEvent: { actionName } });
+    expect((await row()).props.accessibilityActions).toMatchObject(
+      ['Complete', 'Postpone', 'Delegate', 'Request input', 'Remind'].map((label) => ({ label })),
+    );
+
+    await perform('delegate');
+    await press(/Alena/);
+    await waitFor(() => expect(screen.getByTestId('count-start-now')).toHaveTextContent('1'));
+    await perform('complete');
+    await eventually(acme.records, { tasks: [{ assigneeId: acme.alena.id, status: 'done' }] });
+    expect(Haptics.notificationAsync).toHaveBeenCalledWith(
+      Haptics.NotificationFeedbackType.Success,
+    );
+  });
+
+  test('a pull shows the system spinner', async () => {
+    await openAs(acme.alena);
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+  });
+
+  test("a colleague's task arrives without a refresh", async () => {
+    await openAs(acme.alena);
+    await acme.addTask('Order toner', { assigneeId: acme.alena.id }, acme.petr);
+    expect(await screen.findByRole('button', { name: 'Complete Order toner' })).toBeOnTheScreen();
   });
 
   test('the proposed plan is reordered and confirmed', async () => {
