@@ -16,4 +16,5 @@ export * from './useDueLabel';
 export * from './useEditTask';
 export * from './useMemberName';
 export * from './useProjectName';
+export * from './useRenewalWarning';
 export * from './useRiskSentence';
