@@ -38,8 +38,10 @@ export interface Tables extends RecordTables {
   /** What the local store answers to a company's next charge, instead of accepting it. */
   chargeAnswers: { companyId: string; answer: 'declined' | 'pending' };
   deletions: { companyId: string; kind: RecordKind; id: string; revision: number };
-  /** What a task's last edit replaced, as JSON. */
-  taskUndos: { taskId: string; replaced: string };
+  /** What an edit replaced, as JSON, and the task's `updatedAt` after that edit. */
+  taskUndos: { taskId: string; replaced: string; updatedAt: string | null };
+  /** A file that has lost its attachment waits here for the sweep. */
+  storedFiles: { storageKey: string; attachmentId: string | null };
   replies: {
     userId: string;
     key: string;

@@ -2,6 +2,7 @@ import { type Author, type ChangeSet, RECORD_KINDS } from '@baton/domain';
 
 import { Refusal } from '../refusal';
 import { type Database } from './database';
+import { deleteRecord } from './deleteRecord';
 import { prepare } from './prepare';
 import { upsertRecord } from './records';
 
@@ -66,10 +67,8 @@ export function startTransaction(db: Database, now: number, withinCompany?: stri
       for (const record of changes[kind] ?? [])
         await upsertRecord(db, kind, { ...record, revision });
     }
-    for (const { kind, id } of changes.deleted ?? []) {
-      await db.deleteFrom(kind).where('id', '=', id).execute();
-      await db.insertInto('deletions').values({ companyId, kind, id, revision }).execute();
-    }
+    for (const deletion of changes.deleted ?? [])
+      await deleteRecord(db, deletion, { companyId, revision });
     mergeInto(saved, changes);
   }
 

@@ -25,7 +25,7 @@ export const RECORD_KINDS = recordListsSchema.keyof().options;
 export type RecordKind = keyof RecordLists;
 export type RecordOf<Kind extends RecordKind> = RecordLists[Kind][number];
 
-/** Deleting a task deletes these with it, and only the task's deletion is announced. */
+/** Deleting a task deletes these with it, which a device need not be told. */
 export const TASK_CHILD_KINDS = [
   'inputRequests',
   'comments',

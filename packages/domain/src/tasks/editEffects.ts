@@ -27,7 +27,11 @@ export function editEffects(
 
   const next = edited.status === 'done' && !successor ? successorOf(edited, author) : null;
   const isReopened = task.status === 'done' && !isClosed(edited);
-  const isSuccessorStray = isReopened && successor?.updatedBy === null && !successorHasActivity;
+  // A deleted task's id can be used again, and must give no say over that task's successor.
+  const isOwnSuccessor =
+    successor?.companyId === task.companyId && successor.creatorId === task.creatorId;
+  const isSuccessorStray =
+    isReopened && isOwnSuccessor && successor.updatedBy === null && !successorHasActivity;
   return {
     tasks: next ? [edited, next] : [edited],
     inputRequests: settleAnswers(requests, author),

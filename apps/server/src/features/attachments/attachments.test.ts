@@ -1,13 +1,15 @@
 import { existsSync, readdirSync } from 'node:fs';
+import { Readable } from 'node:stream';
 
 import { type Attachment, DAY_MS, LIMITS } from '@baton/domain';
 import { expect, test } from 'vitest';
 
-import { createTask, createTeam, fileForm } from '../../testing';
+import { createTask, createTeam, fileForm, readChanges } from '../../testing';
 import { serverForSuite } from '../../testing/suite';
-import { filePathOf, removeFile, sweepAttachmentFiles } from './files';
+import { filePathOf, removeFile, storeFile, sweepAttachmentFiles } from './files';
 
 const server = serverForSuite();
+const storedFiles = () => readdirSync(filePathOf(server.context.config, ''));
 
 test('a file keeps its name and content, and downloads without running', async () => {
   const { companyId, alena, petr } = await createTeam(server);
@@ -41,7 +43,6 @@ test('one byte over the limit is refused and leaves nothing on disk', async () =
   const task = await createTask(alena, companyId);
   const upload = (size: number) =>
     alena.request('POST', `/tasks/${task.id}/attachments`, fileForm('scan', new Uint8Array(size)));
-  const storedFiles = () => readdirSync(filePathOf(server.context.config, ''));
   expect((await upload(LIMITS.attachmentBytes)).status).toBe(200);
   const before = storedFiles();
   expect(await upload(LIMITS.attachmentBytes + 1)).toMatchObject({
@@ -79,4 +80,27 @@ test("the sweep removes a deleted task's files and no others", async () => {
   expect(
     attachments.map(({ storageKey }) => existsSync(filePathOf(server.context.config, storageKey))),
   ).toEqual([false, true]);
+});
+
+test('the sweep spares files that this database never held', async () => {
+  const { storageKey } = await storeFile(server.context.config, Readable.from('From before'));
+  server.setNow(Date.now() + DAY_MS);
+  await sweepAttachmentFiles(server.context);
+  expect(existsSync(filePathOf(server.context.config, storageKey))).toBe(true);
+});
+
+test.each([1, 500_000])('two files of %i bytes in one upload are both refused', async (size) => {
+  const { companyId, alena } = await createTeam(server);
+  const { id } = await createTask(alena, companyId);
+  const upload = (form: FormData) => alena.request('POST', `/tasks/${id}/attachments`, form);
+  await upload(fileForm('first', 'A'));
+  const before = storedFiles();
+  const form = fileForm('second', new Uint8Array(size));
+  form.append('file', new Blob([new Uint8Array(size)]), 'third');
+  expect(await upload(form)).toMatchObject({
+    status: 400,
+    body: { code: 'invalid_input', message: expect.stringContaining('one file') },
+  });
+  expect((await readChanges(alena, companyId)).attachments).toMatchObject([{ fileName: 'first' }]);
+  expect(storedFiles()).toEqual(before);
 });

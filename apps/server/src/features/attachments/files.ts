@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-
-import { HOUR_MS } from '@baton/domain';
 
 import { type Config } from '../../config';
 import { type ServerContext } from '../../context';
@@ -51,14 +49,22 @@ export async function storeFile(
   return { storageKey, sizeBytes: file.bytesWritten };
 }
 
-/** Removes files whose record went with its task or company, sparing uploads under way. */
-export async function sweepAttachmentFiles({ config, db, clock }: ServerContext): Promise<void> {
-  if (!existsSync(directoryOf(config))) return;
-  const stored = await readdir(directoryOf(config));
-  const rows = await db.selectFrom('attachments').select('storageKey').execute();
-  const inUse = new Set(rows.map(({ storageKey }) => storageKey));
-  for (const storageKey of stored.filter((key) => !inUse.has(key))) {
-    const file = await stat(filePathOf(config, storageKey)).catch(() => null);
-    if (file && file.mtimeMs < clock() - HOUR_MS) await removeFile(config, storageKey);
-  }
+/**
+ * Removes the files whose attachment went, alone or with its task or company. A file that this
+ * database never held is left alone: another database may have used the same folder.
+ */
+export async function sweepAttachmentFiles({ config, db, commit }: ServerContext): Promise<void> {
+  const unused = await db
+    .selectFrom('storedFiles')
+    .select('storageKey')
+    .where('attachmentId', 'is', null)
+    .execute();
+  for (const { storageKey } of unused) await removeFile(config, storageKey);
+  await Promise.all(
+    unused.map(({ storageKey }) =>
+      commit((transaction) =>
+        transaction.db.deleteFrom('storedFiles').where('storageKey', '=', storageKey).execute(),
+      ),
+    ),
+  );
 }

@@ -22,11 +22,20 @@ async function askEva() {
     petr,
     eva,
     path,
+    taskId: task.id,
     answer: () => eva.send('POST', `${path}/answer`, { answer: 'The first' }),
     settle: () => petr.send('POST', `/tasks/${task.id}/continue`),
     seenBy: (person: typeof petr) => readChanges(person, companyId),
   };
 }
+
+test("an answer parks the asker's task until they continue", async () => {
+  const { petr, eva, path, taskId, answer, settle } = await askEva();
+  await answer();
+  expect((await eva.request('POST', `${path}/answer`, { answer: 'No' })).status).toBe(409);
+  expect((await petr.send('GET', `/tasks/${taskId}`)).status).toBe('waiting');
+  expect((await settle()).status).toBe('in_progress');
+});
 
 test('a withdrawn question takes its unread notification with it', async () => {
   const { petr, eva, path, seenBy } = await askEva();
@@ -67,4 +76,12 @@ test('undoing Continue parks the task again, and Continue still resumes it', asy
     inputRequests: [{ settledAt: null }],
   });
   expect(await settle()).toMatchObject({ status: 'in_progress' });
+});
+
+test("answering gives no right to undo the asker's last edit", async () => {
+  const { petr, eva, taskId, answer } = await askEva();
+  await petr.send('PATCH', `/tasks/${taskId}`, { title: 'Sign the contract' });
+  await answer();
+  const undo = await eva.request('PATCH', `/tasks/${taskId}`, { title: 'Send the contract' });
+  expect(undo.body.code).toBe('forbidden');
 });

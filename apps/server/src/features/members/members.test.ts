@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, MINUTE_MS, toInstant } from '@baton/domain';
+import { DAY_MS, isClosed, MINUTE_MS, toInstant } from '@baton/domain';
 import { expect, test } from 'vitest';
 
 import { createInvite, createTask, createTeam, readChanges, signIn } from '../../testing';
@@ -114,3 +114,23 @@ test('the last administrator names a successor before leaving, and nobody promot
   await alena.send('DELETE', member(alena));
   expect((await readChanges(petr, companyId)).company.ownerId).toBe(petr.id);
 });
+
+test.each([
+  ['done', 'open'],
+  ['cancelled', 'done'],
+] as const)(
+  "work that opens when a former member's %s task becomes %s goes to the owner",
+  async (before, after) => {
+    const { companyId, alena, petr, eva } = await createTeam(server);
+    const { id } = await createTask(eva, companyId, {
+      assigneeId: petr.id,
+      status: before,
+      recurrenceRule: 'weekly',
+    });
+    await alena.send('DELETE', `/companies/${companyId}/members/${petr.id}`);
+    await eva.send('PATCH', `/tasks/${id}`, { status: after });
+    const { tasks } = await readChanges(alena, companyId);
+    expect(tasks.filter((task) => !isClosed(task))).toMatchObject([{ assigneeId: alena.id }]);
+    expect(tasks.filter(isClosed)).toMatchObject(after === 'done' ? [{ assigneeId: petr.id }] : []);
+  },
+);

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { type ChangesPage, changesPageSchema, DAY_MS, toInstant } from '@baton/domain';
+import {
+  type ChangesPage,
+  changesPageSchema,
+  DAY_MS,
+  successorIdOf,
+  toInstant,
+} from '@baton/domain';
 import { expect, test } from 'vitest';
 
 import { createTask, createTeam, readChanges } from '../../testing';
@@ -59,3 +65,24 @@ test.each([true, false])(
     expect(ids.includes(old.id)).toBe(!usesCursor);
   },
 );
+
+test('a successor that is deleted and made again comes back without what hung on it', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const { id } = await createTask(alena, companyId, { recurrenceRule: 'weekly' });
+  const setStatus = (status: string) => alena.send('PATCH', `/tasks/${id}`, { status });
+  const successor = `/tasks/${successorIdOf(id)}`;
+  const question = { id: randomUUID(), toUserId: petr.id, question: 'Which?' };
+  await setStatus('done');
+  await alena.send('POST', `${successor}/input-requests`, question);
+  const { revision, notifications } = await readChanges(petr, companyId);
+
+  await alena.send('DELETE', successor);
+  await setStatus('open');
+  await setStatus('done');
+  expect(new Set((await readChanges(petr, companyId, revision)).deleted)).toEqual(
+    new Set([
+      { kind: 'inputRequests', id: question.id },
+      { kind: 'notifications', id: notifications[0]?.id },
+    ]),
+  );
+});

@@ -1,9 +1,9 @@
 import {
+  editedTask,
   editEffects,
   effectiveChanges,
+  isClosed,
   mayEditTask,
-  mayUndo,
-  type Member,
   replacedValues,
   successorIdOf,
   type Task,
@@ -12,40 +12,16 @@ import {
   type TaskSurroundings,
 } from '@baton/domain';
 
-import { requireVisibleTask } from '../../db/access';
+import { findMember, requireVisibleTask } from '../../db/access';
 import { type Database } from '../../db/database';
-import { prepare } from '../../db/prepare';
-import { findRecord, listRecords } from '../../db/records';
+import { findRecord, listRecords, requireCompany } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
 import { notifyAboutTask } from '../notifications/notify';
 import { requireOwnReferences } from './references';
+import { rememberUndo, undoesOwnEdit } from './undo';
 
 const ACTIVITY_KINDS = ['inputRequests', 'comments', 'attachments', 'timeEntries'] as const;
-
-async function mayApply(
-  db: Database,
-  member: Member,
-  task: Task,
-  changes: TaskChanges,
-): Promise<boolean> {
-  if (mayEditTask(member, task)) return true;
-  const undo = await db
-    .selectFrom('taskUndos')
-    .select('replaced')
-    .where('taskId', '=', task.id)
-    .executeTakeFirst();
-  return undo !== undefined && mayUndo(member, task, JSON.parse(undo.replaced), changes);
-}
-
-const rememberUndo = prepare<{ taskId: string; replaced: string }>()((db, slot) =>
-  db
-    .insertInto('taskUndos')
-    .values({ taskId: slot('taskId'), replaced: slot('replaced') })
-    .onConflict((conflict) =>
-      conflict.column('taskId').doUpdateSet({ replaced: slot('replaced') }),
-    ),
-);
 
 async function surroundingsOf(
   db: Database,
@@ -64,6 +40,13 @@ async function surroundingsOf(
     successor,
     successorHasActivity: activity.some((records) => records.length > 0),
   };
+}
+
+/** A former member keeps their closed tasks, and the owner inherits whatever opens from one. */
+async function withPresentAssignee({ db, author }: Write, task: Task): Promise<Task> {
+  if (isClosed(task) || (await findMember(db, task.companyId, task.assigneeId))) return task;
+  const { ownerId } = await requireCompany(db, task.companyId);
+  return editedTask(task, { assigneeId: ownerId }, author);
 }
 
 async function announceEdit(write: Write, before: Task, after: Task): Promise<void> {
@@ -86,16 +69,21 @@ export async function editTask(
 ): Promise<Task> {
   const { db, author } = write;
   const { task, member } = await requireVisibleTask(db, taskId, author.userId);
-  if (!(await mayApply(db, member, task, changes))) throw new Refusal('forbidden');
+  if (!mayEditTask(member, task) && !(await undoesOwnEdit(db, member, task, changes)))
+    throw new Refusal('forbidden');
   if (baseUpdatedAt && baseUpdatedAt !== task.updatedAt)
     throw new Refusal('task_changed', undefined, { task });
   await requireOwnReferences(db, task.companyId, effectiveChanges(task, changes));
 
   const effects = editEffects(task, changes, await surroundingsOf(db, task, changes), author);
+  if (isClosed(task)) {
+    for (const [index, saved] of effects.tasks.entries())
+      effects.tasks[index] = await withPresentAssignee(write, saved);
+  }
   const [edited] = effects.tasks;
   await write.save(task.companyId, effects);
   if (edited !== task) {
-    await rememberUndo(db, { taskId, replaced: JSON.stringify(replacedValues(task, changes)) });
+    await rememberUndo(db, edited, replacedValues(task, changes));
     await announceEdit(write, task, edited);
   }
   return edited;
