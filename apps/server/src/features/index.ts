@@ -5,6 +5,7 @@ import { captureRoutes } from './capture/routes';
 import { commentRoutes } from './comments/routes';
 import { companyRoutes } from './companies/routes';
 import { dayPlanRoutes } from './dayPlan/routes';
+import { exportRoutes } from './exports/routes';
 import { accountRoutes } from './identity/accountRoutes';
 import { sessionRoutes } from './identity/sessionRoutes';
 import { inputRequestRoutes } from './inputRequests/routes';
@@ -32,6 +33,7 @@ export const FEATURE_ROUTES: ((api: Api, context: ServerContext) => void)[] = [
   timeEntryRoutes,
   notificationRoutes,
   subscriptionRoutes,
+  exportRoutes,
   attachmentRoutes,
   dayPlanRoutes,
 ];

@@ -41,7 +41,7 @@ const keepAnswer = prepare<Tables['replies']>()((db, slot) =>
 );
 
 /** A device's clock may run ahead, but nothing was made later than it arrived. */
-export function noLaterThan(instant: string | undefined, now: number): string {
+function noLaterThan(instant: string | undefined, now: number): string {
   return toInstant(instant ? Math.min(Date.parse(instant), now) : now);
 }
 

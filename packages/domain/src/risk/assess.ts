@@ -2,7 +2,7 @@ import { type Task } from '../schemas/task';
 import { isClosed } from '../tasks/status';
 import { type Day } from '../time/days';
 import { dueSeenFrom } from '../time/deadlines';
-import { WORKING_DAY_MINUTES } from '../time/workingTime';
+import { capacityMinutesOf } from '../time/workingTime';
 import { DAY_MS, dayAt, HOUR_MS, type Instant, toInstant } from '../time/zones';
 
 const RISK_HORIZON_MS = 48 * HOUR_MS;
@@ -42,30 +42,6 @@ export function isFlagged(risk: Risk | undefined): boolean {
 
 export function tasksInLoad({ queue, loadCount }: Risk): Task[] {
   return queue.slice(0, loadCount);
-}
-
-// Parsing is slow, and a company's deadlines share few days.
-const dayNumbers = new Map<Day, number>();
-
-/** Days since the Monday before the epoch, so that whole weeks divide by seven. */
-export function dayNumberOf(day: Day): number {
-  let number = dayNumbers.get(day);
-  if (number === undefined) {
-    number = Date.parse(day) / DAY_MS + 3;
-    dayNumbers.set(day, number);
-  }
-  return number;
-}
-
-function workingDaysIn(daysFromMonday: number): number {
-  const weeks = Math.floor(daysFromMonday / 7);
-  return weeks * 5 + Math.min(daysFromMonday - weeks * 7, 5);
-}
-
-/** The working time from one day through another, both included. */
-export function capacityMinutesOf(from: Day, through: Day): number {
-  const days = workingDaysIn(dayNumberOf(through) + 1) - workingDaysIn(dayNumberOf(from));
-  return Math.max(0, days) * WORKING_DAY_MINUTES;
 }
 
 interface Clock {

@@ -3,7 +3,8 @@ import { type Task } from '../schemas/task';
 import { isClosed } from '../tasks/status';
 import { mondayOf, plusDays } from '../time/days';
 import { dueSeenFrom } from '../time/deadlines';
-import { assessWorkload, capacityMinutesOf, clockAt, type Risk, type Risks } from './assess';
+import { capacityMinutesOf } from '../time/workingTime';
+import { assessWorkload, clockAt, type Risk, type Risks } from './assess';
 
 /** One member's open tasks, as judged at one moment. */
 export interface Workload {

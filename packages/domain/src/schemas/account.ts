@@ -50,7 +50,6 @@ export type SignIn = z.infer<typeof signInSchema>;
 
 /** Joins a new device key to the account that a device or recovery code belongs to. */
 export const linkDeviceSchema = signInSchema.extend({ code: typedText(1, 100) });
-export type LinkDevice = z.infer<typeof linkDeviceSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), deviceId: idSchema, user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;

@@ -38,7 +38,7 @@ const deletionSchema = z.object({ kind: z.enum(RECORD_KINDS), id: idSchema });
 export type Deletion = z.infer<typeof deletionSchema>;
 
 /** Records to store whole and records to drop: what a write, a page or an event amounts to. */
-export const changeSetSchema = recordListsSchema
+const changeSetSchema = recordListsSchema
   .extend({ company: companySchema, deleted: z.array(deletionSchema) })
   .partial();
 export type ChangeSet = z.infer<typeof changeSetSchema>;

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { daySchema, idSchema, timeZoneSchema } from './fields';
 
-export const PLAN_REASONS = [
+const PLAN_REASONS = [
   'overdue',
   'due_today',
   'deadline_needs_today',
@@ -14,7 +14,7 @@ export const PLAN_REASONS = [
   'no_deadline',
 ] as const;
 
-export const dayPlanItemSchema = z.object({
+const dayPlanItemSchema = z.object({
   taskId: idSchema,
   order: z.int().min(0),
   estimateMinutes: z.int().min(0).max(LIMITS.estimateMinutes),

@@ -20,7 +20,7 @@ export const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
 /** What a "changed" or "subscription" notification is about. */
-export const NOTIFICATION_TOPICS = [
+const NOTIFICATION_TOPICS = [
   'edited',
   'completed',
   'cancelled',

@@ -26,7 +26,7 @@ export type TaskStatus = (typeof TASK_STATUSES)[number];
 export const RECURRENCE_RULES = ['none', 'daily', 'weekdays', 'weekly', 'monthly'] as const;
 export type RecurrenceRule = (typeof RECURRENCE_RULES)[number];
 
-export const dueSchema = z.object({
+const dueSchema = z.object({
   day: daySchema,
   time: timeOfDaySchema.nullable().default(null),
   timeZone: timeZoneSchema,

@@ -21,7 +21,7 @@ const linkSchema = z
   .nullable()
   .default(null);
 
-export const packSchema = z.object({
+const packSchema = z.object({
   seats: planSchema.shape.seats,
   monthly: priceSchema,
   yearly: priceSchema,

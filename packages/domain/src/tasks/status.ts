@@ -10,7 +10,7 @@ export function isClosed({ status }: Pick<Task, 'status'>): boolean {
 /** A first sync brings this much closed work. What is older loads on demand. */
 export const HISTORY_DAYS = 30;
 
-export const REMINDER_PAUSE_HOURS = 4;
+const REMINDER_PAUSE_HOURS = 4;
 
 export function mayRemindAgain({ remindedAt }: Pick<Task, 'remindedAt'>, now: number): boolean {
   return !remindedAt || now - Date.parse(remindedAt) >= REMINDER_PAUSE_HOURS * HOUR_MS;

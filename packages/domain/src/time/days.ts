@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
+
+import { DAY_MS } from './zones';
 
 /**
  * A calendar day, "2027-03-10". It belongs to no zone, so it cannot slip when it crosses one,
@@ -22,8 +23,21 @@ export function plusDays(day: Day, count: number): Day {
   return dateToDay(addDays(dayToDate(day), count));
 }
 
+// Parsing is slow, and a company's deadlines share few days.
+const dayNumbers = new Map<Day, number>();
+
+/** Days since the Monday before the epoch, so that whole weeks divide by seven. */
+export function dayNumberOf(day: Day): number {
+  let number = dayNumbers.get(day);
+  if (number === undefined) {
+    number = Date.parse(day) / DAY_MS + 3;
+    dayNumbers.set(day, number);
+  }
+  return number;
+}
+
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(dayToDate(to), dayToDate(from));
+  return dayNumberOf(to) - dayNumberOf(from);
 }
 
 /** Monday is 1 and Sunday is 7. */

@@ -1,7 +1,9 @@
 import {
+  type Capture,
   captureSchema,
   type Sentence,
   sentenceSchema,
+  type Task,
   type TaskDraft,
   taskDraftSchema,
   taskSchema,
@@ -11,6 +13,7 @@ import { type ServerContext } from '../../context';
 import { requireMember } from '../../db/access';
 import { type Database } from '../../db/database';
 import { listRecords } from '../../db/records';
+import { type Write } from '../../db/transaction';
 import { type Api } from '../../http/api';
 import { runWrite } from '../../http/pipeline';
 import { createTask, generalProjectId } from '../tasks/createTask';
@@ -28,6 +31,21 @@ async function draftOf(db: Database, sentence: Sentence, creatorId: string): Pro
   });
 }
 
+async function captureTask(write: Write, capture: Capture): Promise<Task> {
+  const { id, companyId, text, touched } = capture;
+  const { userId } = write.author;
+  const draft = await draftOf(write.db, capture, userId);
+  return createTask(write, {
+    ...draft,
+    ...touched,
+    id,
+    companyId,
+    rawInput: text,
+    assigneeId: touched?.assigneeId ?? draft.assigneeId ?? userId,
+    assigneeCandidates: touched?.assigneeId ? [] : draft.assigneeCandidates,
+  });
+}
+
 export function captureRoutes(api: Api, context: ServerContext): void {
   api.post(
     '/tasks/parse',
@@ -38,19 +56,7 @@ export function captureRoutes(api: Api, context: ServerContext): void {
   api.post(
     '/tasks/capture',
     { schema: { body: captureSchema, response: { 200: taskSchema } } },
-    ({ body, caller: { userId } }, reply) =>
-      runWrite(context, reply, async (write) => {
-        const { id, companyId, text, touched } = body;
-        const draft = await draftOf(write.db, body, userId);
-        return createTask(write, {
-          ...draft,
-          ...touched,
-          id,
-          companyId,
-          rawInput: text,
-          assigneeId: touched?.assigneeId ?? draft.assigneeId ?? userId,
-          assigneeCandidates: touched?.assigneeId ? [] : draft.assigneeCandidates,
-        });
-      }),
+    ({ body }, reply) =>
+      runWrite(context, reply, (write) => captureTask(write, body), body.companyId),
   );
 }

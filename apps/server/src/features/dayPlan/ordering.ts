@@ -1,14 +1,13 @@
 import {
+  capacityMinutesOf,
   type Day,
   type DayPlanItem,
   dueSeenFrom,
   isPastDue,
-  isWorkingDay,
   MINUTE_MS,
   plusDays,
   PRIORITIES,
   type Task,
-  WORKING_DAY_MINUTES,
 } from '@baton/domain';
 
 import { type Estimate } from './estimates';
@@ -53,13 +52,11 @@ function byDeadline(a: Work, b: Work): number {
 function lastCrowdedDay(work: Work[], date: Day): Day | null {
   let crowded: Day | null = null;
   let load = 0;
-  let capacity = 0;
   for (let ahead = 1; ahead <= LOOKAHEAD_DAYS; ahead += 1) {
     const day = plusDays(date, ahead);
     const due = work.filter(({ dueDay }) => dueDay === day);
     load += due.reduce((sum, { estimateMinutes }) => sum + estimateMinutes, 0);
-    if (isWorkingDay(day)) capacity += WORKING_DAY_MINUTES;
-    if (due.length > 0 && load > capacity) crowded = day;
+    if (due.length > 0 && load > capacityMinutesOf(plusDays(date, 1), day)) crowded = day;
   }
   return crowded;
 }

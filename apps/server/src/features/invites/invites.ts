@@ -16,9 +16,9 @@ import { type Database } from '../../db/database';
 import { listRecords, requireCompany } from '../../db/records';
 import { type Transaction, type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
-import { requireSubscription } from '../companies/entitlement';
 import { randomCode } from '../identity/secrets';
 import { addMember } from '../members/membership';
+import { requireSubscription } from '../subscription/entitlement';
 import { settleLedger } from '../subscription/ledger';
 import { notifyAdmins } from '../subscription/warnings';
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   derivedId,
   isTimeSensitive,
@@ -8,6 +6,7 @@ import {
   type Task,
   toInstant,
 } from '@baton/domain';
+import { v7 as timeOrderedUuid } from 'uuid';
 
 import { findMember } from '../../db/access';
 import { findRecord, requireUser } from '../../db/records';
@@ -23,12 +22,6 @@ export interface Notice {
   onceKey?: string;
 }
 
-/** A version 7 UUID. New ones share the end of the index, so a commit has fewer pages to write. */
-function timeOrderedId(now: number): string {
-  const time = now.toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8, 12)}-7${randomUUID().slice(15)}`;
-}
-
 /** Skips the actor, anyone who has left the company, and anyone who muted the type. */
 export async function notify(
   { db, now, save }: Transaction,
@@ -40,9 +33,10 @@ export async function notify(
     if (userId === actorId || !(await findMember(db, companyId, userId))) continue;
     const user = await requireUser(db, userId);
     if (user.mutedNotificationTypes.includes(type)) continue;
+    // Ids in order of time share the end of the index, so a commit has fewer pages to write.
     const id = onceKey
       ? derivedId('notification', companyId, userId, type, onceKey)
-      : timeOrderedId(now);
+      : timeOrderedUuid();
     if (onceKey && (await findRecord(db, 'notifications', id))) continue;
     const notification = {
       id,

@@ -1,20 +1,15 @@
 import {
   billingStatusSchema,
-  EXPORT_KINDS,
   orderSchema,
   ownPlansSchema,
   purchaseResultSchema,
   renewalChoiceSchema,
   restoreResultSchema,
 } from '@baton/domain';
-import * as z from 'zod';
 
 import { type ServerContext } from '../../context';
-import { requireAdmin } from '../../db/access';
-import { requireUser } from '../../db/records';
 import { type Api, idParams } from '../../http/api';
 import { runWrite } from '../../http/pipeline';
-import { exportCsv } from './csvExport';
 import { DEFAULT_PRICE_LIST } from './priceList';
 import {
   listOwnPlans,
@@ -23,20 +18,19 @@ import {
   restorePurchases,
   setRenewal,
 } from './purchases';
-import { scheduleSubscriptionSweep } from './sweep';
 import { requestSubscription } from './warnings';
 
 export function subscriptionRoutes(api: Api, context: ServerContext): void {
   const priceList = context.config.priceList ?? DEFAULT_PRICE_LIST;
-  scheduleSubscriptionSweep(api, context);
 
   api.get(
     '/companies/:id/subscription',
     { schema: { params: idParams, response: { 200: billingStatusSchema } } },
     // Reading may append renewals that have come due.
     ({ params, caller }) =>
-      context.commit((transaction) =>
-        readBillingStatus(transaction, params.id, caller.userId, priceList),
+      context.commit(
+        (transaction) => readBillingStatus(transaction, params.id, caller.userId, priceList),
+        params.id,
       ),
   );
 
@@ -69,23 +63,5 @@ export function subscriptionRoutes(api: Api, context: ServerContext): void {
     { schema: { params: idParams } },
     ({ params }, reply) =>
       runWrite(context, reply, (write) => requestSubscription(write, params.id)),
-  );
-
-  api.get(
-    '/companies/:id/exports/:kind',
-    { schema: { params: idParams.extend({ kind: z.enum(EXPORT_KINDS) }) } },
-    async ({ params: { id, kind }, caller }, reply) => {
-      await requireAdmin(context.db, id, caller.userId);
-      const csv = await exportCsv(
-        context.db,
-        id,
-        kind,
-        await requireUser(context.db, caller.userId),
-      );
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="${kind}.csv"`)
-        .send(Buffer.from(csv));
-    },
   );
 }

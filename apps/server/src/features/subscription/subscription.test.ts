@@ -15,7 +15,7 @@ import {
   startTestServer,
   type TestServer,
 } from '../../testing';
-import { requireSubscription } from '../companies/entitlement';
+import { requireSubscription } from './entitlement';
 import { type ChargeAnswer } from './localStore';
 import {
   answerNextCharge,

@@ -1,7 +1,6 @@
-import { DAY_MS, FIRST_WARNING_DAYS, MINUTE_MS, toInstant } from '@baton/domain';
+import { DAY_MS, FIRST_WARNING_DAYS, toInstant } from '@baton/domain';
 
 import { type ServerContext } from '../../context';
-import { type Api } from '../../http/api';
 import { settleLedger } from './ledger';
 import { warnOfEnd } from './warnings';
 
@@ -21,17 +20,6 @@ export async function sweepSubscriptions({ db, clock, commit }: ServerContext): 
     await commit(async (transaction) => {
       const { company } = await settleLedger(transaction, id);
       await warnOfEnd(transaction, company);
-    });
+    }, id);
   }
-}
-
-export function scheduleSubscriptionSweep(api: Api, context: ServerContext): void {
-  const sweep = (): Promise<void> =>
-    sweepSubscriptions(context).catch((error: Error) => api.log.error({ stack: error.stack }));
-  let lastSweep = sweep();
-  const timer = setInterval(() => (lastSweep = lastSweep.then(sweep)), MINUTE_MS).unref();
-  api.addHook('onClose', async () => {
-    clearInterval(timer);
-    await lastSweep;
-  });
 }

@@ -5,8 +5,8 @@ import { type Database } from '../../db/database';
 import { findRecord } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
-import { requireSubscription } from '../companies/entitlement';
 import { notifyAboutTask } from '../notifications/notify';
+import { requireSubscription } from '../subscription/entitlement';
 import { requireOwnReferences } from './references';
 
 export async function generalProjectId(db: Database, companyId: string): Promise<string> {
