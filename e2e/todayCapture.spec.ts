@@ -42,3 +42,22 @@ test('a sentence saved offline says so in its row, and its toast covers no contr
     'Saved as typed (unparsed) · General · Not sent yet',
   );
 });
+
+test('a discarded draft can be brought back, but never over a new sentence', async ({
+  server,
+  openAs,
+}) => {
+  const { alena } = await createTeam(server);
+  const page = await openAs(alena);
+  await capture(page, 'Petr to call the bank');
+  await button(page, 'Discard').click();
+  await button(page, 'Undo').click();
+  await expect(field(page, 'Title')).toHaveValue('Call the bank');
+
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await field(page, 'New task').fill('Order toner');
+  // The toast would leave by itself after six seconds.
+  await expect(button(page, 'Undo')).toBeHidden({ timeout: 3000 });
+  await expect(field(page, 'New task')).toHaveValue('Order toner');
+});

@@ -6,7 +6,7 @@ export * from './Chip';
 export * from './ChoiceSheet';
 export * from './dateTime/fields';
 export * from './EmptyState';
-export { useConfirm, useToast } from './feedback/contexts';
+export { useConfirm, useFeedbackActions, useToast } from './feedback/contexts';
 export { FeedbackOutlet } from './feedback/FeedbackOutlet';
 export * from './feedback/FeedbackProvider';
 export * from './Glyph';

@@ -1,7 +1,8 @@
 import { LIMITS, type Sentence, type TaskDraft, toInstant } from '@baton/domain';
+import { useRef } from 'react';
 
 import { useMemberName } from '@/components/task';
-import { useToast } from '@/components/ui';
+import { useFeedbackActions } from '@/components/ui';
 import {
   api,
   newId,
@@ -47,7 +48,7 @@ export function isComplete(draft: TaskDraft): draft is TaskDraft & { assigneeId:
 /** From sentence to draft to task. Sentence and draft stay on disk until the outbox holds the task. */
 export function useCapture(): CaptureFlow {
   const t = useT();
-  const toast = useToast();
+  const { toast, dismissToast } = useFeedbackActions();
   const nameOf = useMemberName();
   const dispatch = useAppDispatch();
   const companyId = useAppSelector((state) => selectCompany(state).id);
@@ -61,8 +62,16 @@ export function useCapture(): CaptureFlow {
   const draft = storedDraft ? (JSON.parse(storedDraft) as TaskDraft) : null;
   const setDraft = (next: TaskDraft | null): void => storeDraft(next ? JSON.stringify(next) : '');
   const [parse, { isLoading: isParsing }] = useParseSentenceMutation();
+  const isUndoOffered = useRef(false);
   const typed = text.trim();
   const isTooLong = typed.length > LIMITS.sentence;
+
+  function editText(next: string): void {
+    // Undoing the discard would now overwrite the new sentence.
+    if (isUndoOffered.current) dismissToast();
+    isUndoOffered.current = false;
+    setText(next);
+  }
 
   function clear(): void {
     setText('');
@@ -110,6 +119,7 @@ export function useCapture(): CaptureFlow {
       setDraft(draft);
     };
     clear();
+    isUndoOffered.current = true;
     toast({
       message: t('capture.discarded'),
       action: { label: t('common.undo'), onPress: restore },
@@ -121,7 +131,7 @@ export function useCapture(): CaptureFlow {
 
   return {
     text,
-    setText,
+    setText: editText,
     draft,
     editDraft,
     isParsing,
