@@ -315,6 +315,20 @@ test('a notification is read by opening its task', async () => {
   await eventually(acme.records, { notifications: [{ type: 'assigned', read: true }] });
 });
 
+test('alerts are offered until the system refuses for good', async () => {
+  // What Android 13 answers before it has ever asked.
+  centre.permission = { status: 'denied', canAskAgain: true };
+  await openAs(acme.alena, '/notifications');
+  await press('Allow');
+  await eventually(async () => centre.permission, { status: 'granted' });
+});
+
+test('refused alerts lead to the system settings', async () => {
+  centre.permission = { status: 'denied', canAskAgain: false };
+  await openAs(acme.alena, '/notifications');
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
 describe('Settings', () => {
   test('the plan reminder is saved and scheduled with the system', async () => {
     await openAs(acme.alena, '/settings');

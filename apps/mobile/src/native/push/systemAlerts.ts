@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 
 import { requestFor } from './alertRequest';
 import { alertScheduler } from './alertScheduler';
-import { type SystemAlerts } from './types';
+import { type PushPermission, type SystemAlerts } from './types';
 
 // Without a handler, the system hides alerts while the app is in front.
 Notifications.setNotificationHandler({
@@ -15,9 +15,17 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** Android 13 says "denied" before it has ever asked, so only a refusal that is final counts. */
+function permissionOf({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 export const systemAlerts: SystemAlerts = {
-  readPermission: async () => (await Notifications.getPermissionsAsync()).status,
-  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+  readPermission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  requestPermission: async () => permissionOf(await Notifications.requestPermissionsAsync()),
   openSettings: () => void openSettings(),
   async nameChannels({ usual, timeSensitive }) {
     await Notifications.setNotificationChannelAsync('usual', {

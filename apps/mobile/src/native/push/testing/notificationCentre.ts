@@ -4,14 +4,23 @@ import { type NotificationRequestInput } from 'expo-notifications';
 const dateOf = ({ trigger }: NotificationRequestInput) =>
   trigger && 'date' in trigger ? Number(trigger.date) : 0;
 
+const GRANTED = { status: 'granted', canAskAgain: true };
+
 export const centre = {
+  permission: GRANTED,
   pending: new Map<string, NotificationRequestInput>(),
   shown: [] as NotificationRequestInput[],
   mostPending: 0,
   lastTap: null as object | null,
   upcoming: () => [...centre.pending.values()].sort((a, b) => dateOf(a) - dateOf(b)),
   reset() {
-    Object.assign(centre, { pending: new Map(), shown: [], mostPending: 0, lastTap: null });
+    Object.assign(centre, {
+      pending: new Map(),
+      shown: [],
+      mostPending: 0,
+      lastTap: null,
+      permission: GRANTED,
+    });
   },
 };
 
@@ -31,7 +40,8 @@ export const cancelScheduledNotificationAsync = async (id: string) =>
   void centre.pending.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => centre.pending.clear();
 export const dismissAllNotificationsAsync = async () => void (centre.shown = []);
-export const getPermissionsAsync = async () => ({ status: 'granted', granted: true });
+export const getPermissionsAsync = async () => centre.permission;
+export const requestPermissionsAsync = async () => (centre.permission = GRANTED);
 export const getLastNotificationResponse = () => centre.lastTap;
 export const clearLastNotificationResponse = () => void (centre.lastTap = null);
 export const addNotificationResponseReceivedListener = () => ({ remove: () => undefined });
