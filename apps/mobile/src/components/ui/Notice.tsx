@@ -12,6 +12,7 @@ import { Button } from './Button';
 import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
@@ -32,6 +33,7 @@ export function Notice({
 }: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -5,6 +5,7 @@ import { useFormat, useT } from '@/i18n';
 import { radii, sizes, spacing, typography, useTheme } from '@/theme';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The length is shown once this share of the limit is used. */
 const COUNTED_FROM = 0.8;
@@ -41,6 +42,7 @@ export function TextField({
   const max = limit ?? rest.maxLength ?? Infinity;
   const length = rest.value?.trim().length ?? 0;
   const error = length > max ? t('common.tooLong', { max: format.number(max) }) : givenError;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!hideLabel && (
