@@ -100,6 +100,17 @@ test('a removed member needs a fresh invite', async () => {
   ]);
 });
 
+test("removing an administrator revokes colleagues' invites too, but removing a member does not", async () => {
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const member = ({ id }: { id: string }) => `/companies/${companyId}/members/${id}`;
+  await alena.send('PATCH', member(petr), { role: 'admin' });
+  const { code } = await createInvite(alena, companyId);
+  await alena.send('DELETE', member(eva));
+  expect((await eva.request('GET', `/invites/${code}`)).status).toBe(200);
+  await alena.send('DELETE', member(petr));
+  expect((await petr.request('POST', `/invites/${code}/accept`)).status).toBe(410);
+});
+
 test('the last administrator names a successor before leaving, and nobody promotes themselves', async () => {
   const { companyId, alena, petr } = await createTeam(server);
   const member = ({ id }: { id: string }) => `/companies/${companyId}/members/${id}`;

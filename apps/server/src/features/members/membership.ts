@@ -59,7 +59,9 @@ export async function removeMember(write: Write, member: Member): Promise<void> 
     status: 'open',
   });
   const entries = await listRecords(db, 'timeEntries', { companyId, userId });
-  const invites = await listRecords(db, 'invites', { companyId, createdBy: userId });
+  // An administrator could read every pending code, and come back through it once removed.
+  const isOustedAdmin = isAdmin(member) && author.userId !== userId;
+  const invites = await listRecords(db, 'invites', { companyId });
   const tasks = assigned
     .filter((task) => !isClosed(task))
     .map((task) => editedTask(task, { assigneeId: ownerId }, author));
@@ -70,9 +72,9 @@ export async function removeMember(write: Write, member: Member): Promise<void> 
     timeEntries: entries
       .filter(({ endedAt }) => !endedAt)
       .map((entry) => stoppedEntry(entry, author.storedAt)),
-    // Otherwise a removed administrator could come back through an invite of their own.
     invites: invites
       .filter((invite) => isInviteOpen(invite, write.now))
+      .filter((invite) => isOustedAdmin || invite.createdBy === userId)
       .map((invite) => ({ ...invite, status: 'revoked' })),
     deleted: [{ kind: 'members', id: member.id }],
   });
