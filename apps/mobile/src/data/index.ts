@@ -8,7 +8,7 @@ export { newId } from './ids';
 export { discardEntry, queueWrite, retryEntries } from './outbox/outbox';
 export { updatedElsewhere } from './outbox/outboxSlice';
 export * from './outbox/selectors';
-export { type OutboxEntry, taskIdOf, type Write } from './outbox/writes';
+export { type OutboxEntry, type Write } from './outbox/writes';
 export * from './risk';
 export * from './selectors';
 export { type DeviceServices } from './services';

@@ -6,7 +6,7 @@ import { sizes, spacing } from '@/theme';
 export const DOCK_INSET = sizes.dock + spacing.md;
 
 /** What a tab screen leaves free under its content, for the capture field and the dock. */
-export const TAB_BOTTOM_INSET = DOCK_INSET + spacing.sm + sizes.captureField + spacing.lg;
+const TAB_BOTTOM_INSET = DOCK_INSET + spacing.sm + sizes.captureField + spacing.lg;
 
 export function useBottomInset(isTab: boolean): number {
   return useSafeAreaInsets().bottom + (isTab ? TAB_BOTTOM_INSET : spacing.xl);
