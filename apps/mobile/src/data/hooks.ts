@@ -23,6 +23,10 @@ export function usePreference<Value>(
   return [value ?? fallback, setValue];
 }
 
+export function selectDraft({ device, session }: AppState, key: string): string {
+  return (device.remembered[draftKey(session.current?.user.id, key)] as string | undefined) ?? '';
+}
+
 /** Half-typed text: on disk after each key, and shown only to the person who typed it. */
 export function useDraft(key: string): [string, (text: string) => void] {
   const userId = useAppSelector((state) => state.session.current?.user.id);

@@ -1,6 +1,7 @@
 import { ERROR_STATUS, type ErrorCode, type Task } from '@baton/domain';
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 
+import { refresh } from './device/device';
 import { connectionChanged } from './device/deviceSlice';
 import { sessionEnded } from './session/sessionSlice';
 import { type AppThunk } from './state';
@@ -46,6 +47,8 @@ export function callServer<Answer>(
       if (!request.signal?.aborted) dispatch(connectionChanged(failure.code !== 'offline'));
       const isCurrentToken = token && token === getState().session.current?.token;
       if (failure.code === 'unauthenticated' && isCurrentToken) dispatch(sessionEnded());
+      // Every screen should know of the expiry now, not when its event arrives.
+      if (failure.code === 'subscription_required') dispatch(refresh());
       throw failure;
     }
   };

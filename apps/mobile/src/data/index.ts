@@ -12,6 +12,7 @@ export { type OutboxEntry, type Write } from './outbox/writes';
 export * from './risk';
 export * from './selectors';
 export { type DeviceServices } from './services';
+export * from './session/formerCompanies';
 export { eraseAccount, linkDevice, refreshAccount, signIn, signOut } from './session/session';
 export { enterCompany } from './session/sessionSlice';
 export { type AppState, type AppThunk } from './state';

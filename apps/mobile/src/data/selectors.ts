@@ -168,7 +168,9 @@ export const selectRunningEntry = createSelector([selectTimeEntries, selectUserI
   [...entries.values()].find(({ userId, endedAt }) => userId === me && !endedAt),
 );
 
+const isUnread = ({ read }: { read: boolean }): boolean => !read;
+
 export const selectUnreadCount = createSelector(
   [selectNotifications],
-  (notifications) => [...notifications.values()].filter(({ read }) => !read).length,
+  (notifications) => notifications.where(isUnread).length,
 );

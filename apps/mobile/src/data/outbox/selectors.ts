@@ -30,3 +30,11 @@ export function selectUnsentCount(state: AppState): number {
 export function selectUpdatedElsewhereTitle(state: AppState): string | null {
   return state.outbox.updatedElsewhereTitle;
 }
+
+/** The server has said that the subscription is over, whatever the cached company still says. */
+export function selectIsRefusedAsExpired({ outbox, session }: AppState): boolean {
+  return outbox.entries.some(
+    ({ companyId, refusal }) =>
+      refusal === 'subscription_required' && companyId === session.current?.companyId,
+  );
+}

@@ -4,6 +4,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export interface Account extends Session {
   companies: Company[];
   companyId: string | null;
+  /** Lost memberships that the person has not acknowledged yet. */
+  formerCompanies?: Pick<Company, 'id' | 'name'>[];
 }
 
 interface SessionState {
@@ -14,6 +16,12 @@ interface SessionState {
 const initialState: SessionState = { isRestored: false, current: null };
 
 function setCompanies(account: Account, companies: Company[]): void {
+  const former = [...(account.formerCompanies ?? []), ...account.companies].filter(
+    (known) => !companies.some(({ id }) => id === known.id),
+  );
+  if (former.length > 0 || account.formerCompanies?.length) {
+    account.formerCompanies = former.map(({ id, name }) => ({ id, name }));
+  }
   account.companies = companies;
   if (!companies.some(({ id }) => id === account.companyId)) {
     account.companyId = companies[0]?.id ?? null;
@@ -37,7 +45,9 @@ export const sessionSlice = createSlice({
     },
     enterCompany({ current }, { payload }: PayloadAction<Company>) {
       if (!current) return;
-      if (!current.companies.some(({ id }) => id === payload.id)) current.companies.push(payload);
+      if (!current.companies.some(({ id }) => id === payload.id)) {
+        setCompanies(current, [...current.companies, payload]);
+      }
       current.companyId = payload.id;
     },
     companyLeft({ current }, { payload }: PayloadAction<string>) {
@@ -46,6 +56,10 @@ export const sessionSlice = createSlice({
         current,
         current.companies.filter(({ id }) => id !== payload),
       );
+    },
+    formerCompanyForgotten({ current }, { payload }: PayloadAction<string>) {
+      if (!current) return;
+      current.formerCompanies = current.formerCompanies?.filter(({ id }) => id !== payload);
     },
   },
 });
@@ -57,4 +71,5 @@ export const {
   companiesReceived,
   enterCompany,
   companyLeft,
+  formerCompanyForgotten,
 } = sessionSlice.actions;

@@ -1,7 +1,8 @@
-import { LIMITS } from '@baton/domain';
+import { DAY_MS, LIMITS } from '@baton/domain';
 import { fillDisk, startTestServer, takeBackup, type TestServer } from '@baton/server/testing';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { cacheScope, loadCache } from '../cache/persistence';
 import * as data from '../index';
 import { startCompany, type TestDevice, until } from '../testing/testDevice';
 
@@ -65,4 +66,33 @@ test('devices ahead of a restored server load it afresh, and keep their unsent w
   await petr.restart();
   await petr.companyLoaded();
   expect(titlesOn(petr)).toEqual(titlesOn(alena));
+});
+
+test('tasks closed long ago open after the rest, offline, and outlive later saves', async () => {
+  const [open, done] = [alena.create('Open'), alena.create('Done')];
+  alena.edit(done, { status: 'done' });
+  await alena.settled();
+  const restartOffline = async () => {
+    alena.network.cut();
+    await alena.restart();
+    await alena.companyLoaded();
+  };
+
+  // A cache that is built anew a week later finds the task long closed.
+  alena.cacheDisk.keys().forEach(alena.cacheDisk.remove);
+  vi.spyOn(alena.services, 'now').mockImplementation(() => Date.now() + 7 * DAY_MS);
+  await alena.restart();
+  await alena.settled();
+  vi.mocked(alena.services.now).mockRestore();
+  const scope = cacheScope(alena.userId, alena.select(data.selectCompanyId)!);
+  const shownFirst = await loadCache(alena.services.cacheStorage, scope);
+  expect([...shownFirst!.tables.tasks.keys()]).toEqual([open]);
+  await restartOffline();
+  await until(() => expect(titlesOn(alena)).toEqual(['Done', 'Open']));
+
+  alena.reconnect();
+  alena.edit(done, { status: 'open', title: 'Reopened' });
+  await alena.settled();
+  await restartOffline();
+  expect(titlesOn(alena)).toEqual(['Open', 'Reopened']);
 });

@@ -4,10 +4,11 @@ import {
   type RevisionEvent,
   type ServerEvents,
 } from '@baton/domain';
+import { type UnknownAction } from '@reduxjs/toolkit';
 import { io, type Socket } from 'socket.io-client';
 
-import { type Cache, cacheReplaced, changesReceived } from '../cache/cacheReducer';
-import { cacheScope, loadCache, saveCache } from '../cache/persistence';
+import { cacheReplaced, changesReceived, recordsFetched } from '../cache/cacheReducer';
+import { cacheScope, loadArchive, loadCache, saveCache } from '../cache/persistence';
 import { notificationArrived } from '../device/deviceSlice';
 import { failureCodeOf } from '../http';
 import { removeEntries, retryEntries } from '../outbox/outbox';
@@ -30,18 +31,32 @@ export interface SyncContext {
   onWake(listener: () => void, signal: AbortSignal): void;
 }
 
-function keepCacheOnDisk(
-  { store, services, signal }: SyncContext,
-  scope: string,
-  loaded: Cache | null,
-): void {
-  let saved = loaded;
+function afterPaint(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 50));
+}
+
+/** What Today needs is shown first. A cache that cannot be read whole is dropped. */
+async function openCache({ store, services, signal }: SyncContext, scope: string): Promise<void> {
+  const apply = (action: UnknownAction): unknown => signal.aborted || store.dispatch(action);
+  try {
+    const cache = await loadCache(services.cacheStorage, scope);
+    apply(cacheReplaced(cache));
+    if (!cache) return;
+    await afterPaint();
+    await loadArchive(services.cacheStorage, scope, (records) => apply(recordsFetched(records)));
+  } catch {
+    apply(cacheReplaced(null));
+  }
+}
+
+function keepCacheOnDisk({ store, services, signal }: SyncContext, scope: string): void {
+  let saved = store.getState().cache;
   const saving = persistentJob(async () => {
-    // Lets the change be painted first.
-    await new Promise((resolve) => setTimeout(resolve, 50));
+    await afterPaint();
     const { cache } = store.getState();
     if (!cache || signal.aborted) return;
-    if (cache !== saved) await saveCache(services.cacheStorage, scope, cache, saved);
+    if (cache !== saved)
+      await saveCache(services.cacheStorage, scope, cache, saved, services.now());
     saved = cache;
     const held = store
       .getState()
@@ -108,13 +123,12 @@ function resendAfterPurchase({ store, signal }: SyncContext, companyId: string):
 
 /** Shows a company from the cache, then keeps it current until the signal aborts. */
 export async function followCompany(context: SyncContext, companyId: string): Promise<void> {
-  const { store, services, account, signal } = context;
+  const { store, account, signal } = context;
   const scope = cacheScope(account.user.id, companyId);
   signal.addEventListener('abort', () => store.dispatch(cacheReplaced(null)));
 
-  const loaded = await loadCache(services.cacheStorage, scope).catch(() => null);
+  await openCache(context, scope);
   if (signal.aborted) return;
-  store.dispatch(cacheReplaced(loaded));
 
   const catchingUp = persistentJob(async () => {
     try {
@@ -137,7 +151,7 @@ export async function followCompany(context: SyncContext, companyId: string): Pr
     signal,
     () => store.dispatch(rebaseOvertakenEdits()),
   );
-  keepCacheOnDisk(context, scope, loaded);
+  keepCacheOnDisk(context, scope);
   listenForChanges(context, companyId, catchingUp);
   resendAfterPurchase(context, companyId);
   catchingUp.request();

@@ -33,7 +33,7 @@ function recordSuccess(entry: OutboxEntry, response: AxiosResponse): AppThunk {
     if (['task.create', 'task.capture', 'task.edit'].includes(write.type)) {
       const { id, updatedAt } = response.data as Task;
       const edits = selectWaitingEntries(getState()).filter(
-        (other) => taskIdOf(other.write) === id,
+        (other) => other.id !== entry.id && taskIdOf(other.write) === id,
       );
       dispatch(amendEntries(edits, { baseUpdatedAt: updatedAt }));
     }

@@ -30,14 +30,15 @@ function followAccount(context: SyncContext): void {
 
   const refreshing = persistentJob(() => store.dispatch(refreshAccount()), signal);
   context.onWake(refreshing.hurry, signal);
-  refreshing.request();
+  // With a company, its cached screens come first.
+  if (!account.companyId) refreshing.request();
 
   watch(store, selectTimeZone, signal, (timeZone) => {
     if (timeZone === selectUser(store.getState())?.timeZone) return;
     store.dispatch(queueWrite({ type: 'profile.edit', changes: { timeZone } }));
   });
   whileSelected(store, selectCompanyId, signal, (companyId, companySignal) => {
-    void followCompany({ ...context, signal: companySignal }, companyId);
+    void followCompany({ ...context, signal: companySignal }, companyId).then(refreshing.request);
   });
   watch(store, selectCompanies, signal, (companies, previous = []) => {
     const left = previous.filter((old) => !companies.some(({ id }) => id === old.id));

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { globalAgent } from 'node:http';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 /** A loopback relay between one device and the test server, which can drop out or lose a reply. */
@@ -36,14 +37,18 @@ export async function openFlakyNetwork(serverUrl: string) {
     });
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
+  const { port } = relay.address() as AddressInfo;
 
   function cut() {
     isUp = false;
     for (const socket of sockets) socket.destroy();
+    // Node would otherwise hand these to requests made before it has heard that they are closed.
+    const idle = Object.values(globalAgent.freeSockets).flatMap((pool) => pool ?? []);
+    for (const socket of idle) if (socket.remotePort === port) socket.destroy();
   }
 
   return {
-    url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${port}`,
     cut,
     /** Reads and the socket go on. */
     dropWrites: () => void (dropsWrites = true),
