@@ -40,7 +40,10 @@ export const cancelScheduledNotificationAsync = async (id: string) =>
   void centre.pending.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => centre.pending.clear();
 export const dismissAllNotificationsAsync = async () => void (centre.shown = []);
-export const getPermissionsAsync = async () => centre.permission;
+export const getPermissionsAsync = async () => ({
+  ...centre.permission,
+  granted: centre.permission.status === 'granted',
+});
 export const requestPermissionsAsync = async () => (centre.permission = GRANTED);
 export const getLastNotificationResponse = () => centre.lastTap;
 export const clearLastNotificationResponse = () => void (centre.lastTap = null);
