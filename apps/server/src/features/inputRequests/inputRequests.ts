@@ -5,7 +5,6 @@ import {
   mayEditTask,
   type Member,
   type NewInputRequest,
-  type Notification,
   retractEffects,
   type Task,
   unsettleEffects,
@@ -13,10 +12,10 @@ import {
 
 import { requireColleague, requireEditableTask, requireVisibleTask } from '../../db/access';
 import { type Database } from '../../db/database';
-import { listRecords, requireFreeId, requireRecord } from '../../db/records';
+import { requireFreeId, requireRecord } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
-import { notifyAboutTask } from '../notifications/notify';
+import { notifyAboutTask, recallNotice } from '../notifications/notify';
 
 async function requireVisibleRequest(
   db: Database,
@@ -53,18 +52,6 @@ export async function answer(write: Write, id: string, text: string): Promise<In
   return requireRecord(db, 'inputRequests', id);
 }
 
-/** Removes the news of something that was taken back, unless it has been read already. */
-async function recallNotice(
-  { db, save }: Write,
-  { companyId, taskId }: InputRequest,
-  notice: Pick<Notification, 'type' | 'userId' | 'actorId'>,
-): Promise<void> {
-  const sent = await listRecords(db, 'notifications', { companyId, taskId, ...notice });
-  const [latest] = sent.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
-  if (latest && !latest.read)
-    await save(companyId, { deleted: [{ kind: 'notifications', id: latest.id }] });
-}
-
 export async function withdraw(write: Write, id: string): Promise<void> {
   const { db, author } = write;
   const { request, task, member } = await requireVisibleRequest(db, id, author.userId);
@@ -72,7 +59,7 @@ export async function withdraw(write: Write, id: string): Promise<void> {
   if (fromUserId !== author.userId && !mayEditTask(member, task)) throw new Refusal('forbidden');
   if (request.status === 'answered') throw new Refusal('already_answered');
   await write.save(task.companyId, { deleted: [{ kind: 'inputRequests', id }] });
-  await recallNotice(write, request, {
+  await recallNotice(write, task, {
     type: 'input_requested',
     userId: toUserId,
     actorId: fromUserId,
@@ -88,7 +75,7 @@ export async function retractAnswer(write: Write, id: string): Promise<void> {
   // The asker has acted on the answer, so it stands.
   if (request.settledAt) throw new Refusal('already_answered');
   await write.save(task.companyId, retractEffects(task, request, author));
-  await recallNotice(write, request, {
+  await recallNotice(write, task, {
     type: 'input_answered',
     userId: fromUserId,
     actorId: toUserId,

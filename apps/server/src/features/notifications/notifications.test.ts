@@ -22,6 +22,26 @@ test('nobody is told of their own action, or of a type they muted', async () => 
   ]);
 });
 
+test.each([
+  ['at once', '10:00:05', false, []],
+  ['after it was read', '10:00:05', true, ['assigned', 'changed']],
+  ['much later', '12:00:00', false, ['assigned', 'changed']],
+])('a hand-over undone %s leaves only the news that is needed', async (_, time, isRead, told) => {
+  server.setNow('2027-01-06T10:00:00Z');
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const { id } = await createTask(petr, companyId);
+  await alena.send('PATCH', `/tasks/${id}`, { assigneeId: eva.id });
+  const ids = (await inboxOf(eva, companyId)).map((notification) => notification.id);
+  if (isRead) await eva.send('POST', `/companies/${companyId}/notifications/read`, { ids });
+  server.setNow(`2027-01-06T${time}Z`);
+  await alena.send('PATCH', `/tasks/${id}`, { assigneeId: petr.id });
+
+  const typesFor = async (reader: Client) =>
+    (await inboxOf(reader, companyId)).map(({ type }) => type).sort();
+  expect(await typesFor(eva)).toEqual(told);
+  expect(await typesFor(petr)).toEqual(isRead ? [] : told);
+});
+
 test('only its reader marks a notification read', async () => {
   const { companyId, alena, petr } = await createTeam(server);
   await createTask(alena, companyId, { assigneeId: petr.id });

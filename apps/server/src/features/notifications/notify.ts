@@ -1,6 +1,7 @@
 import {
   derivedId,
   isTimeSensitive,
+  type Notification,
   type NotificationTopic,
   type NotificationType,
   type Task,
@@ -9,7 +10,7 @@ import {
 import { v7 as timeOrderedUuid } from 'uuid';
 
 import { findMember } from '../../db/access';
-import { findRecord, requireUser } from '../../db/records';
+import { findRecord, listRecords, requireUser } from '../../db/records';
 import { type Transaction, type Write } from '../../db/transaction';
 
 export interface Notice {
@@ -70,4 +71,17 @@ export function notifyAboutTask(
     task,
     actorId: write.author.userId,
   });
+}
+
+/** Removes the news of something that was taken back. False when it was read, or never sent. */
+export async function recallNotice(
+  { db, save }: Write,
+  { companyId, id: taskId }: Task,
+  notice: Pick<Notification, 'type' | 'userId' | 'actorId'> & { topic?: NotificationTopic },
+): Promise<boolean> {
+  const sent = await listRecords(db, 'notifications', { companyId, taskId, ...notice });
+  const [latest] = sent.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  if (!latest || latest.read) return false;
+  await save(companyId, { deleted: [{ kind: 'notifications', id: latest.id }] });
+  return true;
 }

@@ -4,6 +4,7 @@ import {
   effectiveChanges,
   isClosed,
   mayEditTask,
+  MINUTE_MS,
   replacedValues,
   successorIdOf,
   type Task,
@@ -17,7 +18,7 @@ import { type Database } from '../../db/database';
 import { findRecord, listRecords, requireCompany } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
-import { notifyAboutTask } from '../notifications/notify';
+import { type Notice, notifyAboutTask, recallNotice } from '../notifications/notify';
 import { requireOwnReferences } from './references';
 import { rememberUndo, undoesOwnEdit } from './undo';
 
@@ -49,13 +50,28 @@ async function withPresentAssignee({ db, author }: Write, task: Task): Promise<T
   return editedTask(task, { assigneeId: ownerId }, author);
 }
 
+function handOverNews(userId: string, { assigneeId }: Task): Pick<Notice, 'type' | 'topic'> {
+  return userId === assigneeId ? { type: 'assigned' } : { type: 'changed', topic: 'reassigned' };
+}
+
+/** Whoever has not yet read of a hand-over that is undone hears of neither move. */
+async function announceHandOver(
+  write: Write,
+  before: Task,
+  after: Task,
+  isUndo: boolean,
+): Promise<void> {
+  const actorId = write.author.userId;
+  for (const userId of new Set([after.assigneeId, before.assigneeId, before.creatorId])) {
+    const undone = { userId, actorId, ...handOverNews(userId, before) };
+    if (isUndo && (await recallNotice(write, after, undone))) continue;
+    const { type, topic } = handOverNews(userId, after);
+    await notifyAboutTask(write, after, [userId], type, topic);
+  }
+}
+
 async function announceEdit(write: Write, before: Task, after: Task): Promise<void> {
   const involved = [before.assigneeId, before.creatorId];
-  if (after.assigneeId !== before.assigneeId) {
-    await notifyAboutTask(write, after, [after.assigneeId], 'assigned');
-    const others = involved.filter((userId) => userId !== after.assigneeId);
-    return notifyAboutTask(write, after, others, 'changed', 'reassigned');
-  }
   const newStatus = after.status === before.status ? null : after.status;
   const topic =
     newStatus === 'done' ? 'completed' : newStatus === 'cancelled' ? 'cancelled' : 'edited';
@@ -83,8 +99,15 @@ export async function editTask(
   const [edited] = effects.tasks;
   await write.save(task.companyId, effects);
   if (edited !== task) {
+    if (edited.assigneeId === task.assigneeId) {
+      await announceEdit(write, task, edited);
+    } else {
+      // Later, it is a decision of its own, and the assignee may have started on the task.
+      const isAtOnce = write.now - Date.parse(task.updatedAt) < MINUTE_MS;
+      const isUndo = isAtOnce && (await undoesOwnEdit(db, member, task, changes));
+      await announceHandOver(write, task, edited, isUndo);
+    }
     await rememberUndo(db, edited, replacedValues(task, changes));
-    await announceEdit(write, task, edited);
   }
   return edited;
 }
