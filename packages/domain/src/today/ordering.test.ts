@@ -6,6 +6,7 @@ import {
   DAY_MS,
   type DayPlan,
   finishedSinceYesterday,
+  inDeadlineOrder,
   inStartOrder,
   type Task,
   type TodayEntry,
@@ -76,7 +77,7 @@ it('splits Can wait by horizon, with the week ending on Sunday', () => {
     entry('someday'),
     ...['11', '10', '08', '07'].map((day) => entry(day, { due: dueOn(`2027-01-${day}`) })),
   ];
-  expect(outline(byHorizon(entries, viewer))).toEqual([
+  expect(outline(byHorizon(inDeadlineOrder(entries), viewer))).toEqual([
     'tomorrow: 07',
     'thisWeek: 08 10',
     'later: 11',

@@ -49,7 +49,7 @@ export function inStartOrder(
     .map(({ entry }) => entry);
 }
 
-/** Splits work that can wait by how far off it is, leaving out the empty horizons. */
+/** Splits work that can wait by how far off it is, leaving out the empty horizons. Sorts nothing. */
 export function byHorizon(
   entries: TodayEntry[],
   { now, timeZone }: TodayViewer,
@@ -63,7 +63,7 @@ export function byHorizon(
     return day <= sunday ? 'thisWeek' : 'later';
   };
   const horizons = new Map<Horizon, TodayEntry[]>(HORIZONS.map((horizon) => [horizon, []]));
-  for (const entry of inDeadlineOrder(entries)) {
+  for (const entry of entries) {
     horizons.get(horizonOf(dueSeenFrom(entry.task, timeZone)?.day))?.push(entry);
   }
   return [...horizons].filter(([, found]) => found.length > 0);

@@ -19,14 +19,19 @@ interface Destination {
   onPress: () => void;
 }
 
-export interface DockTab extends Destination {
-  key: string;
+interface TabProps extends Destination {
   icon: Icon;
   badge?: number;
 }
 
-/** Floats over the bottom of its parent. */
-export function Dock({ tabs, search }: { tabs: DockTab[]; search: Destination }): ReactNode {
+/** Floats over the bottom of its parent, and holds DockTabs. */
+export function Dock({
+  search,
+  children,
+}: {
+  search: Destination;
+  children: ReactNode;
+}): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isCramped = useIsCramped();
@@ -35,9 +40,7 @@ export function Dock({ tabs, search }: { tabs: DockTab[]; search: Destination })
     <View style={[styles.lane, { bottom: bottom + spacing.md }]}>
       <View style={styles.dock}>
         <View role="tablist" style={[styles.capsule, raised]}>
-          {tabs.map((tab) => (
-            <Tab key={tab.key} tab={tab} />
-          ))}
+          {children}
         </View>
         <IconButton
           icon={IconSearch}
@@ -51,7 +54,7 @@ export function Dock({ tabs, search }: { tabs: DockTab[]; search: Destination })
   );
 }
 
-function Tab({ tab: { label, icon, badge, active, onPress } }: { tab: DockTab }): ReactNode {
+export function DockTab({ label, icon, badge, active, onPress }: TabProps): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const isCramped = useIsCramped();

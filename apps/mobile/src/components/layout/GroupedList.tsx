@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode } from 'react';
 
-import { GroupCell } from '@/components/ui';
+import { GroupCell, List } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { useBottomInset } from './insets';
@@ -24,7 +23,7 @@ export function GroupedList<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const paddingBottom = useBottomInset(tab);
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
@@ -35,8 +34,6 @@ export function GroupedList<Item extends { id: string }>({
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.sm,

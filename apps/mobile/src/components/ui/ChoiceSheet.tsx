@@ -1,5 +1,4 @@
 import { foldText } from '@baton/domain';
-import { FlashList } from '@shopify/flash-list';
 import { type Icon } from '@tabler/icons-react-native';
 import { type ReactNode, useState } from 'react';
 
@@ -7,6 +6,7 @@ import { useT } from '@/i18n';
 import { haptics } from '@/native/haptics';
 
 import { Group, GroupCell } from './Group';
+import { List } from './List';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
@@ -77,11 +77,9 @@ function OpenChoiceSheet<Value>({
         onChangeText={setQuery}
         autoCorrect={false}
       />
-      <FlashList
+      <List
         data={matches}
         keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={matches.length}>
             {rowFor(item)}

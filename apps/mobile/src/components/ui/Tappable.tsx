@@ -1,17 +1,11 @@
 import { type ReactNode } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { motion, sizes } from '@/theme';
+import { motion } from '@/theme';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+import { PRESSED_OPACITY, type TappableProps, tappableStyles } from './tappableBase';
+
+export type { TappableProps };
 
 /** The base of everything that can be pressed: a button that is tall enough and shows the press. */
 export function Tappable({ style, role = 'button', ...rest }: TappableProps): ReactNode {
@@ -20,17 +14,15 @@ export function Tappable({ style, role = 'button', ...rest }: TappableProps): Re
       {...rest}
       role={role}
       style={({ pressed }) => [
-        styles.target,
+        tappableStyles.target,
         style,
         pressed && styles.pressed,
-        rest.disabled && styles.disabled,
+        rest.disabled && tappableStyles.disabled,
       ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touch },
-  pressed: { opacity: 0.7, transform: [{ scale: motion.pressedScale }] },
-  disabled: { opacity: 0.4 },
+  pressed: { opacity: PRESSED_OPACITY, transform: [{ scale: motion.pressedScale }] },
 });

@@ -1,7 +1,14 @@
 import { type ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
-import { type ColorName, type TextVariant, typography, useTheme } from '@/theme';
+import {
+  type ColorName,
+  type Colors,
+  palettes,
+  type TextVariant,
+  typography,
+  useTheme,
+} from '@/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -19,13 +26,13 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   return (
     <NativeText
       {...rest}
       style={[
-        typography[variant],
-        { color: colors[color] },
+        variants[variant],
+        inks[scheme][color],
         centered && styles.centered,
         tabular && styles.tabular,
         style,
@@ -33,6 +40,15 @@ export function Text({
     />
   );
 }
+
+function inksOf(colors: Colors): Record<string, TextStyle> {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }] as const);
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+// A browser gets these as classes, where plain objects would be converted again for every text.
+const variants = StyleSheet.create(typography);
+const inks = { light: inksOf(palettes.light), dark: inksOf(palettes.dark) };
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

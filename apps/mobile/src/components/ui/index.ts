@@ -12,6 +12,7 @@ export * from './feedback/FeedbackProvider';
 export * from './Glyph';
 export * from './Group';
 export * from './IconButton';
+export * from './List';
 export * from './ListRow';
 export * from './Loading';
 export * from './Mark';

@@ -24,7 +24,11 @@ function followAccount(context: SyncContext): void {
   const { store, services, account, signal } = context;
   store.dispatch(readOutbox());
 
-  const sending = persistentJob(() => store.dispatch(sendOutbox(signal)), signal);
+  const sending = persistentJob(async () => {
+    // Lets the tap that made the write be drawn first.
+    await new Promise((resolve) => setTimeout(resolve));
+    await store.dispatch(sendOutbox(signal));
+  }, signal);
   watch(store, (state) => state.outbox.entries, signal, sending.request);
   context.onWake(sending.hurry, signal);
 

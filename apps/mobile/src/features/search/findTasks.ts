@@ -1,4 +1,5 @@
 import { foldText, type Task } from '@baton/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { compareListedTasks } from '@/components/task';
 
@@ -17,6 +18,9 @@ function foldedTextOf(task: Task): string {
   return folded;
 }
 
+// Sorted once and not for each key, which also lets a search stop when it has enough.
+const inListOrder = weakMapMemoize((tasks: Task[]): Task[] => [...tasks].sort(compareListedTasks));
+
 /** Tasks that hold every word, in their text or in the name of their assignee or project. */
 export function findTasks(
   { open, closed }: { open: Task[]; closed: Task[] },
@@ -30,9 +34,12 @@ export function findTasks(
     names.get(task.assigneeId)?.includes(word) ||
     names.get(task.projectId)?.includes(word) ||
     foldedTextOf(task).includes(word);
-  const among = (tasks: Task[]): Task[] =>
-    tasks.filter((task) => words.every((word) => holds(task, word))).sort(compareListedTasks);
 
-  const found = among(open);
-  return (found.length < MOST_RESULTS ? found.concat(among(closed)) : found).slice(0, MOST_RESULTS);
+  const matches = (task: Task): boolean => words.every((word) => holds(task, word));
+
+  const found: Task[] = [];
+  for (const task of inListOrder(open)) {
+    if (matches(task) && found.push(task) === MOST_RESULTS) return found;
+  }
+  return found.concat(closed.filter(matches).sort(compareListedTasks)).slice(0, MOST_RESULTS);
 }

@@ -7,7 +7,7 @@ import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Dock, DOCK_INSET } from '@/components/layout';
+import { Dock, DOCK_INSET, DockTab } from '@/components/layout';
 import { selectUnreadCount, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { sizes, spacing, useTheme } from '@/theme';
@@ -50,21 +50,34 @@ export function TabPages({ floating }: { floating: ReactNode }): ReactNode {
 function TabDock(): ReactNode {
   const t = useT();
   const pathname = usePathname();
-  const unread = useAppSelector(selectUnreadCount);
-  const tabs = TABS.map(({ key, icon, paths }) => ({
-    key,
-    icon,
-    label: t(`shell.${key}`),
-    badge: key === 'notifications' ? unread : undefined,
-    active: paths.some((path) => path === pathname),
-    onPress: () => router.navigate(paths[0]),
-  }));
   const search = {
     label: t('common.search'),
     active: pathname === '/search',
     onPress: () => router.navigate('/search'),
   };
-  return <Dock tabs={tabs} search={search} />;
+  return (
+    <Dock search={search}>
+      {TABS.map((tab) => (
+        <Tab key={tab.key} tab={tab} active={tab.paths.some((path) => path === pathname)} />
+      ))}
+    </Dock>
+  );
+}
+
+function Tab({ tab, active }: { tab: (typeof TABS)[number]; active: boolean }): ReactNode {
+  const t = useT();
+  const badge = useAppSelector((state) =>
+    tab.key === 'notifications' ? selectUnreadCount(state) : undefined,
+  );
+  return (
+    <DockTab
+      icon={tab.icon}
+      label={t(`shell.${tab.key}`)}
+      badge={badge}
+      active={active}
+      onPress={() => router.navigate(tab.paths[0])}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

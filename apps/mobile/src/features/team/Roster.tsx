@@ -1,10 +1,9 @@
 import { type Invite, isInviteOpen, type Member } from '@baton/domain';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/layout';
-import { GroupCell, Text } from '@/components/ui';
+import { GroupCell, List, Text } from '@/components/ui';
 import { selectCompany, selectInvites, selectMembers, selectNow, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { compareNames } from '@/lib/compareNames';
@@ -77,15 +76,13 @@ export function Roster(): ReactNode {
 
   return (
     <>
-      <FlashList
+      <List
         data={[...rowsOf(invites), ...rowsOf(members)]}
         keyExtractor={({ record }) => record.id}
         getItemType={({ record }) => ('code' in record ? 'invite' : 'member')}
         renderItem={renderRow}
         ListHeaderComponent={InviteActions}
         ListHeaderComponentStyle={styles.header}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />
       {openInvite && <InviteSheet invite={openInvite} onClose={close} />}

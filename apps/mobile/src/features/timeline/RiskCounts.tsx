@@ -22,19 +22,19 @@ interface Props {
 /** "3 at risk  1 tight  7 open", without the risks that are zero. */
 export function RiskCounts({ people, kinds, scope }: Props): ReactNode {
   const t = useT();
+  const shown = kinds
+    .map((kind) => ({ kind, count: countOf(people, kind) }))
+    .filter(({ kind, count }) => count > 0 || kind === 'open');
+  if (shown.length === 0) return null;
   return (
     <View style={styles.counts}>
-      {kinds.map((kind) => {
-        const count = countOf(people, kind);
-        if (count === 0 && kind !== 'open') return null;
-        return (
-          <Tappable key={kind} onPress={() => openCounted(kind, scope)} style={styles.count}>
-            <Text variant="chip" color={COLORS[kind]} maxFontSizeMultiplier={1.3}>
-              {t(`timeline.${kind}Count`, { count })}
-            </Text>
-          </Tappable>
-        );
-      })}
+      {shown.map(({ kind, count }) => (
+        <Tappable key={kind} onPress={() => openCounted(kind, scope)} style={styles.count}>
+          <Text variant="chip" color={COLORS[kind]} maxFontSizeMultiplier={1.3}>
+            {t(`timeline.${kind}Count`, { count })}
+          </Text>
+        </Tappable>
+      ))}
     </View>
   );
 }

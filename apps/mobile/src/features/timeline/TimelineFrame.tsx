@@ -1,7 +1,7 @@
 import IconShare from '@tabler/icons-react-native/IconShare';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/layout';
 import { IconButton, IconPill, SegmentedControl } from '@/components/ui';
@@ -10,6 +10,8 @@ import { sizes, spacing } from '@/theme';
 
 import { useFrameWidth } from './useFrameWidth';
 import { useShareRisks } from './useShareRisks';
+
+const SHORT_BELOW = 620;
 
 interface Props {
   view: '/timeline' | '/overview';
@@ -21,6 +23,7 @@ interface Props {
 export function TimelineFrame({ view, action, children }: Props): ReactNode {
   const t = useT();
   const { isWide } = useFrameWidth();
+  const { height } = useWindowDimensions();
   const shareRisks = useShareRisks();
   const viewSwitch = (
     <SegmentedControl<Props['view']>
@@ -33,19 +36,33 @@ export function TimelineFrame({ view, action, children }: Props): ReactNode {
       onChange={(path) => router.navigate(path)}
     />
   );
-  const actions = (
-    <>
-      <IconPill>
-        {action}
-        <IconButton icon={IconShare} label={t('timeline.share.action')} onPress={shareRisks} />
-      </IconPill>
-      {isWide && <View style={styles.switchInHeader}>{viewSwitch}</View>}
-    </>
+  const buttons = (
+    <IconPill>
+      {action}
+      <IconButton icon={IconShare} label={t('timeline.share.action')} onPress={shareRisks} />
+    </IconPill>
   );
+  const header = {
+    title: t('timeline.title'),
+    actions: (
+      <>
+        {buttons}
+        {isWide && <View style={styles.switchInHeader}>{viewSwitch}</View>}
+      </>
+    ),
+  };
+  // On the smallest phones the switch stands in for the title, which leaves the rows more room.
+  const isShort = height < SHORT_BELOW && !isWide;
   return (
-    <Screen title={t('timeline.title')} actions={actions} mode="list" tab wide>
+    <Screen {...(!isShort && header)} mode="list" tab wide>
       <View style={styles.content}>
-        {!isWide && viewSwitch}
+        {isShort && (
+          <View style={styles.shortHeader}>
+            <View style={styles.fill}>{viewSwitch}</View>
+            {buttons}
+          </View>
+        )}
+        {!isShort && !isWide && viewSwitch}
         {children}
       </View>
     </Screen>
@@ -54,5 +71,7 @@ export function TimelineFrame({ view, action, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
+  shortHeader: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
+  fill: { flex: 1 },
   switchInHeader: { width: sizes.column / 2 },
 });

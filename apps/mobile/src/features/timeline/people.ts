@@ -1,6 +1,8 @@
 import { type Workload, type Workloads } from '@baton/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { compareNames } from '@/lib/compareNames';
+
 import { tasksCounted } from './counts';
 
 export interface Scope {
@@ -45,7 +47,7 @@ export function peopleIn(workloads: Workloads, filters: Filters = {}): Workload[
         b.atRisk - a.atRisk ||
         b.tight - a.tight ||
         Number(a.person.tasks.length === 0) - Number(b.person.tasks.length === 0) ||
-        a.person.member.displayName.localeCompare(b.person.member.displayName),
+        compareNames(a.person.member.displayName, b.person.member.displayName),
     )
     .map(({ person }) => person);
 }

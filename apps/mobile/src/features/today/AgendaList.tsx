@@ -1,26 +1,30 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { PullToRefresh, useBottomInset } from '@/components/layout';
 import { refresh, useAppDispatch } from '@/data';
 import { spacing, useTheme } from '@/theme';
 
 import { CardSlice, type SliceHandlers } from './CardSlice';
+import { useReducedMotion } from './cellMotion';
 import { type ListItem } from './listItems';
 import { MovingCell, ShownItems } from './MovingCell';
 import { PaintedState } from './PaintedState';
+import { useReadingOrder } from './readingOrder';
 
 /** Each cell beyond the screen's edge has to be moved too when a row leaves. */
 const DRAW_DISTANCE = 200;
+
+/** The list measures after each batch of its first screen, and would draw only two at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 const keyOf = ({ key }: ListItem): string => key;
 // A task keeps its cell from group to group, which lets it glide there.
 const typeOf = ({ kind }: ListItem): string => kind;
 
 interface Props extends SliceHandlers {
-  ref: Ref<FlashListRef<ListItem>>;
+  list: RefObject<FlashListRef<ListItem> | null>;
   items: ListItem[];
   header: ReactElement;
   footer: ReactNode;
@@ -28,7 +32,7 @@ interface Props extends SliceHandlers {
 }
 
 export function AgendaList({
-  ref,
+  list,
   items,
   header,
   footer,
@@ -42,15 +46,17 @@ export function AgendaList({
   const bottomInset = useBottomInset(true);
   const isMotionReduced = useReducedMotion();
   const [firstItems] = useState(items);
+  const keepReadingOrder = useReadingOrder(list);
   const page = { backgroundColor: colors.page };
   return (
     <ShownItems value={{ items, hasChanged: items !== firstItems }}>
       <PaintedState>
         <FlashList
-          ref={ref}
+          ref={list}
           testID="today-list"
           data={items}
           drawDistance={DRAW_DISTANCE}
+          overrideProps={FIRST_DRAW}
           keyExtractor={keyOf}
           getItemType={typeOf}
           renderItem={({ item }) => (
@@ -65,6 +71,7 @@ export function AgendaList({
           keyboardShouldPersistTaps="handled"
           refreshControl={<PullToRefresh onRefresh={() => dispatch(refresh())} />}
           onScroll={onScroll}
+          onCommitLayoutEffect={keepReadingOrder}
         />
       </PaintedState>
     </ShownItems>

@@ -1,9 +1,8 @@
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { useMemberName } from '@/components/task';
 import { Avatar, Chip, Glyph, Tappable, Text } from '@/components/ui';
@@ -23,7 +22,7 @@ export interface SliceHandlers {
   onMoveOverdue: () => void;
 }
 
-function Slice({
+export function CardSlice({
   item,
   onFold,
   onAct,
@@ -91,13 +90,6 @@ function Slice({
       return <CardBottom />;
   }
 }
-
-/** Every change makes new items, so a slice is drawn again only when its own item differs. */
-export const CardSlice = memo(
-  Slice,
-  ({ item: before, ...had }, { item: after, ...has }) =>
-    shallowEqual(before, after) && shallowEqual(had, has),
-);
 
 function PersonHeading({ personId, count }: { personId: string; count: number }): ReactNode {
   const t = useT();

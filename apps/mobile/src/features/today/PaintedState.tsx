@@ -4,9 +4,12 @@ import { createSelectorHook, Provider, type ReactReduxContextValue } from 'react
 
 import { type AppState, useAppStore } from '@/data';
 
+/** Long enough for a tap to be painted, and mostly for the server to confirm it too. */
+const LAG_MS = 100;
+
 const PaintedContext = createContext<ReactReduxContextValue | null>(null);
 
-/** Reads the state one frame late, for slow answers that the paint of a tap need not wait for. */
+/** Reads the state a moment late, for slow answers that the paint of a tap need not wait for. */
 export const usePaintedSelector = createSelectorHook(PaintedContext).withTypes<AppState>();
 
 export function PaintedState({ children }: { children: ReactNode }): ReactNode {
@@ -15,10 +18,14 @@ export function PaintedState({ children }: { children: ReactNode }): ReactNode {
   const [painted] = useState(() => createStore<AppState, UnknownAction>(() => store.getState()));
 
   useEffect(() => {
-    const copy = (): unknown => painted.dispatch({ type: 'painted' });
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const copy = (): void => {
+      timer = undefined;
+      painted.dispatch({ type: 'painted' });
+    };
     copy();
-    // A frame's callback runs before its paint, and a timer set from there runs after it.
-    return store.subscribe(() => requestAnimationFrame(() => setTimeout(copy)));
+    // Set from a frame, so that the time is counted from the paint.
+    return store.subscribe(() => requestAnimationFrame(() => (timer ??= setTimeout(copy, LAG_MS))));
   }, [store, painted]);
 
   return (

@@ -1,4 +1,5 @@
 import { type Horizon, TODAY_GROUPS, type TodayEntry, type TodayGroup } from '@baton/domain';
+import { shallowEqual } from 'react-redux';
 
 export type SectionName = TodayGroup | 'finished';
 type Heading =
@@ -7,6 +8,8 @@ type Heading =
 export interface Run {
   heading?: Heading;
   entries: TodayEntry[];
+  /** For entries that are not in order yet. It is called only if some of them show. */
+  sort?: (entries: TodayEntry[]) => TodayEntry[];
 }
 export type Sections = Record<SectionName, Run[]>;
 
@@ -47,13 +50,13 @@ function bodyOf(section: SectionName, runs: Run[], count: number, fold: Fold): L
   const shown = isLong && fold === 'short' ? SHORT_LENGTHS[section] : count;
   const items: ListItem[] = [];
   let room = shown;
-  for (const { heading, entries } of runs) {
+  for (const { heading, entries, sort } of runs) {
     if (room <= 0) break;
     if (heading) {
       const key = heading.kind === 'horizon' ? heading.horizon : heading.personId;
       items.push({ ...heading, key, section });
     }
-    for (const entry of entries.slice(0, room))
+    for (const entry of (sort?.(entries) ?? entries).slice(0, room))
       items.push({ kind: 'task', key: entry.task.id, section, ...entry });
     room -= entries.length;
   }
@@ -82,4 +85,14 @@ export function listItemsOf(sections: Sections, folds: Folds, hasOverdue: boolea
       { kind: 'bottom', key: `${section}/bottom`, section },
     ];
   });
+}
+
+/** `next`, keeping each item that equals its namesake in `shown`, and the list itself if all do. */
+export function keepingUnchangedItems(shown: ListItem[], next: ListItem[]): ListItem[] {
+  const shownByKey = new Map(shown.map((item) => [item.key, item]));
+  const items = next.map((item) => {
+    const before = shownByKey.get(item.key);
+    return before && shallowEqual(before, item) ? before : item;
+  });
+  return shallowEqual(shown, items) ? shown : items;
 }

@@ -6,11 +6,12 @@ import {
   inDeadlineOrder,
   inStartOrder,
   isPastDue,
+  TODAY_GROUPS,
   type TodayEntry,
   type TodayGroup,
   type TodayViewer,
 } from '@baton/domain';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import {
@@ -24,7 +25,14 @@ import {
   selectTimeZone,
 } from '@/data';
 
-import { type Run, type Sections } from './listItems';
+import {
+  type Folds,
+  keepingUnchangedItems,
+  type ListItem,
+  listItemsOf,
+  type Run,
+  type Sections,
+} from './listItems';
 
 // The default memoiser would keep a result for every minute of the clock.
 const LATEST_ONLY = { memoize: lruMemoize };
@@ -93,6 +101,7 @@ const selectCanWaitRuns = createSelector(
     byHorizon(all, viewer).map(([horizon, entries]) => ({
       heading: { kind: 'horizon', horizon },
       entries,
+      sort: weakMapMemoize(inDeadlineOrder),
     })),
   LATEST_ONLY,
 );
@@ -118,7 +127,7 @@ const selectFinishedRuns = createSelector(
   LATEST_ONLY,
 );
 
-export const selectSections = createSelector(
+const selectSections = createSelector(
   [
     selectStartNowRuns,
     selectCanWaitRuns,
@@ -134,6 +143,21 @@ export const selectSections = createSelector(
     finished,
   }),
 );
+
+let lastItems: ListItem[] = [];
+
+/** A change that alters nothing on the list, such as the server's confirmation, draws nothing. */
+export const selectListItems = createSelector(
+  [selectSections, selectOverdue, (_state: AppState, folds: Folds) => folds],
+  (sections, overdue, folds): ListItem[] => {
+    lastItems = keepingUnchangedItems(lastItems, listItemsOf(sections, folds, overdue.length > 0));
+    return lastItems;
+  },
+  LATEST_ONLY,
+);
+
+export const selectIsEmpty = (state: AppState): boolean =>
+  TODAY_GROUPS.every((group) => selectGroups(state)[group].length === 0);
 
 export const selectHasColleagues = (state: AppState): boolean => selectMembers(state).size > 1;
 

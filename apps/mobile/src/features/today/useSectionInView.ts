@@ -14,16 +14,13 @@ interface SectionInView {
 }
 
 /** Which section the list is scrolled to, and the way to another. */
-export function useSectionInView(
-  list: RefObject<FlashListRef<ListItem> | null>,
-  items: ListItem[],
-): SectionInView {
+export function useSectionInView(list: RefObject<FlashListRef<ListItem> | null>): SectionInView {
   const [section, setSection] = useState<SectionName>('startNow');
   const lastOffset = useRef(0);
   const lastJump = useRef<TodayGroup>(undefined);
 
   const jumpTo = (group: TodayGroup): void => {
-    const index = items.findIndex((item) => item.section === group);
+    const index = list.current?.props.data?.findIndex((item) => item.section === group) ?? -1;
     if (index < 0) return;
     lastJump.current = group;
     setSection(group);
@@ -42,7 +39,7 @@ export function useSectionInView(
       contentSize,
       layoutMeasurement,
     } = nativeEvent;
-    const topmost = items[(list.current?.getFirstVisibleIndex() ?? 0) + 1]?.section;
+    const topmost = list.current?.props.data?.[list.current.getFirstVisibleIndex() + 1]?.section;
     if (y < lastOffset.current || topmost === lastJump.current) lastJump.current = undefined;
     lastOffset.current = y;
     // The last groups are often too short to reach the top.

@@ -35,7 +35,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
       }),
     raiseLayer: (id) => {
       setLayers((raised) => [...raised, id]);
-      return () => setLayers((raised) => raised.filter((other) => other !== id));
+      // What a closing sheet has changed is painted before its toast moves to the page.
+      return () =>
+        startTransition(() => setLayers((raised) => raised.filter((other) => other !== id)));
     },
   }));
 

@@ -1,13 +1,11 @@
 import { type Workload } from '@baton/domain';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useBottomInset } from '@/components/layout';
+import { List } from '@/components/ui';
 import { selectTimeZone, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
-import { cancelPressUnderDrag } from '@/native/pointer';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { type Filters } from '../people';
@@ -15,9 +13,8 @@ import { useFrameWidth } from '../useFrameWidth';
 import { DayHeader, DayShading } from './DayColumns';
 import { type Bar, type Grid, type Range } from './layout';
 import { MemberLanes } from './MemberLanes';
+import { SwipeToStep } from './SwipeToStep';
 
-const SWIPE_STARTS_AT = 24;
-const SWIPE_TURNS_AT = 60;
 const NAME_COLUMN = 250;
 /** Rows are tall, and each one kept ready off the screen is redrawn when the range changes. */
 const DRAW_DISTANCE = 60;
@@ -41,16 +38,8 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
   const dayWidth = (width - 2 * spacing.md - nameWidth) / range.dayCount;
   const grid: Grid = { ...range, dayWidth, timeZone };
   const isAlone = people.length === 1;
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_STARTS_AT, SWIPE_STARTS_AT])
-    .failOffsetY([-SWIPE_STARTS_AT, SWIPE_STARTS_AT])
-    .onEnd(({ translationX }) => {
-      cancelPressUnderDrag();
-      if (Math.abs(translationX) >= SWIPE_TURNS_AT) onStep(translationX < 0 ? 1 : -1);
-    });
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <SwipeToStep onStep={onStep}>
       <View style={[styles.card, { marginBottom, backgroundColor: colors.card }]}>
         <View style={[styles.shading, { left: spacing.md + nameWidth }]}>
           <DayShading grid={grid} />
@@ -63,7 +52,7 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
           aria-label={t('timeline.people')}
           style={[styles.rows, { borderColor: colors.separator }]}
         >
-          <FlashList
+          <List
             data={people}
             keyExtractor={({ member }) => member.userId}
             renderItem={({ item }) => (
@@ -78,12 +67,11 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
             )}
             drawDistance={DRAW_DISTANCE}
             showsVerticalScrollIndicator={false}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
           />
         </View>
       </View>
-    </GestureDetector>
+    </SwipeToStep>
   );
 }
 

@@ -39,12 +39,12 @@ export function RangePicker({ range, onWeeks, onStep }: Props): ReactNode {
     <View style={styles.picker}>
       <View style={styles.weeks}>
         {WEEK_COUNTS.map((count) => (
-          <Chip
+          <WeeksChip
             key={count}
-            label={t(isShort ? 'timeline.weeksShort' : 'timeline.weeks', { count })}
-            aria-label={t('timeline.weeks', { count })}
+            count={count}
+            isShort={isShort}
             selected={count * 7 === range.dayCount}
-            onPress={() => onWeeks(count)}
+            onWeeks={onWeeks}
           />
         ))}
       </View>
@@ -58,6 +58,24 @@ export function RangePicker({ range, onWeeks, onStep }: Props): ReactNode {
         <IconButton icon={IconChevronRight} label={t('timeline.next')} onPress={() => onStep(1)} />
       </View>
     </View>
+  );
+}
+
+interface WeeksChipProps extends Pick<Props, 'onWeeks'> {
+  count: number;
+  isShort: boolean;
+  selected: boolean;
+}
+
+function WeeksChip({ count, isShort, selected, onWeeks }: WeeksChipProps): ReactNode {
+  const t = useT();
+  return (
+    <Chip
+      label={t(isShort ? 'timeline.weeksShort' : 'timeline.weeks', { count })}
+      aria-label={t('timeline.weeks', { count })}
+      selected={selected}
+      onPress={() => onWeeks(count)}
+    />
   );
 }
 

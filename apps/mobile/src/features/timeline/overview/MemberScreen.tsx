@@ -1,12 +1,11 @@
 import { type Workload } from '@baton/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, useBottomInset } from '@/components/layout';
 import { TaskListRow, useMemberName } from '@/components/task';
-import { Card, EmptyState, GroupCell, Text } from '@/components/ui';
+import { Card, EmptyState, GroupCell, List, Text } from '@/components/ui';
 import { selectWorkloads, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { spacing } from '@/theme';
@@ -38,7 +37,7 @@ export function MemberScreen(): ReactNode {
   const person = useAppSelector((state) => selectWorkloads(state).get(id));
   return (
     <Screen title={name} back mode="list">
-      <FlashList
+      <List
         data={person ? rowsOf(person) : []}
         keyExtractor={(row) => row.id}
         renderItem={({ item: { task, level, index, count } }) => (
@@ -60,7 +59,6 @@ export function MemberScreen(): ReactNode {
         )}
         ListHeaderComponent={person && <Summary person={person} />}
         ListEmptyComponent={<EmptyState title={t('timeline.noTasks')} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />
     </Screen>

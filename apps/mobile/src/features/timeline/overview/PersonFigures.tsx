@@ -7,6 +7,7 @@ import { spacing } from '@/theme';
 import { tasksCounted } from '../counts';
 import { openCounted, openHours } from '../links';
 import { NAME_INDENT, PersonLink } from '../PersonLink';
+import { RiskCounts } from '../RiskCounts';
 import { useFrameWidth } from '../useFrameWidth';
 import { Figure } from './figures';
 import { totalMinutesOf, useLoggedWeek } from './useLoggedWeek';
@@ -38,8 +39,11 @@ export function PersonFigures({ person }: { person: Workload }): ReactNode {
           onPress={() => openHours(userId)}
         />
       </View>
-      <View style={!isNarrow && styles.underName}>
-        <WeekMeter person={person} />
+      <View style={[styles.load, !isNarrow && styles.underName]}>
+        <View style={styles.meter}>
+          <WeekMeter person={person} />
+        </View>
+        <RiskCounts people={[person]} kinds={['atRisk']} scope={{ userId }} />
       </View>
     </View>
   );
@@ -48,5 +52,7 @@ export function PersonFigures({ person }: { person: Workload }): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   underName: { paddingLeft: NAME_INDENT },
+  load: { flexDirection: 'row', gap: spacing.md },
+  meter: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
 });

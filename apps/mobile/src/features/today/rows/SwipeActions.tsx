@@ -1,7 +1,4 @@
-import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconDots from '@tabler/icons-react-native/IconDots';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -11,33 +8,25 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Glyph } from '@/components/ui';
 import { haptics } from '@/native/haptics';
-import { cancelPressUnderDrag } from '@/native/pointer';
-import { motion, spacing, useTheme } from '@/theme';
+import { motion, useTheme } from '@/theme';
 
-const ARMED_AT = 58;
-const STOPS_AT = 88;
+import { SWIPE, type SwipeProps, SwipeTrack } from './SwipeTrack';
+
+const { armedAt: ARMED_AT, stopsAt: STOPS_AT } = SWIPE;
 const RETURN_SPRING = motion.spring.swipe;
 const tick = haptics.select;
 
-interface Props {
-  /** A row does not give in a direction that does nothing. */
-  onRight: (() => void) | undefined;
-  onLeft: (() => void) | undefined;
-  children: ReactNode;
-}
-
 /** Always springs back, so a recycled row never shows another task's half-made swipe. */
-export function SwipeActions({ onRight, onLeft, children }: Props): ReactNode {
+export function SwipeActions({ onRight, onLeft, children }: SwipeProps): ReactNode {
   const { colors } = useTheme();
   const [isAside, setAside] = useState(false);
   const offset = useSharedValue(0);
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const swipe = Gesture.Pan()
     .enabled(Boolean(onRight ?? onLeft))
-    .activeOffsetX([-spacing.lg, spacing.lg])
-    .failOffsetY([-spacing.md, spacing.md])
+    .activeOffsetX([-SWIPE.startsAt, SWIPE.startsAt])
+    .failOffsetY([-SWIPE.straysAt, SWIPE.straysAt])
     .onStart(() => {
       'worklet';
       scheduleOnRN(setAside, true);
@@ -56,34 +45,16 @@ export function SwipeActions({ onRight, onLeft, children }: Props): ReactNode {
           if (isBack) scheduleOnRN(setAside, false);
         }),
       );
-      scheduleOnRN(cancelPressUnderDrag);
       const action = translationX > 0 ? onRight : onLeft;
       if (action && isReleased && Math.abs(translationX) >= ARMED_AT) scheduleOnRN(action);
     });
   return (
-    <View style={styles.track}>
-      {isAside && (
-        <View style={[StyleSheet.absoluteFill, styles.hints]}>
-          <View style={[styles.hint, { backgroundColor: colors.successSoft }]}>
-            <Glyph icon={IconCheck} color="success" />
-          </View>
-          <View style={[styles.hint, styles.end, { backgroundColor: colors.fill }]}>
-            <Glyph icon={IconDots} />
-          </View>
-        </View>
-      )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
+    <SwipeTrack isAside={isAside}>
+      <GestureDetector gesture={swipe}>
         <Animated.View style={[isAside && { backgroundColor: colors.card }, shifted]}>
           {children}
         </Animated.View>
       </GestureDetector>
-    </View>
+    </SwipeTrack>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { overflow: 'hidden' },
-  hints: { flexDirection: 'row' },
-  hint: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
-  end: { alignItems: 'flex-end' },
-});
