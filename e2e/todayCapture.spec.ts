@@ -1,6 +1,8 @@
-import { createTeam, readChanges } from '@baton/server/testing';
+import { type User } from '@baton/domain';
+import { createTask, createTeam, joinCompany, readChanges, signIn } from '@baton/server/testing';
 
-import { button, capture, choose, expect, field, test } from './support';
+import { button, capture, choose, expect, field, shownText, test } from './support';
+import { admin, REQUIRED } from './support/billing';
 import { expectCounts, row } from './support/today';
 
 test("edits to a draft's title and chips survive a restart", async ({ server, openAs }) => {
@@ -60,4 +62,76 @@ test('a discarded draft can be brought back, but never over a new sentence', asy
   // The toast would leave by itself after six seconds.
   await expect(button(page, 'Undo')).toBeHidden({ timeout: 3000 });
   await expect(field(page, 'New task')).toHaveValue('Order toner');
+});
+
+test('a task is called handed over only once the server has it', async ({ server, openAs }) => {
+  const { alena } = await createTeam(server);
+  const page = await openAs(alena);
+  await capture(page, 'Eva to call the bank');
+  await button(page, 'Create').click();
+  await expect(page.getByTestId('toast')).toContainText('Handed to Eva');
+
+  await capture(page, 'Petr to order toner');
+  await page.route('**/tasks', (route) => route.abort());
+  await button(page, 'Create').click();
+  await expect(page.getByTestId('toast')).toContainText('Saved, but not sent yet');
+});
+
+test('a refusal for an ended subscription says so and locks the field', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, petr } = await createTeam(server);
+  const page = await openAs(petr);
+  await capture(page, 'Eva to call the bank');
+  // The subscription ends while the task is on its way.
+  await page.route('**/tasks', async (route) => {
+    await admin(server, 'set-subscription', companyId, 'expired');
+    await route.continue();
+  });
+  await button(page, 'Create').click();
+  await expect(shownText(page, `1 change was not accepted. ${REQUIRED}`)).toBeVisible();
+  await expect(field(page, 'New task')).toHaveAttribute('placeholder', 'New tasks are paused');
+  expect(await shownText(page, 'Handed to').count()).toBe(0);
+});
+
+test('a pasted list is taken a line at a time, and offline all at once', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena } = await createTeam(server);
+  const page = await openAs(alena);
+  await field(page, 'New task').click();
+  await page.evaluate(() =>
+    navigator.clipboard.writeText('1. Buy milk\n2. Wash the van\n3. Petr to book\n   the room'),
+  );
+  await page.keyboard.press('ControlOrMeta+V');
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Title')).toHaveValue('Buy milk');
+  await expect(shownText(page, 'Lines still to come: 2')).toBeVisible();
+  await button(page, 'Create').click();
+  await expect(field(page, 'New task')).toHaveValue('• Wash the van\n• Petr to book the room');
+
+  await page.context().setOffline(true);
+  await button(page, 'Send').click();
+  await expect(field(page, 'New task')).toHaveValue('');
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await readChanges(alena, companyId)).tasks?.map(({ title }) => title).sort())
+    .toEqual(['Book the room', 'Buy milk', 'Wash the van']);
+});
+
+test('namesakes are told apart by when they joined and what they work on', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena, eva } = await createTeam(server);
+  const { displayName } = await eva.send<User>('GET', '/me');
+  await joinCompany(alena, companyId, await signIn(server, displayName));
+  await createTask(eva, companyId, { title: 'Count the pallets' });
+  const page = await openAs(alena);
+  await capture(page, 'Eva to call the bank');
+  await button(page, 'Assignee: choose').click();
+  await expect(page.getByRole('radio', { name: /Joined/ })).toHaveCount(2);
+  await expect(page.getByRole('radio', { name: /Works on “Count the pallets”/ })).toHaveCount(1);
 });

@@ -3,6 +3,7 @@ export * from './derivedIds';
 export * from './errors';
 export * from './languages';
 export * from './limits';
+export * from './lists';
 export * from './permissions';
 export * from './risk/assess';
 export * from './risk/fixes';

@@ -9,7 +9,7 @@ import { SubscriptionRequired } from '@/components/task';
 import { FeedbackOutlet, Notice } from '@/components/ui';
 import { useT } from '@/i18n';
 import { KeyboardStickyView } from '@/native/keyboard/keyboardViews';
-import { floatingShadow, radii, spacing, useTheme } from '@/theme';
+import { floatingShadow, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { DraftEditor } from './DraftEditor';
 import { SentenceField } from './SentenceField';
@@ -61,6 +61,7 @@ export function CaptureBar(): ReactNode {
             <DraftEditor
               draft={flow.draft}
               isBlocked={flow.isBlocked}
+              linesLeft={flow.linesLeft}
               onEdit={flow.editDraft}
               onCreate={create}
               onDiscard={discard}
@@ -80,5 +81,10 @@ const styles = StyleSheet.create({
   lane: { pointerEvents: 'box-none' },
   bar: { gap: spacing.sm, marginHorizontal: spacing.lg },
   card: { padding: spacing.md, borderRadius: radii.card },
-  capsule: { borderRadius: radii.pill, borderWidth: FOCUS_RING, borderColor: 'transparent' },
+  // A pill while the field has one line.
+  capsule: {
+    borderRadius: sizes.touch / 2 + spacing.xs,
+    borderWidth: FOCUS_RING,
+    borderColor: 'transparent',
+  },
 });

@@ -15,12 +15,20 @@ const LARGEST_SHARE_OF_SCREEN = 0.36;
 interface Props {
   draft: TaskDraft;
   isBlocked: boolean;
+  linesLeft: number;
   onEdit: (changes: Partial<TaskDraft>) => void;
   onCreate: () => void;
   onDiscard: () => void;
 }
 
-export function DraftEditor({ draft, isBlocked, onEdit, onCreate, onDiscard }: Props): ReactNode {
+export function DraftEditor({
+  draft,
+  isBlocked,
+  linesLeft,
+  onEdit,
+  onCreate,
+  onDiscard,
+}: Props): ReactNode {
   const t = useT();
   const maxHeight = useWindowDimensions().height * LARGEST_SHARE_OF_SCREEN;
   return (
@@ -48,6 +56,11 @@ export function DraftEditor({ draft, isBlocked, onEdit, onCreate, onDiscard }: P
           </Text>
         )}
       </ScrollView>
+      {linesLeft > 0 && (
+        <Text variant="detail" color="textMuted">
+          {t('capture.linesLeft', { lines: linesLeft })}
+        </Text>
+      )}
       <View style={styles.buttons}>
         <Button
           label={t('common.discard')}

@@ -1,4 +1,5 @@
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import IconLock from '@tabler/icons-react-native/IconLock';
 import IconMicrophone from '@tabler/icons-react-native/IconMicrophone';
 import IconPlayerStop from '@tabler/icons-react-native/IconPlayerStop';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
@@ -12,7 +13,10 @@ import { useT } from '@/i18n';
 import { useDictation } from '@/native/dictation';
 import { sizes, spacing, typography, useTheme } from '@/theme';
 
+import { fitToText, SENDS_ON_ENTER } from './growingField';
 import { type CaptureFlow } from './useCapture';
+
+const MOST_LINES = 4;
 
 const FAULT_KEYS = {
   denied: 'capture.dictationDenied',
@@ -33,7 +37,8 @@ export function SentenceField({ flow, autoFocus, onTyping }: Props): ReactNode {
   const dictation = useDictation((fault) =>
     toast({ message: t(FAULT_KEYS[fault]), tone: 'danger' }),
   );
-  const prompt = useIsCramped() ? 'capture.label' : 'capture.placeholder';
+  const invitation = useIsCramped() ? 'capture.label' : 'capture.placeholder';
+  const prompt = flow.isExpired ? 'capture.paused' : invitation;
   const input = useRef<TextInput>(null);
   const requests = useAppSelector(selectCaptureRequests);
   const answeredRequests = useRef(requests);
@@ -64,7 +69,7 @@ export function SentenceField({ flow, autoFocus, onTyping }: Props): ReactNode {
           onPress={dictation.stop}
         />
       );
-    if (isEmpty && dictation.isAvailable)
+    if (isEmpty && dictation.isAvailable && !flow.isExpired)
       return (
         <IconButton
           variant="accent"
@@ -86,7 +91,7 @@ export function SentenceField({ flow, autoFocus, onTyping }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <Glyph icon={IconPlus} color="textMuted" />
+      <Glyph icon={flow.isExpired ? IconLock : IconPlus} color="textMuted" />
       <TextInput
         ref={input}
         testID="capture-field"
@@ -95,6 +100,9 @@ export function SentenceField({ flow, autoFocus, onTyping }: Props): ReactNode {
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={scheme}
         enterKeyHint="send"
+        // A single-line field would drop the line breaks of a pasted list.
+        multiline
+        {...SENDS_ON_ENTER}
         autoFocus={autoFocus}
         value={text}
         // What is typed while the answer is on its way would not be in the draft.
@@ -103,7 +111,7 @@ export function SentenceField({ flow, autoFocus, onTyping }: Props): ReactNode {
         onFocus={() => onTyping(true)}
         onBlur={() => onTyping(false)}
         onSubmitEditing={send}
-        style={[styles.input, { color: colors.text }]}
+        style={[styles.input, fitToText(text), { color: colors.text }]}
       />
       {action()}
     </View>
@@ -123,6 +131,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touch,
+    maxHeight: sizes.touch + (MOST_LINES - 1) * typography.body.lineHeight,
+    paddingVertical: (sizes.touch - typography.body.lineHeight) / 2,
     paddingHorizontal: spacing.xs,
     // The capsule around it shows the focus instead.
     outlineStyle: 'solid',

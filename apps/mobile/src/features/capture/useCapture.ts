@@ -1,4 +1,11 @@
-import { LIMITS, type Sentence, type TaskDraft, toInstant } from '@baton/domain';
+import {
+  LIMITS,
+  listOf,
+  type Sentence,
+  sentencesIn,
+  type TaskDraft,
+  toInstant,
+} from '@baton/domain';
 import { useRef } from 'react';
 
 import { useMemberName } from '@/components/task';
@@ -10,14 +17,20 @@ import {
   selectCompany,
   selectIsExpired,
   selectIsOnline,
+  selectIsRefusedAsExpired,
   selectLanguage,
   selectMe,
   selectTimeZone,
+  sentenceDraftName,
+  taskDraftName,
   useAppDispatch,
   useAppSelector,
+  useAppStore,
   useDraft,
 } from '@/data';
 import { useT } from '@/i18n';
+
+import { deliveryOf } from './deliveryOf';
 
 const { useParseSentenceMutation } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -34,6 +47,9 @@ export interface CaptureFlow {
   editDraft: (changes: Partial<TaskDraft>) => void;
   isParsing: boolean;
   isTooLong: boolean;
+  /** Of a pasted list, the lines after the one that the draft is made from. */
+  linesLeft: number;
+  isExpired: boolean;
   /** The person has tried to add a task while the subscription is expired. */
   isBlocked: boolean;
   send: () => Promise<void>;
@@ -51,20 +67,24 @@ export function useCapture(): CaptureFlow {
   const { toast, dismissToast } = useFeedbackActions();
   const nameOf = useMemberName();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const companyId = useAppSelector((state) => selectCompany(state).id);
   const myId = useAppSelector((state) => selectMe(state).userId);
   const language = useAppSelector(selectLanguage);
   const timeZone = useAppSelector(selectTimeZone);
   const isOnline = useAppSelector(selectIsOnline);
-  const isExpired = useAppSelector(selectIsExpired);
-  const [text, setText] = useDraft(`capture/${companyId}`);
-  const [storedDraft, storeDraft] = useDraft(`captureDraft/${companyId}`);
+  const isExpired = useAppSelector(
+    (state) => selectIsExpired(state) || selectIsRefusedAsExpired(state),
+  );
+  const [text, setText] = useDraft(sentenceDraftName(companyId));
+  const [storedDraft, storeDraft] = useDraft(taskDraftName(companyId));
   const draft = storedDraft ? (JSON.parse(storedDraft) as TaskDraft) : null;
   const setDraft = (next: TaskDraft | null): void => storeDraft(next ? JSON.stringify(next) : '');
   const [parse, { isLoading: isParsing }] = useParseSentenceMutation();
   const isUndoOffered = useRef(false);
-  const typed = text.trim();
-  const isTooLong = typed.length > LIMITS.sentence;
+  const sentences = sentencesIn(text);
+  const [typed = '', ...rest] = sentences;
+  const isTooLong = sentences.some(({ length }) => length > LIMITS.sentence);
 
   function editText(next: string): void {
     // Undoing the discard would now overwrite the new sentence.
@@ -73,8 +93,8 @@ export function useCapture(): CaptureFlow {
     setText(next);
   }
 
-  function clear(): void {
-    setText('');
+  function moveOn(): void {
+    setText(listOf(rest));
     setDraft(null);
   }
 
@@ -89,8 +109,11 @@ export function useCapture(): CaptureFlow {
     };
     const parsed = isOnline ? (await parse(sentence)).data : undefined;
     if (parsed) return setDraft(parsed);
-    dispatch(queueWrite({ type: 'task.capture', capture: { ...sentence, id: dispatch(newId()) } }));
-    clear();
+    const captures = sentences.map((line) => ({ ...sentence, text: line, id: dispatch(newId()) }));
+    dispatch(
+      queueWrite(...captures.map((capture) => ({ type: 'task.capture' as const, capture }))),
+    );
+    setText('');
     toast({ message: t('capture.savedUnparsed'), detail: t('capture.parsedLater') });
   }
 
@@ -105,12 +128,16 @@ export function useCapture(): CaptureFlow {
       rawInput: typed,
     };
     dispatch(queueWrite({ type: 'task.create', task }));
-    clear();
+    moveOn();
     const message =
       task.assigneeId === myId
         ? t('capture.created')
         : t('capture.createdFor', { name: nameOf(task.assigneeId) });
-    toast({ message, tone: 'success' });
+    // A refusal is told by the banner, which stays.
+    void deliveryOf(store, task.id).then((delivery) => {
+      if (delivery === 'stored') toast({ message, tone: 'success' });
+      if (delivery === 'heldUp') toast({ message: t('capture.savedUnsent') });
+    });
   }
 
   function discard(): void {
@@ -118,7 +145,7 @@ export function useCapture(): CaptureFlow {
       setText(text);
       setDraft(draft);
     };
-    clear();
+    moveOn();
     isUndoOffered.current = true;
     toast({
       message: t('capture.discarded'),
@@ -136,6 +163,8 @@ export function useCapture(): CaptureFlow {
     editDraft,
     isParsing,
     isTooLong,
+    linesLeft: rest.length,
+    isExpired,
     isBlocked: isExpired && typed !== '',
     send,
     create,

@@ -1,12 +1,14 @@
-import { type Member } from '@baton/domain';
+import { cutAtWord, foldText, type Member } from '@baton/domain';
 import { type ReactNode } from 'react';
 
 import { Avatar, ChoiceSheet } from '@/components/ui';
-import { selectMe, selectMembers, useAppSelector } from '@/data';
-import { useT } from '@/i18n';
+import { selectMe, selectMembers, selectOpenTasks, useAppSelector, useAppStore } from '@/data';
+import { useFormat, useT } from '@/i18n';
 import { compareNames } from '@/lib/compareNames';
 
 import { type FieldSheetProps } from './types';
+
+const TITLE_LENGTH = 40;
 
 interface Props extends FieldSheetProps<string> {
   title?: string;
@@ -21,10 +23,35 @@ export function AssigneeSheet({ visible = true, ...rest }: Props): ReactNode {
   return visible && <People {...rest} />;
 }
 
+/** What tells a member from another of the same name. Nothing for a name that is theirs alone. */
+function useDistinction(members: Member[]): (member: Member) => string[] {
+  const t = useT();
+  const format = useFormat();
+  const store = useAppStore();
+  const names = members.map(({ displayName }) => foldText(displayName));
+  return ({ userId, displayName, nickname, role, joinedAt }) => {
+    const name = foldText(displayName);
+    if (names.indexOf(name) === names.lastIndexOf(name)) return [];
+    const task = selectOpenTasks(store.getState()).findLast(
+      ({ assigneeId }) => assigneeId === userId,
+    );
+    return [
+      nickname,
+      role === 'admin' && t('team.admin'),
+      t('taskFields.joined', { date: format.dateTime(joinedAt) }),
+      task && t('taskFields.worksOn', { title: cutAtWord(task.title, TITLE_LENGTH) }),
+    ].filter((fact): fact is string => Boolean(fact));
+  };
+}
+
 function People({ title, candidates = [], except, subtitleOf, ...sheet }: Props): ReactNode {
   const t = useT();
   const me = useAppSelector(selectMe);
   const members = useAppSelector(selectMembers);
+  const distinctionOf = useDistinction([...members.values()]);
+  const describe = (member: Member): string | undefined =>
+    [subtitleOf?.(member), ...distinctionOf(member)].filter(Boolean).join(' · ') ||
+    (member.nickname ?? undefined);
   const first = [...candidates, me.userId];
   const rank = ({ userId }: Member): number =>
     first.includes(userId) ? first.indexOf(userId) : first.length;
@@ -37,7 +64,7 @@ function People({ title, candidates = [], except, subtitleOf, ...sheet }: Props)
         member.userId === me.userId
           ? t('taskFields.me', { name: member.displayName })
           : member.displayName,
-      subtitle: subtitleOf?.(member) ?? member.nickname ?? undefined,
+      subtitle: describe(member),
       leading: <Avatar name={member.displayName} id={member.userId} />,
     }));
   return (

@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Koncept zahozen',
   savedUnparsed: 'Uloženo, jak jste napsali',
   parsedLater: 'Doplnění údajů vyžaduje připojení. Proběhne, až budete online.',
+  savedUnsent: 'Uloženo, ale zatím neodesláno',
+  paused: 'Nové úkoly jsou pozastaveny',
+  linesLeft: 'Zbývající řádky: %{lines}',
 };

@@ -54,4 +54,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Termín: %{due}',
     other: 'Úkol upraven',
   },
+  joined: 'Ve firmě od %{date}',
+  worksOn: 'Pracuje na „%{title}“',
 };

@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Entwurf verworfen',
   savedUnparsed: 'Wie eingegeben gespeichert',
   parsedLater: 'Die Details brauchen eine Verbindung und folgen, sobald Sie online sind.',
+  savedUnsent: 'Gespeichert, aber noch nicht gesendet',
+  paused: 'Neue Aufgaben pausieren',
+  linesLeft: 'Verbleibende Zeilen: %{lines}',
 };

@@ -50,4 +50,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Frist: %{due}',
     other: 'Aufgabe aktualisiert',
   },
+  joined: 'Dabei seit %{date}',
+  worksOn: 'Arbeitet an „%{title}“',
 };

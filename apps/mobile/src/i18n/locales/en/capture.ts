@@ -18,4 +18,7 @@ export const capture = {
   discarded: 'Draft discarded',
   savedUnparsed: 'Saved as you wrote it',
   parsedLater: 'Filling in the details needs a connection. They follow when you reconnect.',
+  savedUnsent: 'Saved, but not sent yet',
+  paused: 'New tasks are paused',
+  linesLeft: 'Lines still to come: %{lines}',
 };

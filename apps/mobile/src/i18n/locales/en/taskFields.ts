@@ -48,4 +48,6 @@ export const taskFields = {
     moved: 'Due date: %{due}',
     other: 'Task updated',
   },
+  joined: 'Joined %{date}',
+  worksOn: 'Works on “%{title}”',
 };

@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Borrador descartado',
   savedUnparsed: 'Guardada tal como la escribiste',
   parsedLater: 'Los detalles requieren conexión. Se completarán cuando vuelvas a conectarte.',
+  savedUnsent: 'Guardada, pero aún sin enviar',
+  paused: 'Tareas nuevas en pausa',
+  linesLeft: 'Líneas restantes: %{lines}',
 };

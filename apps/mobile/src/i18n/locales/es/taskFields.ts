@@ -55,4 +55,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Fecha límite: %{due}',
     other: 'Tarea actualizada',
   },
+  joined: 'Miembro desde el %{date}',
+  worksOn: 'Trabaja en «%{title}»',
 };

@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Brouillon abandonné',
   savedUnparsed: 'Enregistrée telle quelle',
   parsedLater: 'Les détails nécessitent une connexion. Ils suivront à votre retour en ligne.',
+  savedUnsent: 'Enregistrée, mais pas encore envoyée',
+  paused: 'Nouvelles tâches en pause',
+  linesLeft: 'Lignes restantes : %{lines}',
 };

@@ -55,4 +55,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Échéance : %{due}',
     other: 'Tâche modifiée',
   },
+  joined: 'Membre depuis le %{date}',
+  worksOn: 'Travaille sur « %{title} »',
 };

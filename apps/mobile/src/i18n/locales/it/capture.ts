@@ -21,4 +21,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Bozza scartata',
   savedUnparsed: 'Salvata come l’hai scritta',
   parsedLater: 'I dettagli richiedono una connessione. Arriveranno quando torni online.',
+  savedUnsent: 'Salvata, ma non ancora inviata',
+  paused: 'Nuove attività in pausa',
+  linesLeft: 'Righe rimanenti: %{lines}',
 };

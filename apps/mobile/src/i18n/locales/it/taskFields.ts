@@ -55,4 +55,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Scadenza: %{due}',
     other: 'Attività aggiornata',
   },
+  joined: 'In azienda dal %{date}',
+  worksOn: 'Lavora a «%{title}»',
 };

@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Concept verwijderd',
   savedUnparsed: 'Opgeslagen zoals getypt',
   parsedLater: 'De details worden ingevuld zodra je weer verbinding hebt.',
+  savedUnsent: 'Opgeslagen, maar nog niet verstuurd',
+  paused: 'Nieuwe taken gepauzeerd',
+  linesLeft: 'Resterende regels: %{lines}',
 };

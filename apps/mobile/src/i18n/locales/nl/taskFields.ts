@@ -50,4 +50,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Deadline: %{due}',
     other: 'Taak bijgewerkt',
   },
+  joined: 'Lid sinds %{date}',
+  worksOn: 'Werkt aan ‘%{title}’',
 };

@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Odrzucono szkic',
   savedUnparsed: 'Zapisano bez zmian',
   parsedLater: 'Uzupełnienie szczegółów wymaga połączenia. Nastąpi po jego odzyskaniu.',
+  savedUnsent: 'Zapisano, ale jeszcze nie wysłano',
+  paused: 'Nowe zadania wstrzymane',
+  linesLeft: 'Pozostałe wiersze: %{lines}',
 };

@@ -55,4 +55,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Termin: %{due}',
     other: 'Zmieniono zadanie',
   },
+  joined: 'W firmie od %{date}',
+  worksOn: 'Pracuje nad „%{title}”',
 };

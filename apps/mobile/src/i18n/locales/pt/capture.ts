@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Rascunho descartado',
   savedUnparsed: 'Guardada tal como a escreveu',
   parsedLater: 'Os detalhes requerem ligação. Serão preenchidos quando voltar a ligar-se.',
+  savedUnsent: 'Guardada, mas ainda por enviar',
+  paused: 'Novas tarefas em pausa',
+  linesLeft: 'Linhas restantes: %{lines}',
 };

@@ -54,4 +54,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Prazo: %{due}',
     other: 'Tarefa atualizada',
   },
+  joined: 'Membro desde %{date}',
+  worksOn: 'Trabalha em «%{title}»',
 };

@@ -20,4 +20,7 @@ export const capture: Catalogue['capture'] = {
   discarded: 'Koncept zahodený',
   savedUnparsed: 'Uložené, ako ste napísali',
   parsedLater: 'Doplnenie údajov vyžaduje pripojenie. Prebehne, keď budete online.',
+  savedUnsent: 'Uložené, ale zatiaľ neodoslané',
+  paused: 'Nové úlohy sú pozastavené',
+  linesLeft: 'Zostávajúce riadky: %{lines}',
 };

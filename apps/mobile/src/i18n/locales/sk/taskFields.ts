@@ -54,4 +54,6 @@ export const taskFields: Catalogue['taskFields'] = {
     moved: 'Termín: %{due}',
     other: 'Úloha upravená',
   },
+  joined: 'Vo firme od %{date}',
+  worksOn: 'Pracuje na „%{title}“',
 };
