@@ -15,9 +15,11 @@ const WAYS_IN = ['newCompany', 'haveCode'] as const;
 interface Props {
   /** Ways to leave the account, shown to someone without a company. */
   exits: ReactNode;
+  /** Why they have none, if they had one. */
+  removals: ReactNode;
 }
 
-export function OnboardingScreen({ exits }: Props): ReactNode {
+export function OnboardingScreen({ exits, removals }: Props): ReactNode {
   const t = useT();
   const user = useAppSelector(selectUser);
   const hasCompany = useAppSelector(selectCompanyId) !== null;
@@ -32,6 +34,7 @@ export function OnboardingScreen({ exits }: Props): ReactNode {
         hasCompany ? <Button label={t('common.cancel')} variant="plain" onPress={goBack} /> : exits
       }
     >
+      {!hasCompany && removals}
       <SegmentedControl
         label={t('identity.howToStart')}
         options={WAYS_IN.map((value) => ({ value, label: t(`identity.${value}`) }))}

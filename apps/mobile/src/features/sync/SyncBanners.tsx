@@ -9,9 +9,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Notice } from '@/components/ui';
 import {
   type AppState,
+  selectFormerCompanies,
   selectIsOnline,
+  selectIsRefusedAsExpired,
   selectNow,
-  selectSetAsideEntries,
   selectUpdatedElsewhereTitle,
   selectWaitingEntries,
   updatedElsewhere,
@@ -20,6 +21,9 @@ import {
 } from '@/data';
 import { useT } from '@/i18n';
 import { sizes, spacing, useTheme } from '@/theme';
+
+import { RemovalNotice } from './FormerCompanies';
+import { selectEntriesToReview } from './selectors';
 
 const USUAL_WAIT_MS = 15_000;
 
@@ -41,11 +45,16 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
   const isReviewing = usePathname() === '/unsent';
   const count = useAppSelector((state) => (isReviewing ? 0 : selectHeldUpCount(state)));
   const refusedCount = useAppSelector((state) =>
-    isReviewing ? 0 : selectSetAsideEntries(state).length,
+    isReviewing ? 0 : selectEntriesToReview(state).length,
   );
+  const needsSubscription = useAppSelector(selectIsRefusedAsExpired);
+  const formerCompanies = useAppSelector(selectFormerCompanies);
+  const removals = isReviewing ? [] : formerCompanies;
   const title = useAppSelector(selectUpdatedElsewhereTitle);
   const review = { label: t('sync.review'), onPress: () => router.push('/unsent') };
-  const hasBanner = !isOnline || count > 0 || refusedCount > 0 || title !== null;
+  const refused = t('sync.refused', { count: refusedCount });
+  const hasBanner =
+    !isOnline || count > 0 || refusedCount > 0 || removals.length > 0 || title !== null;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
@@ -64,10 +73,15 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
             <Notice
               tone="danger"
               icon={IconAlertTriangle}
-              message={t('sync.refused', { count: refusedCount })}
+              message={
+                needsSubscription ? `${refused} ${t('errors.subscription_required')}` : refused
+              }
               action={review}
             />
           )}
+          {removals.map((company) => (
+            <RemovalNotice key={company.id} company={company} review={review} />
+          ))}
           {title !== null && (
             <Notice
               tone="warning"

@@ -9,7 +9,7 @@ import {
   discardEntry,
   type OutboxEntry,
   retryEntries,
-  selectSetAsideEntries,
+  selectFormerCompanies,
   selectTasks,
   selectWaitingEntries,
   useAppDispatch,
@@ -20,10 +20,13 @@ import { spacing } from '@/theme';
 
 import { typedTextOf, WRITE_LABELS } from './describeWrite';
 import { EditedFields } from './EditedFields';
+import { FormerCompanies } from './FormerCompanies';
+import { selectEntriesToReview } from './selectors';
 
 export function UnsentScreen(): ReactNode {
   const t = useT();
-  const setAside = useAppSelector(selectSetAsideEntries);
+  const setAside = useAppSelector(selectEntriesToReview);
+  const hasFormerCompany = useAppSelector(selectFormerCompanies).length > 0;
   const waiting = useAppSelector(selectWaitingEntries);
   const paddingBottom = useBottomInset(false);
   const reasonOf = (entry: OutboxEntry): TranslationKey => {
@@ -40,7 +43,10 @@ export function UnsentScreen(): ReactNode {
             <EntryCard entry={item} reason={t(reasonOf(item))} />
           </View>
         )}
-        ListEmptyComponent={<EmptyState icon={IconCloudCheck} title={t('sync.allSent')} />}
+        ListHeaderComponent={FormerCompanies}
+        ListEmptyComponent={
+          hasFormerCompany ? null : <EmptyState icon={IconCloudCheck} title={t('sync.allSent')} />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />

@@ -38,4 +38,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Změna v týmu',
   notifications: 'Přečtená oznámení',
   profile: 'Vaše nastavení',
+  removed: 'Už nejste členem firmy %{company}.',
+  removedUnnamed: 'Už nejste členem jedné ze svých firem.',
+  leftBehind: 'Toto se neodeslalo. Zůstane v tomto zařízení, dokud to nezahodíte.',
+  copyText: 'Kopírovat text',
+  discardTextTitle: 'Zahodit tento text natrvalo?',
 };

@@ -35,4 +35,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Teamänderung',
   notifications: 'Gelesene Mitteilungen',
   profile: 'Ihre Einstellungen',
+  removed: 'Sie sind kein Mitglied der Firma %{company} mehr.',
+  removedUnnamed: 'Sie sind in einer Ihrer Firmen kein Mitglied mehr.',
+  leftBehind: 'Das wurde nicht gesendet. Es bleibt auf diesem Gerät, bis Sie es verwerfen.',
+  copyText: 'Text kopieren',
+  discardTextTitle: 'Diesen Text endgültig verwerfen?',
 };

@@ -30,4 +30,9 @@ export const sync = {
   team: 'Team change',
   notifications: 'Read notifications',
   profile: 'Your settings',
+  removed: 'You are no longer a member of %{company}.',
+  removedUnnamed: 'You are no longer a member of one of your companies.',
+  leftBehind: 'This was not sent. It stays on this device until you discard it.',
+  copyText: 'Copy text',
+  discardTextTitle: 'Discard this text for good?',
 };

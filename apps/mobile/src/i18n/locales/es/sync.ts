@@ -38,4 +38,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Cambio en el equipo',
   notifications: 'Notificaciones leídas',
   profile: 'Tus ajustes',
+  removed: 'Ya no eres miembro de la empresa %{company}.',
+  removedUnnamed: 'Ya no eres miembro de una de tus empresas.',
+  leftBehind: 'Esto no se envió. Seguirá en este dispositivo hasta que lo descartes.',
+  copyText: 'Copiar texto',
+  discardTextTitle: '¿Descartar este texto para siempre?',
 };

@@ -39,4 +39,10 @@ export const sync: Catalogue['sync'] = {
   team: 'Modification de l’équipe',
   notifications: 'Notifications lues',
   profile: 'Vos réglages',
+  removed: 'Vous n’êtes plus membre de l’entreprise %{company}.',
+  removedUnnamed: 'Vous n’êtes plus membre de l’une de vos entreprises.',
+  leftBehind:
+    'Ceci n’a pas été envoyé et reste sur cet appareil jusqu’à ce que vous l’abandonniez.',
+  copyText: 'Copier le texte',
+  discardTextTitle: 'Abandonner ce texte définitivement ?',
 };

@@ -39,4 +39,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Modifica al team',
   notifications: 'Notifiche lette',
   profile: 'Le tue impostazioni',
+  removed: 'Non fai più parte dell’azienda %{company}.',
+  removedUnnamed: 'Non fai più parte di una delle tue aziende.',
+  leftBehind: 'Questo non è stato inviato. Resta su questo dispositivo finché non lo scarti.',
+  copyText: 'Copia testo',
+  discardTextTitle: 'Scartare questo testo per sempre?',
 };

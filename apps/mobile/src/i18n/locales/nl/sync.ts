@@ -35,4 +35,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Teamwijziging',
   notifications: 'Gelezen meldingen',
   profile: 'Je instellingen',
+  removed: 'Je bent geen lid meer van het bedrijf %{company}.',
+  removedUnnamed: 'Je bent geen lid meer van een van je bedrijven.',
+  leftBehind: 'Dit is niet verstuurd. Het blijft op dit apparaat tot je het weggooit.',
+  copyText: 'Tekst kopiëren',
+  discardTextTitle: 'Deze tekst voorgoed weggooien?',
 };

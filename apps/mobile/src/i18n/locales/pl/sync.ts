@@ -42,4 +42,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Zmiana w zespole',
   notifications: 'Przeczytane powiadomienia',
   profile: 'Twoje ustawienia',
+  removed: 'Nie należysz już do firmy %{company}.',
+  removedUnnamed: 'Nie należysz już do jednej ze swoich firm.',
+  leftBehind: 'Tego nie wysłano. Zostanie na tym urządzeniu, dopóki tego nie odrzucisz.',
+  copyText: 'Kopiuj tekst',
+  discardTextTitle: 'Odrzucić ten tekst na zawsze?',
 };

@@ -39,4 +39,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Alteração na equipa',
   notifications: 'Notificações lidas',
   profile: 'As suas definições',
+  removed: 'Já não é membro da empresa %{company}.',
+  removedUnnamed: 'Já não é membro de uma das suas empresas.',
+  leftBehind: 'Isto não foi enviado. Fica neste dispositivo até o descartar.',
+  copyText: 'Copiar texto',
+  discardTextTitle: 'Descartar este texto para sempre?',
 };

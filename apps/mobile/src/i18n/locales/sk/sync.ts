@@ -38,4 +38,9 @@ export const sync: Catalogue['sync'] = {
   team: 'Zmena v tíme',
   notifications: 'Prečítané oznámenia',
   profile: 'Vaše nastavenia',
+  removed: 'Už nie ste členom firmy %{company}.',
+  removedUnnamed: 'Už nie ste členom jednej zo svojich firiem.',
+  leftBehind: 'Toto sa neodoslalo. Zostane v tomto zariadení, kým to nezahodíte.',
+  copyText: 'Kopírovať text',
+  discardTextTitle: 'Zahodiť tento text natrvalo?',
 };
