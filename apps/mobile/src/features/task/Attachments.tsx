@@ -4,7 +4,15 @@ import IconPaperclip from '@tabler/icons-react-native/IconPaperclip';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { type ReactNode, useState } from 'react';
 
-import { Group, IconButton, ListRow, Meter, useConfirm, useToast } from '@/components/ui';
+import {
+  Group,
+  IconButton,
+  ListRow,
+  Meter,
+  useConfirm,
+  useFeedbackActions,
+  useToast,
+} from '@/components/ui';
 import {
   callServer,
   queueWrite,
@@ -17,14 +25,14 @@ import {
 import { errorKey, useFormat, useT } from '@/i18n';
 import { handOverFile, pickFile } from '@/native/files';
 
+import { fileSizeOf } from './fileSize';
 import { oldestOnTask } from './oldestOnTask';
 
 const TRANSFER_TIMEOUT_MS = 10 * 60_000;
-const MEGABYTE = 1024 ** 2;
 
 export function Attachments({ task, canEdit }: { task: Task; canEdit: boolean }): ReactNode {
   const t = useT();
-  const toast = useToast();
+  const { toast, dismissToast } = useFeedbackActions();
   const dispatch = useAppDispatch();
   const attachments = oldestOnTask(useAppSelector(selectAttachments), task.id);
   const [upload, setUpload] = useState<{ label: string; progress: number } | null>(null);
@@ -40,6 +48,8 @@ export function Attachments({ task, canEdit }: { task: Task; canEdit: boolean })
       });
     if (file.sizeBytes > LIMITS.attachmentBytes) return refuse({ code: 'file_too_large' });
 
+    // An earlier file's refusal would seem to be about this one.
+    dismissToast();
     const label = t('attachments.uploading', { name: file.name });
     setUpload({ label, progress: 0 });
     const sending = callServer<Attachment>({
@@ -85,6 +95,7 @@ function AttachmentRow({ task, attachment }: { task: Task; attachment: Attachmen
   const dispatch = useAppDispatch();
   const canRemove = mayRemoveAttachment(useAppSelector(selectMe), task, attachment);
   const { id, fileName: name, mimeType, sizeBytes } = attachment;
+  const { size, unit } = fileSizeOf(sizeBytes);
   const [percent, setPercent] = useState<number | null>(null);
 
   function open(): void {
@@ -120,7 +131,7 @@ function AttachmentRow({ task, attachment }: { task: Task; attachment: Attachmen
       label={name}
       subtitle={
         percent === null
-          ? t('attachments.size', { megabytes: format.number(Math.max(0.1, sizeBytes / MEGABYTE)) })
+          ? t(`attachments.sizes.${unit}`, { size: format.number(size) })
           : t('attachments.opening', { percent })
       }
       disabled={percent !== null}

@@ -13,6 +13,7 @@ import {
 } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
+import { LinkedText } from './LinkedText';
 import { oldestOnTask } from './oldestOnTask';
 import { Passage } from './Passage';
 import { useEarlierComments } from './taskApi';
@@ -42,7 +43,7 @@ export function Comments({ taskId }: { taskId: string }): ReactNode {
               when: format.ago(createdAt, now),
             })}
           </Text>
-          <Text selectable>{body}</Text>
+          <LinkedText text={body} />
         </Passage>
       ))}
       <Passage>

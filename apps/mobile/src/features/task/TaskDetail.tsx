@@ -1,7 +1,7 @@
 import { isFlagged, mayEditTask, type Task } from '@baton/domain';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconLock from '@tabler/icons-react-native/IconLock';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 
 import { goBack } from '@/components/layout';
 import { useMemberName } from '@/components/task';
@@ -47,6 +47,8 @@ export function TaskDetail({ task }: { task: Task }): ReactNode {
   const isUnsent = useAppSelector((state) => selectUnsentTaskIds(state).has(task.id));
   const risk = useAppSelector((state) => selectRiskOf(state, task));
   useMarkSeen(task);
+  // What lies below a phone's first screen is drawn just after it.
+  const isWhole = useDeferredValue(true, false);
 
   const remove = async (): Promise<void> => {
     const isConfirmed = await confirm({
@@ -68,17 +70,21 @@ export function TaskDetail({ task }: { task: Task }): ReactNode {
       {risk && isFlagged(risk) && <RiskNotice task={task} risk={risk} />}
       <TaskTexts task={task} canEdit={canEdit} />
       <TaskProperties task={task} canEdit={canEdit} />
-      <InputRequests task={task} canEdit={canEdit} />
-      <Attachments task={task} canEdit={canEdit} />
-      <TimeTracking task={task} />
-      <Comments taskId={task.id} />
-      {canEdit && (
-        <Button label={t('task.delete')} variant="danger" onPress={() => void remove()} />
+      {isWhole && (
+        <>
+          <InputRequests task={task} canEdit={canEdit} />
+          <Attachments task={task} canEdit={canEdit} />
+          <TimeTracking task={task} />
+          <Comments taskId={task.id} />
+          {canEdit && (
+            <Button label={t('task.delete')} variant="danger" onPress={() => void remove()} />
+          )}
+          <Text variant="detail" color="textMuted" centered>
+            {t('task.created', { name: nameOf(task.creatorId), date: format.date(task.createdAt) })}
+            {isUnsent && ` · ${t('common.notSentYet')}`}
+          </Text>
+        </>
       )}
-      <Text variant="detail" color="textMuted" centered>
-        {t('task.created', { name: nameOf(task.creatorId), date: format.date(task.createdAt) })}
-        {isUnsent && ` · ${t('common.notSentYet')}`}
-      </Text>
     </>
   );
 }

@@ -1,12 +1,14 @@
 import { LIMITS, type Task } from '@baton/domain';
-import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconDeviceFloppy from '@tabler/icons-react-native/IconDeviceFloppy';
 import { type ReactNode } from 'react';
 
-import { Card, IconButton, Text, TextField } from '@/components/ui';
+import { Card, IconButton, Notice, Text, TextField } from '@/components/ui';
 import { useT } from '@/i18n';
 import { typography } from '@/theme';
 
-import { useTextEdit } from './useTextEdit';
+import { LinkedText } from './LinkedText';
+import { type TextEdit, useTextEdit } from './useTextEdit';
 
 export function TaskTexts({ task, canEdit }: { task: Task; canEdit: boolean }): ReactNode {
   if (canEdit) return <EditableTexts task={task} />;
@@ -15,7 +17,7 @@ export function TaskTexts({ task, canEdit }: { task: Task; canEdit: boolean }): 
       <Text variant="title" selectable>
         {task.title}
       </Text>
-      {task.notes ? <Text selectable>{task.notes}</Text> : null}
+      {task.notes ? <LinkedText text={task.notes} /> : null}
     </Card>
   );
 }
@@ -24,8 +26,10 @@ function EditableTexts({ task }: { task: Task }): ReactNode {
   const t = useT();
   const title = useTextEdit(task, 'title');
   const notes = useTextEdit(task, 'notes');
-  const saveButton = ({ isChanged, isValid, save }: typeof title): ReactNode =>
-    isChanged && isValid && <IconButton icon={IconCheck} label={t('common.save')} onPress={save} />;
+  const saveButton = ({ isChanged, isValid, save }: TextEdit): ReactNode =>
+    isChanged &&
+    isValid && <IconButton icon={IconDeviceFloppy} label={t('common.save')} onPress={save} />;
+  const warning = <Notice tone="warning" icon={IconAlertTriangle} message={t('task.notSaved')} />;
   return (
     <>
       <TextField
@@ -41,6 +45,7 @@ function EditableTexts({ task }: { task: Task }): ReactNode {
         trailing={saveButton(title)}
         style={typography.title}
       />
+      {title.isHeldBack && warning}
       <TextField
         label={t('taskFields.notes')}
         hideLabel
@@ -52,6 +57,7 @@ function EditableTexts({ task }: { task: Task }): ReactNode {
         onBlur={notes.save}
         trailing={saveButton(notes)}
       />
+      {notes.isHeldBack && warning}
     </>
   );
 }

@@ -1,39 +1,65 @@
 import { type Task, taskChangesSchema } from '@baton/domain';
 import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
-import { queueWrite, useAppDispatch, useDraft } from '@/data';
+import { queueWrite, selectDraft, selectTasks, useAppStore, useDraft } from '@/data';
 
-interface TextEdit {
+export interface TextEdit {
   text: string;
   isChanged: boolean;
   isValid: boolean;
+  /** Too long to save, or left over from a visit that ended abruptly. */
+  isHeldBack: boolean;
   change: (text: string) => void;
   save: () => void;
 }
 
-/** Each key goes to a draft on disk, which is saved on leaving the field or the screen. */
-export function useTextEdit(task: Task, field: 'title' | 'notes'): TextEdit {
-  const dispatch = useAppDispatch();
+/** A browser's Back removes a screen with no `beforeRemove`, and its reload hides the app first. */
+function useOnLeaving(callback: () => void): void {
   const navigation = useNavigation();
+  const onLeaving = useEffectEvent(callback);
+  useEffect(() => {
+    const stopListening = navigation.addListener('blur', () => onLeaving());
+    const hiding = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' || onLeaving(),
+    );
+    return () => {
+      stopListening();
+      hiding.remove();
+      onLeaving();
+    };
+  }, [navigation]);
+}
+
+/** Each key goes to a draft on disk, which is saved on leaving the field, the screen or the app. */
+export function useTextEdit(task: Task, field: 'title' | 'notes'): TextEdit {
+  const store = useAppStore();
+  const key = `${field}/${task.id}`;
   // Stored as JSON, so that an emptied field differs from having no draft.
-  const [draft, setDraft] = useDraft(`${field}/${task.id}`);
+  const [draft, setDraft] = useDraft(key);
+  const [leftOver] = useState(draft);
   const text = draft ? (JSON.parse(draft) as string) : task[field];
   const { data: changes } = taskChangesSchema.safeParse({ [field]: text });
+  const isTooLong = !changes && text.trim() !== '';
 
   const save = (): void => {
-    // Text that is too long stays a draft until it is shortened. An emptied title is put back.
-    if (!draft || (!changes && text.trim())) return;
+    // One departure calls this several times with no render between, so the store is asked.
+    const state = store.getState();
+    if (isTooLong || !selectDraft(state, key) || !selectTasks(state).has(task.id)) return;
+    // An emptied title is put back.
     if (changes && changes[field] !== task[field])
-      dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes }));
+      store.dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes }));
     setDraft('');
   };
-  useEffect(() => navigation.addListener('beforeRemove', save));
+  useOnLeaving(save);
 
   return {
     text,
     isChanged: draft !== '',
     isValid: changes !== undefined,
+    isHeldBack: isTooLong || (draft !== '' && draft === leftOver),
     change: (typed) => setDraft(JSON.stringify(typed)),
     save,
   };

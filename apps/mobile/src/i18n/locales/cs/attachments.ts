@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Přílohy',
   add: 'Přidat soubor',
   uploading: 'Nahrává se %{name}',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: 'Odebrat %{name}',
   removeTitle: 'Odebrat „%{name}“?',
   uploadFailed: 'Soubor nebyl přiložen',

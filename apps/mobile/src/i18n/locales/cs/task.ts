@@ -10,6 +10,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Jménu v úkolu odpovídá více lidí.',
   chooseAssignee: 'Vybrat',
   titleRequired: 'Úkol musí mít název.',
+  notSaved: 'Zatím neuloženo',
   addNotes: 'Přidat poznámky',
   created: 'Vytvořeno %{date} · %{name}',
   delete: 'Smazat úkol',

@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Anhänge',
   add: 'Datei hinzufügen',
   uploading: '%{name} wird hochgeladen',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: '%{name} entfernen',
   removeTitle: '„%{name}“ entfernen?',
   uploadFailed: 'Die Datei wurde nicht angehängt',

@@ -10,6 +10,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Der Name in dieser Aufgabe passt zu mehreren Personen.',
   chooseAssignee: 'Wählen',
   titleRequired: 'Eine Aufgabe braucht einen Titel.',
+  notSaved: 'Noch nicht gespeichert',
   addNotes: 'Notizen hinzufügen',
   created: 'Erstellt von %{name} am %{date}',
   delete: 'Aufgabe löschen',

@@ -2,7 +2,7 @@ export const attachments = {
   title: 'Attachments',
   add: 'Add a file',
   uploading: 'Uploading %{name}',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: 'Remove %{name}',
   removeTitle: 'Remove “%{name}”?',
   uploadFailed: 'The file was not attached',

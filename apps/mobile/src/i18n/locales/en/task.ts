@@ -8,6 +8,7 @@ export const task = {
   ambiguous: 'More than one person fits the name in this task.',
   chooseAssignee: 'Choose',
   titleRequired: 'A task needs a title.',
+  notSaved: 'Not saved yet',
   addNotes: 'Add notes',
   created: 'Created by %{name} on %{date}',
   delete: 'Delete task',

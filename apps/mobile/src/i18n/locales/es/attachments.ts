@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Adjuntos',
   add: 'Añadir archivo',
   uploading: 'Subiendo %{name}',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: 'Quitar %{name}',
   removeTitle: '¿Quitar «%{name}»?',
   uploadFailed: 'No se adjuntó el archivo',

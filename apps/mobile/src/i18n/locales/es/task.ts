@@ -10,6 +10,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Más de una persona coincide con el nombre de esta tarea.',
   chooseAssignee: 'Elegir',
   titleRequired: 'La tarea necesita un título.',
+  notSaved: 'Aún sin guardar',
   addNotes: 'Añadir notas',
   created: 'Creada por %{name} el %{date}',
   delete: 'Eliminar tarea',

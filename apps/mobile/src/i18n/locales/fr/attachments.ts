@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Pièces jointes',
   add: 'Ajouter un fichier',
   uploading: 'Envoi de %{name}',
-  size: '%{megabytes} Mo',
+  sizes: { bytes: '%{size} o', kilobytes: '%{size} ko', megabytes: '%{size} Mo' },
   remove: 'Retirer %{name}',
   removeTitle: 'Retirer « %{name} » ?',
   uploadFailed: 'Le fichier n’a pas été joint',

@@ -11,6 +11,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Plusieurs personnes correspondent au nom cité.',
   chooseAssignee: 'Choisir',
   titleRequired: 'Une tâche doit avoir un titre.',
+  notSaved: 'Pas encore enregistré',
   addNotes: 'Ajouter des notes',
   created: 'Créée par %{name} le %{date}',
   delete: 'Supprimer la tâche',

@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Allegati',
   add: 'Aggiungi un file',
   uploading: 'Caricamento di %{name}',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: 'Rimuovi %{name}',
   removeTitle: 'Rimuovere «%{name}»?',
   uploadFailed: 'Il file non è stato allegato',

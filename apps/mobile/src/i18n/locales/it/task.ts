@@ -11,6 +11,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Più persone corrispondono al nome in questa attività.',
   chooseAssignee: 'Scegli',
   titleRequired: 'L’attività deve avere un titolo.',
+  notSaved: 'Non ancora salvato',
   addNotes: 'Aggiungi note',
   created: 'Creata da %{name} in data %{date}',
   delete: 'Elimina attività',

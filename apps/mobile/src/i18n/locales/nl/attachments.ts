@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Bijlagen',
   add: 'Bestand toevoegen',
   uploading: '%{name} uploaden',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: '%{name} verwijderen',
   removeTitle: '“%{name}” verwijderen?',
   uploadFailed: 'Het bestand is niet bijgevoegd',

@@ -10,6 +10,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'De naam in deze taak past bij meerdere personen.',
   chooseAssignee: 'Kiezen',
   titleRequired: 'Een taak heeft een titel nodig.',
+  notSaved: 'Nog niet opgeslagen',
   addNotes: 'Notities toevoegen',
   created: 'Aangemaakt door %{name} op %{date}',
   delete: 'Taak verwijderen',

@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Załączniki',
   add: 'Dodaj plik',
   uploading: 'Przesyłanie: %{name}',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: 'Usuń %{name}',
   removeTitle: 'Usunąć „%{name}”?',
   uploadFailed: 'Nie załączono pliku',

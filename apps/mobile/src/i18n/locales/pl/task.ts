@@ -10,6 +10,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Imię w tym zadaniu pasuje do kilku osób.',
   chooseAssignee: 'Wybierz',
   titleRequired: 'Zadanie musi mieć tytuł.',
+  notSaved: 'Jeszcze nie zapisano',
   addNotes: 'Dodaj notatki',
   created: 'Utworzono: %{name}, %{date}',
   delete: 'Usuń zadanie',

@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Anexos',
   add: 'Adicionar ficheiro',
   uploading: 'A carregar %{name}',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: 'Remover %{name}',
   removeTitle: 'Remover «%{name}»?',
   uploadFailed: 'O ficheiro não foi anexado',

@@ -10,6 +10,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Mais de uma pessoa corresponde ao nome nesta tarefa.',
   chooseAssignee: 'Escolher',
   titleRequired: 'A tarefa precisa de um título.',
+  notSaved: 'Ainda por guardar',
   addNotes: 'Adicionar notas',
   created: 'Criada por %{name} a %{date}',
   delete: 'Eliminar tarefa',

@@ -4,7 +4,7 @@ export const attachments: Catalogue['attachments'] = {
   title: 'Prílohy',
   add: 'Pridať súbor',
   uploading: 'Nahráva sa %{name}',
-  size: '%{megabytes} MB',
+  sizes: { bytes: '%{size} B', kilobytes: '%{size} kB', megabytes: '%{size} MB' },
   remove: 'Odobrať %{name}',
   removeTitle: 'Odobrať „%{name}“?',
   uploadFailed: 'Súbor nebol priložený',

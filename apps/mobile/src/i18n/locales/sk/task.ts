@@ -10,6 +10,7 @@ export const task: Catalogue['task'] = {
   ambiguous: 'Menu v úlohe zodpovedá viac ľudí.',
   chooseAssignee: 'Vybrať',
   titleRequired: 'Úloha musí mať názov.',
+  notSaved: 'Zatiaľ neuložené',
   addNotes: 'Pridať poznámky',
   created: 'Vytvorené %{date} · %{name}',
   delete: 'Vymazať úlohu',
