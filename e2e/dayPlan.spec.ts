@@ -2,7 +2,7 @@ import { createTask, createTeam } from '@baton/server/testing';
 
 import { button, expect, shownText, test } from './support';
 
-test('Regenerate offers another order, and offline it asks for a connection', async ({
+test('Regenerate offers another order, and offline it waits for a connection', async ({
   server,
   openAs,
 }) => {
@@ -12,6 +12,7 @@ test('Regenerate offers another order, and offline it asks for a connection', as
   const page = await openAs(alena, '/plan');
   await expect(page.getByTestId('plan-item-1')).toContainText('Payroll');
   await expect(shownText(page, 'The day is full here')).toBeVisible();
+  await expect(shownText(page, / · 8 h 40 min in total$/)).toBeVisible();
 
   await button(page, 'Regenerate').click();
   await expect(page.getByTestId('plan-item-1')).toContainText('Lease');
@@ -19,4 +20,6 @@ test('Regenerate offers another order, and offline it asks for a connection', as
   await page.context().setOffline(true);
   await button(page, 'Regenerate').click();
   await expect(shownText(page, 'Planning needs a connection')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('plan-item-1')).toBeVisible();
 });

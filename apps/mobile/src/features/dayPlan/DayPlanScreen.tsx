@@ -1,7 +1,7 @@
 import { dayPlanIdOf, type DayPlanItem } from '@baton/domain';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { Screen } from '@/components/layout';
 import { Button, EmptyState, Loading, Notice } from '@/components/ui';
@@ -9,6 +9,7 @@ import {
   failureCodeOf,
   queueWrite,
   selectDayPlans,
+  selectIsOnline,
   selectMe,
   selectTimeZone,
   selectToday,
@@ -75,6 +76,13 @@ function Draft({ companyId, date, onConfirm }: DraftProps): ReactNode {
     variant,
   });
   const items = reordered ?? currentData?.items;
+  const needsConnection = failureCodeOf(error) === 'offline';
+
+  const isOnline = useAppSelector(selectIsOnline);
+  const resume = useEffectEvent(() => needsConnection && void refetch());
+  useEffect(() => {
+    if (isOnline) resume();
+  }, [isOnline]);
 
   function regenerate(): void {
     setRejectedOrder(orderOf(currentData?.items));
@@ -85,7 +93,7 @@ function Draft({ companyId, date, onConfirm }: DraftProps): ReactNode {
   if (isFetching) return <Loading label={t('dayPlan.drafting')} />;
   if (!items) {
     const retry = { label: t('common.retry'), onPress: refetch };
-    return failureCodeOf(error) === 'offline' ? (
+    return needsConnection ? (
       <EmptyState icon={IconCloudOff} title={t('dayPlan.needsConnection')} action={retry} />
     ) : (
       <EmptyState title={t('dayPlan.failed')} message={t(errorKey(error))} action={retry} />

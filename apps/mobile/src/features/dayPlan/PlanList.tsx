@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { GroupedList, useBottomInset } from '@/components/layout';
 import { openTask } from '@/components/task';
 import { IconButton, ListRow, Text } from '@/components/ui';
-import { selectTasks, useAppSelector } from '@/data';
+import { selectTasks, selectToday, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -27,6 +27,7 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
   const t = useT();
   const format = useFormat();
   const tasks = useAppSelector(selectTasks);
+  const today = useAppSelector(selectToday);
   const paddingBottom = useBottomInset(false);
   const rows = planned
     .flatMap((item) => {
@@ -36,6 +37,7 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
     .map((row, index) => ({ ...row, index }));
   const items = rows.map(({ item }) => item);
   const fullAt = firstBeyondTheDay(items);
+  const totalMinutes = items.reduce((sum, item) => sum + item.estimateMinutes, 0);
 
   function move(from: number, to: number): void {
     const moved = [...items];
@@ -90,6 +92,12 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
 
   return (
     <>
+      <Text variant="detail" color="textMuted" style={styles.summary}>
+        {t('dayPlan.summary', {
+          date: format.day(today, 'long'),
+          duration: format.duration(totalMinutes),
+        })}
+      </Text>
       <GroupedList items={rows} renderRow={renderRow} />
       <View style={[styles.actions, { paddingBottom }]}>{children}</View>
     </>
@@ -97,6 +105,7 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.lg + spacing.xs },
   limit: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Potvrdit',
   regenerate: 'Sestavit znovu',
   planAgain: 'Přeplánovat',
-  confirmed: 'Plán potvrzen. Sekce Začít hned se řídí tímto pořadím.',
+  confirmed:
+    'Plán potvrzen. Úkoly zůstávají ve svých sekcích a ty v sekci Začít hned se řídí tímto pořadím.',
+  summary: '%{date} · celkem %{duration}',
   moveUp: 'Posunout „%{title}“ nahoru',
   moveDown: 'Posunout „%{title}“ dolů',
   dayIsFull: 'Tady je den plný',

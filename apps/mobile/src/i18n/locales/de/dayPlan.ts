@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Bestätigen',
   regenerate: 'Neu erstellen',
   planAgain: 'Neu planen',
-  confirmed: 'Plan bestätigt. „Jetzt starten“ folgt dieser Reihenfolge.',
+  confirmed:
+    'Plan bestätigt. Die Aufgaben bleiben in ihren Gruppen, und die in „Jetzt starten“ folgen dieser Reihenfolge.',
+  summary: '%{date} · insgesamt %{duration}',
   moveUp: '„%{title}“ nach oben',
   moveDown: '„%{title}“ nach unten',
   dayIsFull: 'Hier ist der Tag voll',

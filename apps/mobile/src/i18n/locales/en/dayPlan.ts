@@ -8,7 +8,9 @@ export const dayPlan = {
   confirm: 'Confirm',
   regenerate: 'Regenerate',
   planAgain: 'Plan again',
-  confirmed: 'Plan confirmed. Start now follows this order.',
+  confirmed:
+    'Plan confirmed. Tasks stay in their groups, and those in Start now follow this order.',
+  summary: '%{date} · %{duration} in total',
   moveUp: 'Move “%{title}” up',
   moveDown: 'Move “%{title}” down',
   dayIsFull: 'The day is full here',

@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Confirmar',
   regenerate: 'Regenerar',
   planAgain: 'Replanificar',
-  confirmed: 'Plan confirmado. «Empezar ahora» sigue este orden.',
+  confirmed:
+    'Plan confirmado. Las tareas se quedan en su grupo, y las de «Empezar ahora» siguen este orden.',
+  summary: '%{date} · %{duration} en total',
   moveUp: 'Subir «%{title}»',
   moveDown: 'Bajar «%{title}»',
   dayIsFull: 'Aquí se completa el día',

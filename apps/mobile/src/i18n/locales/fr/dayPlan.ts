@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Confirmer',
   regenerate: 'Régénérer',
   planAgain: 'Replanifier',
-  confirmed: 'Plan confirmé. « À faire » suit cet ordre.',
+  confirmed:
+    'Plan confirmé. Les tâches restent dans leur groupe, et celles de « À faire » suivent cet ordre.',
+  summary: '%{date} · %{duration} au total',
   moveUp: 'Monter « %{title} »',
   moveDown: 'Descendre « %{title} »',
   dayIsFull: 'La journée est pleine ici',

@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Conferma',
   regenerate: 'Rigenera',
   planAgain: 'Ripianifica',
-  confirmed: 'Piano confermato. «Inizia ora» segue questo ordine.',
+  confirmed:
+    'Piano confermato. Le attività restano nel loro gruppo e quelle in «Inizia ora» seguono questo ordine.',
+  summary: '%{date} · %{duration} in totale',
   moveUp: 'Sposta su «%{title}»',
   moveDown: 'Sposta giù «%{title}»',
   dayIsFull: 'Qui la giornata è piena',

@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Bevestigen',
   regenerate: 'Opnieuw maken',
   planAgain: 'Opnieuw plannen',
-  confirmed: 'Planning bevestigd. Nu starten volgt deze volgorde.',
+  confirmed:
+    'Planning bevestigd. Taken blijven in hun groep, en die in Nu starten volgen deze volgorde.',
+  summary: '%{date} · %{duration} in totaal',
   moveUp: '“%{title}” omhoog',
   moveDown: '“%{title}” omlaag',
   dayIsFull: 'Hier is de dag vol',

@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Potwierdź',
   regenerate: 'Ułóż od nowa',
   planAgain: 'Zaplanuj ponownie',
-  confirmed: 'Plan potwierdzony. Sekcja „Zacznij teraz” ma tę kolejność.',
+  confirmed:
+    'Plan potwierdzony. Zadania zostają w swoich sekcjach, a te w „Zacznij teraz” mają tę kolejność.',
+  summary: '%{date} · łącznie %{duration}',
   moveUp: 'Przenieś „%{title}” wyżej',
   moveDown: 'Przenieś „%{title}” niżej',
   dayIsFull: 'Tu kończy się dzień pracy',

@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Confirmar',
   regenerate: 'Gerar de novo',
   planAgain: 'Planear de novo',
-  confirmed: 'Plano confirmado. «Começar já» segue esta ordem.',
+  confirmed:
+    'Plano confirmado. As tarefas ficam no seu grupo, e as de «Começar já» seguem esta ordem.',
+  summary: '%{date} · %{duration} no total',
   moveUp: 'Subir «%{title}»',
   moveDown: 'Descer «%{title}»',
   dayIsFull: 'O dia fica cheio aqui',

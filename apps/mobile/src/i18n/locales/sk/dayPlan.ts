@@ -10,7 +10,9 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirm: 'Potvrdiť',
   regenerate: 'Zostaviť znova',
   planAgain: 'Preplánovať',
-  confirmed: 'Plán potvrdený. Sekcia Začať hneď sa riadi týmto poradím.',
+  confirmed:
+    'Plán potvrdený. Úlohy zostávajú vo svojich sekciách a tie v sekcii Začať hneď sa riadia týmto poradím.',
+  summary: '%{date} · spolu %{duration}',
   moveUp: 'Posunúť „%{title}“ nahor',
   moveDown: 'Posunúť „%{title}“ nadol',
   dayIsFull: 'Tu je deň plný',
