@@ -286,3 +286,12 @@ test.describe('with a configured price list', () => {
     await expect(stateCard(page)).toBeVisible();
   });
 });
+
+test('picking a pack brings the button that buys it into sight', async ({ server, openAs }) => {
+  const { companyId, alena } = await createTeam(server);
+  await order(alena, companyId, 5);
+  const page = await openAs(alena, '/subscription');
+  await button(page, 'More seats').click();
+  await page.getByRole('radio', { name: /^10 seats/ }).click();
+  await expect(button(page, 'Add seats now')).toBeInViewport({ ratio: 1 });
+});

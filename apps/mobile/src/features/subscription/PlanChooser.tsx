@@ -5,7 +5,7 @@ import {
   type Plan,
   smallestPackFor,
 } from '@baton/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, SegmentedControl, Text } from '@/components/ui';
@@ -16,6 +16,7 @@ import { spacing } from '@/theme';
 import { OfferSummary } from './OfferSummary';
 import { PackList } from './PackList';
 import { freeMonthsOf } from './packs';
+import { RevealContext } from './RevealingScroll';
 import { SeatsRow } from './SeatsRow';
 import { type Billing } from './useBilling';
 import { useSeatCounts } from './useSeatCounts';
@@ -35,6 +36,12 @@ export function PlanChooser({
   const { used: memberCount, invited } = useSeatCounts();
   const now = useAppSelector(selectNow);
   const [picked, pick] = useState<Plan | null>(null);
+  const reveal = use(RevealContext);
+  const summary = useRef<View>(null);
+  // A moved tick looks like a finished change, unless the button that makes it is in sight.
+  useEffect(() => {
+    if (picked && summary.current) reveal?.(summary.current);
+  }, [picked, reveal]);
   const agreed = current && (subscription.bookedPlan ?? current);
   const wanted: Plan = picked ?? agreed ?? { seats: 1, period: 'monthly' };
   // Somebody is waiting for a seat, so start from the pack that lets them in.
@@ -77,19 +84,21 @@ export function PlanChooser({
         />
       </View>
       {offer && (
-        <OfferSummary
-          offer={offer}
-          priceList={priceList}
-          caption={t('subscription.summary.caption')}
-          firstRow={<SeatsRow limit={chosen.seats} opensTeam={!current} />}
-          button={
-            <Button
-              label={t(`subscription.actions.${offer.action}`)}
-              disabled={!billing.canAct}
-              onPress={() => billing.subscribe(offer.plan)}
-            />
-          }
-        />
+        <View ref={summary} style={styles.summary}>
+          <OfferSummary
+            offer={offer}
+            priceList={priceList}
+            caption={t('subscription.summary.caption')}
+            firstRow={<SeatsRow limit={chosen.seats} opensTeam={!current} />}
+            button={
+              <Button
+                label={t(`subscription.actions.${offer.action}`)}
+                disabled={!billing.canAct}
+                onPress={() => billing.subscribe(offer.plan)}
+              />
+            }
+          />
+        </View>
       )}
     </>
   );
@@ -97,5 +106,6 @@ export function PlanChooser({
 
 const styles = StyleSheet.create({
   choices: { gap: spacing.sm },
+  summary: { gap: spacing.lg },
   caption: { paddingHorizontal: spacing.xs },
 });

@@ -1,0 +1,41 @@
+import { createContext, type ReactNode, useCallback, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useBottomInset } from '@/components/layout';
+import { spacing } from '@/theme';
+
+/** Scrolls just far enough to show the whole of a view that lies below the screen's edge. */
+export const RevealContext = createContext<((view: View) => void) | null>(null);
+
+export function RevealingScroll({ children }: { children: ReactNode }): ReactNode {
+  const scroll = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const paddingBottom = useBottomInset(false);
+  const edge = useWindowDimensions().height - paddingBottom;
+  const animated = !useReducedMotion();
+  const reveal = useCallback(
+    (view: View) =>
+      view.measureInWindow((_left, top, _width, height) => {
+        const hidden = top + height - edge;
+        if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden, animated });
+      }),
+    [edge, animated],
+  );
+  return (
+    <ScrollView
+      ref={scroll}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+      }}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      <RevealContext value={reveal}>{children}</RevealContext>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});
