@@ -18,6 +18,12 @@ describe('translations', () => {
     expect(t('common.dayAndTime', { day: '$& %{time}', time: '<b>' })).toBe('$& %{time} <b>');
   });
 
+  it('name a former member in a form that German need not inflect', async () => {
+    await loadLanguage('de');
+    const de = translatorFor('de');
+    expect(de('today.facts.from', { name: de('common.formerMember') })).toBe('von Ex-Mitglied');
+  });
+
   it('word any failure', () => {
     expect(t(errorKey({ code: 'invite_invalid' }))).toBe('This invite is no longer valid.');
     expect(errorKey(new Error('boom'))).toBe('errors.server_error');

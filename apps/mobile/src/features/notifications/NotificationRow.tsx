@@ -41,6 +41,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   const dispatch = useAppDispatch();
   const now = useAppSelector(selectNow);
   const { id, type, taskTitle, actorId, read, timeSensitive, createdAt } = notification;
+  const news = t(headlineKeyOf(notification), { name: nameOf(actorId) });
 
   const open = (): void => {
     if (!read) dispatch(queueWrite({ type: 'notification.read', ids: [id] }));
@@ -50,14 +51,16 @@ export function NotificationRow({ notification }: { notification: Notification }
     <Tappable onPress={open} style={styles.row}>
       <Glyph icon={ICONS[type]} color={timeSensitive ? 'danger' : 'textMuted'} />
       <View style={styles.texts}>
-        <Text variant={read ? 'body' : 'label'} color={read ? 'textMuted' : 'text'}>
-          {t(headlineKeyOf(notification), {
-            name: nameOf(actorId),
-          })}
+        <Text
+          variant={read ? 'body' : 'label'}
+          color={read ? 'textMuted' : 'text'}
+          numberOfLines={taskTitle ? 2 : undefined}
+        >
+          {taskTitle ?? news}
         </Text>
         {taskTitle ? (
-          <Text variant="detail" color={read ? 'textMuted' : 'text'} numberOfLines={2}>
-            {taskTitle}
+          <Text variant="detail" color="textMuted">
+            {news}
           </Text>
         ) : null}
         <Text variant="caption" color="textMuted">

@@ -18,7 +18,8 @@ export const common: Catalogue['common'] = {
   send: 'Senden',
   undo: 'Rückgängig',
   you: 'Sie',
-  formerMember: 'Ehemaliges Mitglied',
+  // Stands in for a name, so it has to read the same in every case.
+  formerMember: 'Ex-Mitglied',
   notSentYet: 'Noch nicht gesendet',
   withCount: '%{label}, %{count}',
   today: 'Heute',
