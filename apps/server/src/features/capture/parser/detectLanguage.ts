@@ -1,8 +1,8 @@
-import { pickLanguage } from '@baton/domain';
+import { LIMITS, pickLanguage } from '@baton/domain';
 
 import { VOCABULARIES } from './languages';
 import { anyOf, framed, keysOf, NEVER, once, type Phrase } from './phrases';
-import { type Scanner } from './scanner';
+import { Scanner } from './scanner';
 import { type Vocabulary } from './vocabulary';
 
 /** In points. A small word or a typical letter is worth one. */
@@ -10,10 +10,13 @@ const INTERFACE_HEAD_START = 2.1;
 const TELLING_PHRASE = 3;
 const PER_LETTER = 0.1;
 
+const FIRST_SENTENCE = /^(?:\S+ ){3,}?\p{L}{3,}[.:!?](?= )/u;
+
 /** The phrases that would fill a field if the sentence were in this language. */
 const tellingPhrases = once(
   ({ date, time, amount, priority, recurrence, person }: Vocabulary): Phrase => {
     const { daily, weekdays, weekly, monthly, onWeekdays = [] } = recurrence;
+    const afterHour = anyOf([time.oClock, time.morning, time.afternoon, time.evening]);
     return anyOf([
       ...[priority.low, priority.urgent, priority.high, priority.highAdjective],
       ...[weekdays, daily, weekly, monthly, ...onWeekdays],
@@ -26,6 +29,7 @@ const tellingPhrases = once(
       time.noon,
       `(${anyOf(date.ordinals.slice(0, 31))} ((${date.of ?? NEVER}) )?)?(?=\\w{5})${anyOf(date.months)}`,
       `(${time.at}) ${anyOf(time.hours ?? [NEVER])}`,
+      `(${time.at}) \\d\\d?([:h]\\d\\d( ?(${afterHour}))?| ?(${afterHour}))`,
     ]);
   },
 );
@@ -47,11 +51,18 @@ function scoreOf(scanner: Scanner, words: Vocabulary): number {
   return phrases.length * TELLING_PHRASE + letters * PER_LETTER + hints;
 }
 
+/** What follows the first sentence of a long text was mostly pasted, and may be in any language. */
+function ownWordsOf(scanner: Scanner): Scanner {
+  const first = scanner.text.length > LIMITS.title && FIRST_SENTENCE.exec(scanner.text);
+  return first ? new Scanner(first[0]) : scanner;
+}
+
 /** The language that explains most of the sentence. The interface's has a head start. */
 export function detectLanguage(scanner: Scanner, interfaceLanguage: string): Vocabulary {
   const preferred = pickLanguage(interfaceLanguage);
+  const ownWords = ownWordsOf(scanner);
   return VOCABULARIES.map((words) => ({
     words,
-    score: scoreOf(scanner, words) + (words.code === preferred ? INTERFACE_HEAD_START : 0),
+    score: scoreOf(ownWords, words) + (words.code === preferred ? INTERFACE_HEAD_START : 0),
   })).reduce((best, next) => (next.score > best.score ? next : best)).words;
 }

@@ -46,6 +46,23 @@ describe('whole drafts', () => {
       '@jana read https://example.com/friday/urgent',
       { title: 'Read https://example.com/friday/urgent', who: 'jana' },
     ],
+    ['en', '- [ ] Petr to buy milk', { title: 'Buy milk', who: 'petr' }],
+    ['en', '1. Petr to buy milk', { title: 'Buy milk', who: 'petr' }],
+    [
+      'sk',
+      'Preveriť náklady mesačne',
+      { title: 'Preveriť náklady', due: '2027-03-10', repeats: 'monthly' },
+    ],
+    [
+      'cs',
+      'Úkol pro Petru do Marketingu: připravit leták',
+      { title: 'Připravit leták', who: 'petra', project: 'Marketing' },
+    ],
+    [
+      'cs',
+      'Do pátku musí Pavel odevzdat výkaz',
+      { title: 'Odevzdat výkaz', who: 'pavel', due: '2027-03-12' },
+    ],
     ['en', 'tomorrow', { title: 'tomorrow', due: '2027-03-11' }],
     [
       'cs',
@@ -86,6 +103,12 @@ describe('deadlines', () => {
     ['en', 'Report in 3 working days', '2027-03-15'],
     ['en', 'Report in an hour', '2027-03-10 10:00'],
     ['en', 'Report due yesterday', '2027-03-09'],
+    ['en', 'Report in 2 wks', '2027-03-24'],
+    ['pl', 'Inwentaryzacja za 2 tyg.', '2027-03-24'],
+    ['cs', 'at 5:45 pm report', '2027-03-10 17:45'],
+    ['sk', 'at 5:45 report', '2027-03-10 17:45'],
+    ['pl', 'Raport 5:45 pm', '2027-03-10 17:45'],
+    ['en', 'Report 12 may', '2027-05-12'],
     ['en', 'Report tonight at 8', '2027-03-10 20:00'],
     ['en', 'Report by the 25th', '2027-03-25'],
     ['cs', 'Porada v pátek ve čtvrt na tři', '2027-03-12 14:15'],
@@ -126,9 +149,29 @@ describe('a sentence that only seems to name something stays whole', () => {
     ['en', 'Open the vault in 999 years'],
     ['en', 'Update the “Friday deals” banner'],
     ['en', 'Archive the important documents in the basement'],
+    ['en', 'Table 12 may need two high chairs'],
+    ['en', 'Fix the bug reported yesterday'],
+    ['en', 'The van broke down yesterday, call the garage'],
+    ['en', 'File the minutes from yesterday'],
+    ['en', 'Chase the invoice that was due yesterday'],
+    ['en', 'Find out why the alarm rang yesterday at 11pm'],
+    ['cs', 'Zjistit, kdo volal včera v 15:30'],
+    ['nl', 'Uren invullen voor gisteren'],
+    ['de', '2. Lieferung prüfen'],
+    ['sk', 'Preveriť mesačné náklady'],
+    ['sk', 'Skontrolovať denné tržby'],
+    ['de', 'Hier aufräumen'],
+    ['de', 'Paket hier abgeben'],
+    ['de', '3. Stock putzen'],
+    ['nl', 'Pakket hier afgeven'],
     ['en', 'Mark the boxes for Petr'],
     ['en', 'Mark Thompson is coming'],
     ['en', 'Ask Petr about the invoice'],
+    ['en', "Petr can't make it, reschedule the review"],
+    ['de', 'Petr kann nicht, Termin verschieben'],
+    ['es', 'Jana no puede venir, cambiar la reunión'],
+    ['cs', 'Petra se zeptat na fakturu'],
+    ['pl', 'Czy Petr dostał fakturę?'],
     ['en', 'Invite Petr, Jana and Pavel'],
     ['cs', 'Odnést krabice do 3. patra'],
     ['cs', 'Poslat report za měsíc březen'],
@@ -167,6 +210,18 @@ describe('assignees', () => {
   });
 });
 
+test.each<[Language, string, string]>([
+  ['en', 'Do you think Jürgen could sign the lease?', 'Sign the lease'],
+  ['de', 'Meinst du, Jürgen kann den Vertrag prüfen?', 'Den Vertrag prüfen'],
+  ['fr', 'Jürgen peut-il signer le contrat ?', 'Signer le contrat'],
+  ['it', 'Pensi che Jürgen possa firmare il contratto?', 'Firmare il contratto'],
+  ['es', '¿Crees que Jürgen puede firmar el contrato?', 'Firmar el contrato'],
+  ['pl', 'Czy Jürgen może podpisać umowę?', 'Podpisać umowę'],
+  ['pt', 'Será que o Jürgen pode assinar o contrato?', 'Assinar o contrato'],
+])('a polite question hands the task over in %s: %s', (language, text, title) => {
+  expect(summaryOf(text, language)).toEqual({ title, who: 'jurgen' });
+});
+
 test("the words of a project's name mean nothing else", () => {
   const projects = [{ id: 'sale', name: 'Friday Sale', isGeneral: false }];
   const text = 'Print the flyers that Friday Sale needs';
@@ -181,6 +236,15 @@ test('a long title is cut, and the notes keep the sentence', () => {
   const { title, notes } = parseSentence({ text, language: 'en', ...MOMENT }, WORKPLACE);
   expect(title.length).toBeLessThanOrEqual(LIMITS.title);
   expect(notes).toBe(text);
+});
+
+test.each([
+  'Lorem ipsum dolor sit amet, consectetur adipiscing elit, sed do eiusmod tempor ut labore et dolore. ',
+  'Le fournisseur nous écrit que la livraison de la commande est en retard et que le prix a changé. ',
+])('text pasted after the request does not change its language: %s', (pasted) => {
+  const { title, who } = summaryOf(`Petr to read this. ${pasted.repeat(4).trim()}`, 'en');
+  expect(who).toBe('petr');
+  expect(title).toMatch(/^Read this\. L/);
 });
 
 test('any text gives a draft that a task can hold', () => {

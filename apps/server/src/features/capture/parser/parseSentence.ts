@@ -1,4 +1,4 @@
-import { fitTitle, type Sentence, type TaskDraft } from '@baton/domain';
+import { fitTitle, type Sentence, type TaskDraft, withoutListMark } from '@baton/domain';
 
 import { type Colleague } from './assignee/mentions';
 import { takeAssignees } from './assignee/takeAssignees';
@@ -8,7 +8,7 @@ import { takePriority } from './priority';
 import { type NamedProject, takeProject } from './project';
 import { Scanner } from './scanner';
 import { takeSchedule } from './schedule/takeSchedule';
-import { takeOpeners, titleOf } from './title';
+import { takeNumbering, takeOpeners, titleOf } from './title';
 
 /** What a sentence may refer to, and what it means when it names nothing. */
 export interface Workplace {
@@ -32,7 +32,7 @@ export function parseSentence(
   { text, language, timeZone, capturedAt }: Omit<Sentence, 'companyId'>,
   workplace: Workplace,
 ): TaskDraft {
-  const scanner = new Scanner(text);
+  const scanner = new Scanner(withoutListMark(text));
   keepVerbatim(scanner, ADDRESS);
   const words = detectLanguage(scanner, language);
   const projectId = takeProject(scanner, words, workplace.projects);
@@ -42,6 +42,7 @@ export function parseSentence(
   // Dates go before names, so that "12 Jan" is not taken for a colleague.
   const schedule = takeSchedule(scanner, words, Date.parse(capturedAt), timeZone);
   const estimateMinutes = estimate ?? takeBareEstimate(scanner, words) ?? null;
+  takeNumbering(scanner, words);
   takeOpeners(scanner, words);
   const assignees = takeAssignees(scanner, words, workplace.members);
   const isTie = assignees.length > 1;

@@ -1,7 +1,7 @@
 import { type Project } from '@baton/domain';
 
 import { mayOccurIn, partsOfName, stemsOf, type Word, wordsIn } from './names';
-import { isPhrase } from './phrases';
+import { CLAUSE_START, isPhrase } from './phrases';
 import { type Scanner, type Span, widen } from './scanner';
 import { type Vocabulary } from './vocabulary';
 
@@ -44,7 +44,8 @@ function namingsIn(scanner: Scanner, words: Vocabulary, projects: NamedProject[]
 }
 
 /** The name with its label ("in project Web", "for Web", "#web"), or alone between punctuation. */
-function tagOf(scanner: Scanner, naming: Naming, { project, date }: Vocabulary): Span | undefined {
+function tagOf(scanner: Scanner, naming: Naming, words: Vocabulary): Span | undefined {
+  const { project, date, person } = words;
   const label = scanner.behind(naming.start, `#|((${project.lead}) )?(${project.noun}):?`);
   if (label) return widen(naming, label);
   const isBracketed = scanner.behind(naming.start, '\\[') && scanner.folded[naming.end] === ']';
@@ -54,6 +55,9 @@ function tagOf(scanner: Scanner, naming: Naming, { project, date }: Vocabulary):
   const noun = scanner.ahead(naming.end, project.noun);
   const span = widen(naming, lead, noun);
   if (scanner.opensClause(span) && (lead ?? scanner.endsClause(span))) return span;
+  // "Task for Eva in Web: …"
+  const heading = `${CLAUSE_START}(${person.assigns})( \\w+){0,2}`;
+  if (lead && scanner.folded[span.end] === ':' && scanner.behind(span.start, heading)) return span;
   const endsPhrase =
     scanner.endsClause(span) ||
     scanner.ahead(span.end, `${date.by}|${date.on}|${date.for}|${date.within}`);

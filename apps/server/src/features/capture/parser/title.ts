@@ -15,6 +15,14 @@ export function takeOpeners(scanner: Scanner, { title, person }: Vocabulary): vo
   takeAll(scanner, `${CLAUSE_START}${opener}([ ${TAKEN}]+${opener}){0,3}`);
 }
 
+/** "1. Buy milk". Before a small letter or a German noun it is an ordinal: "2. Lieferung". */
+export function takeNumbering(scanner: Scanner, { person }: Vocabulary): void {
+  const number = scanner.ahead(0, '\\d\\d?\\.(?= )');
+  if (number && scanner.isCapitalised(number.end + 1) && !person.capitalisesNouns) {
+    scanner.take(number);
+  }
+}
+
 /** Once "vraag Eva om" is gone, "de cursus te regelen" reads "de cursus regelen". */
 export function takeInfinitiveMark(scanner: Scanner, { title }: Vocabulary): void {
   takeAll(scanner, title.infinitiveMark ?? NEVER);

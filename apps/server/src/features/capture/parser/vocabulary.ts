@@ -73,6 +73,8 @@ interface RecurrenceWords extends Record<Exclude<RecurrenceRule, 'none'>, Phrase
   monthEnd: Phrase;
   /** Introduces the first occurrence: "starting". */
   starting: Phrase;
+  /** As typed, where only diacritics tell it from the adverb: "mesačné" costs, but "mesačne". */
+  adjective?: RegExp;
 }
 
 export type Landmark =
@@ -94,6 +96,8 @@ interface DateWords {
   trailer: Phrase;
   /** Days counted from today, the longer phrase first. */
   nearDays: Record<Phrase, number>;
+  /** Tells what happened, so neither it nor the time beside it is a deadline. */
+  yesterday: Phrase;
   /** Today, unless it stands beside another day. */
   endOfDay: Phrase;
   /** From Monday. */

@@ -1,4 +1,4 @@
-import { numerals, oneOf, PAUSE, series } from '../phrases';
+import { numerals, oneOf, PAUSE, PM, series } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 
 const joined = (ten: string, unit: string): string => `${ten} ?${unit}|${unit}a${ten}`;
@@ -107,6 +107,7 @@ export const cs: Vocabulary = {
       'dnes(ka|ek|ku)?': 0,
       'z(i|ej)tr(a|ka|ek|ku)': 1,
     },
+    yesterday: '(prede)?vcer(a|ejsk[au]|ejsek|em)',
     endOfDay: 'konce (dne|smeny|pracovni doby)|(?<=do )vecera|eod',
     weekdays,
     shortWeekdays: series`po(?=$|[,.]| \d), ut, st, ct, pa, so, ne(?= \d)`,
@@ -158,7 +159,7 @@ export const cs: Vocabulary = {
     by: 'do|pred',
     oClock: String.raw`hodin[ouy]{0,2}|hodine|hod\.?|h`,
     morning: '(hned |brzy )?(rano|dopoledne)|rana',
-    afternoon: 'odpoledne|odpo',
+    afternoon: `${PM}|odpoledne|odpo`,
     evening: 'vecer|v noci',
     noon: 'poledne|(?<=do )obeda',
     midnight: '(o )?pulnoci?',
@@ -179,7 +180,8 @@ export const cs: Vocabulary = {
       pripomen(te|out)? mi(,? (at|ze mam|ze musim|abych|ze))?|(ja )?musim|mel[a]? bych|nesmim zapomenout|pro (me|mne|sebe)|ja
     `,
     article: 'pan(i|a|u|ovi)?|koleg(a|yne|ovi|yni)',
-    assigns: '((novy )?ukol |to je )?pro|(za|pre)d(ej|at|avam)( ukol)?|ukol|aby|(muze|mohla? by)',
+    assigns:
+      '((novy )?ukol |to je )?pro|(za|pre)d(ej|at|avam)( ukol)?|ukol|aby|musi|(muze|mohla? by)',
     takesOver: oneOf`
       (zaridi|udela|vyridi|resi|vyresi|dela|zajisti|prevezme|vezme) to|(to )?ma( to)? na starosti?
       postara se( o to)?|(z)?odpov(ida|edn[ay]|edna osoba)|resitel|(prirad(it|te)?|deleguj|delegovat)( to)?( na)?
@@ -196,7 +198,7 @@ export const cs: Vocabulary = {
     and: 'a|nebo',
     objectAfter: String.raw`\w+[aiey]t|\w+out|zavolej|pozvi|kontaktuj|vyzvedni`,
     mentionBefore: oneOf`
-      (po)?(dekovat|prat|blahoprat|gratulovat)|rikala?|volala?|psala?|chce|chtela?|potrebuje
+      (po)?(dekovat|prat|blahoprat|gratulovat)|rikala?|volala?|psala?|chce|chtela?|potrebuje|nemuze|se zeptat
       je (nemocn[ya]|na dovolene|pryc)|ma (narozeniny|svatek|dovolenou|volno)
     `,
     ordinaryWords:

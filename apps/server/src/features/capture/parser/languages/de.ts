@@ -1,4 +1,4 @@
-import { CLAUSE_END, CLAUSE_START, numerals, oneOf, PAUSE, series, TAKEN } from '../phrases';
+import { CLAUSE_END, CLAUSE_START, numerals, oneOf, PAUSE, PM, series, TAKEN } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 
 const numbers = numerals(
@@ -34,7 +34,7 @@ export const de: Vocabulary = {
   title: {
     opener: oneOf`
       hallo|hey|hi|ok(ay)?|also|ae?hm?|nicht vergessen|vergiss nicht|(dran|daran) denken|denk (dran|daran)
-      (kannst|koe?nntest) du( mal)?|wir (mue?ssen|sollten)|ich (moe?chte|will),? dass|(neue )?aufgabe(?=:)|todo(?=:)
+      (meinst|glaubst) du|(kannst|koe?nntest) du( mal)?|wir (mue?ssen|sollten)|ich (moe?chte|will),? dass|(neue )?aufgabe(?=:)|todo(?=:)
     `,
     courtesy: 'bitte( mal)?|danke(?=[.!]*$)',
     conjunction: 'aber|und',
@@ -62,7 +62,7 @@ export const de: Vocabulary = {
       hour: String.raw`stunden?|std\.?|h`,
       workingDay: '(werk|arbeits)tag(en?)?',
       day: 'tag(e[ns]?)?',
-      week: 'wochen?',
+      week: String.raw`wochen?|wo\.`,
       month: 'monat(en?|s)?',
       year: 'jahr(en?)?',
     },
@@ -106,6 +106,7 @@ export const de: Vocabulary = {
       heute: 0,
       '(?<!(guten|am|den|heute) )morgen': 1,
     },
+    yesterday: '(vor)?gestern',
     endOfDay: '(?<=(bis|zum|vor) )(feierabend|tagesende|dienstschluss|ende des tages)|eod',
     weekdays: weekdays.map((name) => `(${name})(frue?h|morgen|(vor|nach)?mittag|abend)?`),
     shortWeekdays: series`mo\.?, di\.?, mi\.?, do\.?, fr\.?, sa\.?, so(\.|(?= \d))`,
@@ -153,7 +154,7 @@ export const de: Vocabulary = {
       (in der )?frue?h(e|morgens)?|morgens|am (morgen|vormittag)|vormittags?|${weekday}(frue?h|morgen|vormittag)
       (?<=(heute|tag|woch|jeden) )morgen
     `,
-    afternoon: oneOf`(am )?nachmittags?|${weekday}nachmittag|(?<=(\d|uhr) )mittags`,
+    afternoon: oneOf`${PM}|(am )?nachmittags?|${weekday}nachmittag|(?<=(\d|uhr) )mittags`,
     evening: oneOf`(am )?(spae?t)?abends?|nachts|(?<=heute )nacht|${weekday}abend`,
     noon: '(zur )?mittagszeit|mittags?',
     midnight: 'mitternachts?',
@@ -192,7 +193,7 @@ export const de: Vocabulary = {
     link: '(sie|er) (soll(te)?|muss|moe?ge)|dass (er|sie)|ob (er|sie)(?=.* kann)|daran|darum',
     must: oneOf`
       (ue?bernimmt( das)?|(macht|erledigt) (das|es))${PAUSE}|kue?mmert sich( darum| drum)?${PAUSE}|ist (dafue?r )?(zustae?ndig|verantwortlich)( fue?r)?
-      soll(te)?|muss|moe?ge|wird|bitte|(kannst|koe?nntest) du( mal)?
+      soll(te)?|muss|moe?ge|wird|kann|koe?nnte|bitte|(kannst|koe?nntest) du( mal)?
     `,
     isGiven: 'zuweisen|delegieren|ue?bertragen',
     and: 'und|oder',
@@ -201,6 +202,7 @@ export const de: Vocabulary = {
       ((noch|mal|kurz|bitte) )*((wegen|nach|zum|zur|uber|an|um|fur|vom|am) [\w ${TAKEN}]+ )?${contact}(${CLAUSE_END}| wegen| ob)
       (die|das|den|ein\w*|sein\w*|ihr\w*) [\w ${TAKEN}]+ ((zuruck)?geben|zeigen|erklaren|mitteilen)${CLAUSE_END}
       hat (angerufen|gefragt|gesagt|geburtstag|urlaub)|ist (krank|im urlaub)|braucht|will|sagt|meint|von|vom
+      k(ann|onnte) [ ${TAKEN}]*nicht
     `,
     ordinaryWords: oneOf`
       will(?= (ich|er|sie|man|der|die|das|den|ein\w*|noch|nicht|wissen)\b)|(?<=\w )will(?! \w+t\b)

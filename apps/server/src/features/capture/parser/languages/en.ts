@@ -16,6 +16,11 @@ const adverb = (word: string): string => oneOf`
 `;
 /** In "send Friday report" the day describes the report; in "on Friday report back" it does not. */
 const notBeforeItsNoun = String.raw`(?!(?<!^\w+|(by|on|next|this|every) \w+) (meeting|report|shift|newsletter|stand-?up)s?\b)`;
+/** In "table 12 may need chairs" it is a verb; in "by 12 May have it ready" it is the month. */
+const monthOfMay = oneOf`
+  (?<=(by|on|until|before|due|for) \S+ |(\d(st|nd|rd|th)|of) )may
+  may(?! (${verb}|need|be|have|not|want|require|also|still|come|arrive|go|run)\b)
+`;
 const partOfDay = (name: string): string => oneOf`
   ((early|late|first thing) )?(in the|this) ${name}
   ((?<=(day|morrow|tmrw|every|each) )|(early|late) )${name}
@@ -31,6 +36,7 @@ export const en: Vocabulary = {
   title: {
     opener: oneOf`
       hey|hi|ok(ay)?|so|also|um+|uh|well(?=,)|(can|could|would) (you|someone|somebody)
+      do you think|i (wonder|was wondering) (if|whether)
       (don'?t forget|do not forget|remember|make sure|be sure)( to| that| you)?
       (we )?(need|have|needs) to|we (should|must)|let'?s|(todo|to-do|to do|task|new task|reminder)(?=:)
     `,
@@ -69,9 +75,9 @@ export const en: Vocabulary = {
       hour: 'hours?|hrs?|h',
       workingDay: '(work(ing)?|business) ?days?',
       day: 'days?',
-      week: 'weeks?',
-      month: 'months?',
-      year: 'years?',
+      week: 'weeks?|wks?',
+      month: 'months?|mths?|mos',
+      year: 'years?|yrs?',
     },
     durations: { 'an hour and a half': 90, 'half an? hour': 30, '(a )?quarter of an hour': 15 },
     estimateLead: oneOf`
@@ -115,9 +121,10 @@ export const en: Vocabulary = {
       '(the )?day after tomorrow': 2,
       'today|tonight|this (morning|afternoon|evening)': 0,
       'tomm?orr?ow|tmrw?|tmw': 1,
-      '(?<=due )yesterday': -1,
+      '(?<=(?<!(was|were) )due )yesterday': -1,
       'in a fortnight': 14,
     },
+    yesterday: 'yesterday|last night',
     endOfDay: `(at )?(eod|cob|${endOf} (work(ing)? ?)?(day|business|play))`,
     weekdays: series`
       mon(day|(?=$|,)), tue(sday|s)?, wed(nesday|s|(?=$|,)), thu(rsday|rs)?, fri(day)?, saturday,
@@ -125,7 +132,7 @@ export const en: Vocabulary = {
     shortWeekdays: series`mon, tues?, weds?, thu(rs?)?, fri, sat, sun`,
     months: series`
       jan(uary)?, feb(ruary)?, mar(ch)?, apr(il)?, may, june?, july?, aug(ust)?, sep(t|tember)?,
-      oct(ober)?, nov(ember)?, dec(ember)?`,
+      oct(ober)?, nov(ember)?, dec(ember)?`.map((name) => (name === 'may' ? monthOfMay : name)),
     ordinals: numerals(
       series`
         first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh,
@@ -210,7 +217,7 @@ export const en: Vocabulary = {
     must: oneOf`
       (is |'s )?(responsible for|in charge of)( it| this| that)?|(is on|owns|has|takes) (it|this|that)( one)?
       (to|will|can|should) (do|handle|take|own) (it|this|that)( one)?(?=${PAUSE})
-      should|must|will|shall|can(?! you)|(needs|has|is|is going|ought) to|please|(can|could|would) you
+      should|must|will|shall|(can|could)(?! you)|(needs|has|is|is going|ought) to|please|(can|could|would) you
     `,
     and: 'and|or',
     objectAfter: oneOf`
@@ -221,7 +228,7 @@ export const en: Vocabulary = {
     mentionBefore: oneOf`
       know|said|says|called|rang|asked|wants|wanted|mentioned|reported|sent|left|lost|was|had|from
       is (off|out|ill|sick|away|leaving|on (holiday|leave|vacation))|will be (off|out|away)
-      needs(?! to)|has (a|an|his|her|asked|lost)
+      needs(?! to)|has (a|an|his|her|asked|lost)|can('?t| ?not)|could(n'?t| not)
     `,
     ordinaryWords: oneOf`
       will|may|(mark|bill|pat|rob|grant|sue|chase|drew|book|check|post|page)(?! (${verb}s?|\w+s the)\b)

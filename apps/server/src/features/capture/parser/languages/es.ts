@@ -26,7 +26,7 @@ export const es: Vocabulary = {
   title: {
     opener: oneOf`
       hola|oye|vale|ok|bueno|pues|a ver|hay que|habria que|tenemos que|hace falta|(necesito|quiero|me gustaria) que|necesitamos|que
-      no (te )?olvid(es|ar)( de)?|acuerdate de|acordarse de|recordar|puedes|podrias|(nueva )?tarea(?=:)
+      no (te )?olvid(es|ar)( de)?|acuerdate de|acordarse de|recordar|puedes|podrias|(sera|crees) que|(nueva )?tarea(?=:)
     `,
     courtesy: 'por ?favor|porfa|gracias(?=[.!]*$)',
     conjunction: 'pero|y',
@@ -54,7 +54,7 @@ export const es: Vocabulary = {
       hour: 'horas?|hs?',
       workingDay: 'dias? (laborables?|habil(es)?)',
       day: 'dias?',
-      week: 'semanas?',
+      week: String.raw`semanas?|sem\.?`,
       month: 'mes(es)?',
       year: 'anos?',
     },
@@ -94,11 +94,12 @@ export const es: Vocabulary = {
       'hoy|esta (misma )?(manana|tarde|noche)': 0,
       '(?<!(la|una|media) )manana': 1,
     },
+    yesterday: '(ante)?ayer|anoche',
     endOfDay: `${endOf} (dia|la jornada)`,
     weekdays: weekdays.map((name) => `${name}(?! (pasado|santo))`),
     shortWeekdays: series`lun, mar(\.|(?= \d)), mie, jue, vie, sab, dom`,
     months: series`
-      ene(ro)?, feb(rero)?, mar(zo)?, abr(il)?, mayo?, jun(io)?, jul(io)?, ago(sto)?,
+      ene(ro)?, feb(rero)?, mar(zo)?, abr(il)?, may(o|(?! [a-z]{2})), jun(io)?, jul(io)?, ago(sto)?,
       sep?tiembre|sept?, oct(ubre)?, nov(iembre)?, dic(iembre)?`,
     ordinals: ['primero?|uno', ...numbers.slice(1)],
     ordinalMark: '°|ro',
@@ -168,12 +169,12 @@ export const es: Vocabulary = {
     link: 'que( tiene que| debe)?|si puede',
     must: oneOf`
       se (encarga|ocupa)( de (esto|ello|eso))?${PAUSE}|se (encarga|ocupa)(ra)? de(?= \w+[aei]r\b)
-      (tiene|tendra|tienes) que|debe(ra|ria)?|ha de|va a|puedes|podrias|por favor|porfa
+      (tiene|tendra|tienes) que|debe(ra|ria)?|ha de|va a|puedes?|podrias?|por favor|porfa
     `,
     and: 'y|e|o',
     objectAfter: 'cumpleanos|cumple|despedida',
     mentionBefore: oneOf`
-      ha (llamado|pedido|dicho)|esta (enferm[oa]|de (baja|vacaciones))|quiere|dice|dijo|llamo|necesita (un|una|el|la)|del?
+      ha (llamado|pedido|dicho)|esta (enferm[oa]|de (baja|vacaciones))|no (puede|podra)|quiere|dice|dijo|llamo|necesita (un|una|el|la)|del?
     `,
     ordinaryWords: 'blanco|bueno|campos?|casas?|mesa|flores|sala|calle|marco|rosa(?= de)',
     invertedVerb: 'l[oa]s? (revisa|prepara|manda|envia|firma|paga|recoge)',

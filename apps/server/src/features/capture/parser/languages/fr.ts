@@ -1,4 +1,4 @@
-import { numerals, oneOf, PAUSE, series } from '../phrases';
+import { numerals, oneOf, PAUSE, PM, series } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 
 const numbers = numerals(
@@ -53,7 +53,7 @@ export const fr: Vocabulary = {
       hour: 'heures?|h',
       workingDay: 'jours? ouvr(e|able)s?',
       day: 'jours?',
-      week: 'semaines?',
+      week: String.raw`semaines?|sem\.?`,
       month: 'mois',
       year: 'ans?',
     },
@@ -92,6 +92,7 @@ export const fr: Vocabulary = {
       "aujourd'? ?hui|auj|ce (matin|soir)|cet? apres[- ]midi|cet aprem|dans la journee|ce(?= midi)": 0,
       demain: 1,
     },
+    yesterday: '(avant[- ])?hier',
     endOfDay: `${endOf} de (la )?journee`,
     weekdays: weekdays.map((name) => `${name}(?! (dernier|passe|saint))`),
     shortWeekdays: series`lun, mar, mer, jeu, ven, sam, dim`.map((name) => `${name}(\\.|(?= \\d))`),
@@ -136,7 +137,7 @@ export const fr: Vocabulary = {
     by: "avant|pour|d'ici|jusqu'a",
     oClock: 'heures?|h',
     morning: '(du |le |au |ce )?matin|(dans la|en) matinee',
-    afternoon: "(de l'|dans l'|l'|cet )?(apres[- ]midi|aprem)",
+    afternoon: `${PM}|(de l'|dans l'|l'|cet )?(apres[- ]midi|aprem)`,
     evening: '(du |le |au |ce )?soir|(dans la|en) soiree',
     noon: '(?<!(apres|du|de) )midi',
     midnight: 'minuit',
@@ -166,12 +167,12 @@ export const fr: Vocabulary = {
     link: "de|d'|qu'(il|elle)( doit)?|s(i elle|'il) peut|qui",
     must: oneOf`
       (qui )?s'en (charge|occupe)(ra)?|est (chargee?|responsable) ${de}|se charge(ra)? ${de}(?=\w+(er|ir|re)\b)
-      doit( absolument)?|devra(it)?|va|(peux|pourrais)[- ]tu|tu peux|merci ${de}|stp|pense a|n'oublie pas ${de}
+      doit( absolument)?|devra(it)?|va|(peut|pourrait)(-(il|elle))?|(peux|pourrais)[- ]tu|tu peux|merci ${de}|stp|pense a|n'oublie pas ${de}
     `,
     and: 'et|ou',
     objectAfter: String.raw`\w+(er|ir|dre)|appelle|rappelle|invite|relance|contacte|anniversaire`,
     mentionBefore: oneOf`
-      a (appele|demande|dit|besoin)|est (malade|absente?|en conges?|en vacances)|veut|dit|part|du|de (chez|la|l')
+      a (appele|demande|dit|besoin)|est (malade|absente?|en conges?|en vacances)|ne (peut|pourra) pas|veut|dit|part|du|de (chez|la|l')
     `,
     ordinaryWords: 'petit|grand|blanc|pierre(?= (de|a)\\b)|marche|page',
   },

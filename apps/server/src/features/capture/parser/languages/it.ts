@@ -24,7 +24,7 @@ export const it: Vocabulary = {
   typicalLetters: '[àèìòù]',
   title: {
     opener: oneOf`
-      ciao|ehi|ok|allora|senti|bisogna|bisognerebbe|occorre|dobbiamo|c'e da|puoi|potresti|(vorrei|voglio|serve|ho bisogno) che
+      ciao|ehi|ok|allora|senti|bisogna|bisognerebbe|occorre|dobbiamo|c'e da|puoi|potresti|(vorrei|voglio|serve|ho bisogno|pensi|credi) che
       (ricorda(ti|rsi|re)|non dimentica(re|rti)) di|(nuovo )?(compito|task)(?=:)|da fare(?=:)
     `,
     courtesy: 'per (favore|piacere|cortesia)|grazie(?=[.!]*$)',
@@ -98,6 +98,7 @@ export const it: Vocabulary = {
       'oggi|sta(sera|mattina|mani|notte)|quest[oa] (pomeriggio|mattina|sera)|in giornata': 0,
       'domani|domattina': 1,
     },
+    yesterday: 'ieri',
     endOfDay: `${endOf} (della )?giornata`,
     weekdays: weekdays.map((name) => `${name}(?! (scors[oa]|sant[oa]))`),
     shortWeekdays: series`lun, mar, mer, gio, ven, sab, dom`,
@@ -168,12 +169,12 @@ export const it: Vocabulary = {
     asks: "(chied(i|ere|ete)|di'?|dire|dite|ricorda(re)?) ad?|incarica",
     link: 'di|che deve|se puo',
     must: oneOf`
-      se ne occupa${PAUSE}|ci pensa (lui|lei)|deve( assolutamente)?|dovr(a|ebbe)|puoi|potresti|per favore|ricordati di
+      se ne occupa${PAUSE}|ci pensa (lui|lei)|deve( assolutamente)?|dovr(a|ebbe)|puoi?|possa|potre(sti|bbe)|riesce a|per favore|ricordati di
     `,
     and: 'e|ed|o',
     objectAfter: String.raw`\w+[aei]re|chiama|richiama|invita|avvisa|senti|contatta|compleanno`,
     mentionBefore: oneOf`
-      ha (chiamato|chiesto|detto|bisogno)|e (malat[oa]|in ferie|assente)|vuole|dice|del|della
+      ha (chiamato|chiesto|detto|bisogno)|e (malat[oa]|in ferie|assente)|non (puo|riesce)|vuole|dice|del|della
     `,
     ordinaryWords: 'bianc[oh]i?|ross[oi]|nero|verde|piccolo|costa|porta|sala|conti',
     invertedVerb: 'l[oaie] (prepara|manda|invia|firma|paga|ritira|controlla)',

@@ -1,4 +1,4 @@
-import { CLAUSE_END, numerals, oneOf, PAUSE, series, TAKEN } from '../phrases';
+import { CLAUSE_END, numerals, oneOf, PAUSE, PM, series, TAKEN } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 
 const numbers = numerals(
@@ -56,7 +56,7 @@ export const nl: Vocabulary = {
       hour: 'uur(tjes?)?|uren|u|h',
       workingDay: 'werkdag(en)?',
       day: 'dag(en)?',
-      week: 'week|weken',
+      week: 'week|weken|wkn?',
       month: 'maand(en)?',
       year: 'jaar',
     },
@@ -95,6 +95,7 @@ export const nl: Vocabulary = {
       'vandaag|van(ochtend|morgen|middag|avond|nacht)': 0,
       'morgen(ochtend|vroeg|middag|avond)?': 1,
     },
+    yesterday: '(eer)?gister(en)?(ochtend|middag|avond)?',
     endOfDay: `${endOf} (de )?(werk)?dag|eod`,
     weekdays: weekdays.map((name) => `${name}(ochtend|morgen|middag|avond)?`),
     shortWeekdays: series`ma, di, woe?, do, vr(ij)?, zat?, zo(?= \d)`,
@@ -140,7 +141,7 @@ export const nl: Vocabulary = {
     by: 'voor|tegen|tot|uiterlijk',
     oClock: 'uur|u',
     morning: oneOf`'?s ?(ochtends|morgens)|in de (ochtend|voormiddag)|${day}(ochtend|morgen|vroeg)|(?<=(dag|morgen) )(ochtend|vroeg)`,
-    afternoon: oneOf`'?s ?middags|in de (na)?middag|${day}middag|(?<=(dag|morgen|elke|iedere) )(na)?middag`,
+    afternoon: oneOf`${PM}|'?s ?middags|in de (na)?middag|${day}middag|(?<=(dag|morgen|elke|iedere) )(na)?middag`,
     evening: oneOf`'?s ?(avonds|nachts)|in de avond|${day}(avond|nacht)|(?<=(dag|morgen|elke|iedere) )avond`,
     noon: 'tussen de middag|(?<=voor )de middag',
     midnight: 'middernacht',
@@ -183,6 +184,7 @@ export const nl: Vocabulary = {
       ((nog|even) )*((over|om|naar|voor|met|aan|van|op) [\w ${TAKEN}]+ )?${contact}(${CLAUSE_END}| (over|of|om|voor|dat))|vragen
       (de|het|een|zijn|haar) [\w ${TAKEN}]+ ((terug)?geven|laten zien|uitleggen)${CLAUSE_END}
       heeft (gebeld|gevraagd)|is (ziek|jarig|vrij|op vakantie)|belde|vroeg|zegt|zei|van
+      k[ao]n [ ${TAKEN}]*niet
     `,
     ordinaryWords: 'wil|klein|groot|wit|zwart|post|kok|bos',
     invertedVerb: oneOf`(?<=(^|${TAKEN})[ ,]*|^(de|het) (\w+ ){1,3})(\w+t(?<!niet|ort|act|ect)|kan|zal)`,

@@ -1,4 +1,4 @@
-import { numerals, oneOf, PAUSE, series } from '../phrases';
+import { numerals, oneOf, PAUSE, PM, series } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 
 const spaced = (ten: string, unit: string): string => `${ten} ${unit}`;
@@ -29,6 +29,7 @@ export const pl: Vocabulary = {
     opener: oneOf`
       hej|czesc|no( to)?|ok|dobra|sluchaj|niech|trzeba( bedzie)?|nalezy|musimy|(chce|potrzebuje|chciala?bym),? (zeby|aby)
       (nie zapomnij|pamietaj|pamietac)(,? (zeby|aby|o))?|(czy )?(mozesz|mogl(a)?bys)|(nowe )?zadanie(?=:)
+      czy(?=( \w+){1,2} (moze|mogl(a)?by) )
     `,
     courtesy: 'prosze( cie)?|pls|(dzieki|dziekuje)(?=[.!]*$)',
     conjunction: 'ale|i|a|to',
@@ -62,7 +63,7 @@ export const pl: Vocabulary = {
       hour: String.raw`godzin[aey]?|godz\.?|h`,
       workingDay: '(dzien|dni) robocz(y|e|ych)',
       day: 'dzien|dnia?',
-      week: 'tydzien|tygodni[ea]?',
+      week: String.raw`tydzien|tygodni[ea]?|tyg\.?`,
       month: 'miesiac[ea]?|miesiecy',
       year: 'roku?|lata?',
     },
@@ -105,6 +106,7 @@ export const pl: Vocabulary = {
     for: 'na',
     trailer: String.raw`najpozniej|wlacznie|(?<=\d )(r\.?|roku)`,
     nearDays: { 'pojutrz[ea]': 2, 'dzis(iaj)?|tego (wieczor[au]|popoludnia)': 0, 'jutr[oa]': 1 },
+    yesterday: '(przed)?wczoraj',
     endOfDay: 'konca (dnia|zmiany|pracy)|(?<=do )wieczora|eod',
     weekdays: series`
       poniedzial(ek|ku|kiem), wtor(ek|ku|kiem), srod[aey], czwart(ek|ku|kiem), piat(ek|ku|kiem),
@@ -150,7 +152,7 @@ export const pl: Vocabulary = {
     by: 'do|przed',
     oClock: 'h|(?<=a )godzina|(?<=ej )godzinie',
     morning: '(z samego |z )?ran[oa]|przed poludniem',
-    afternoon: 'po ?poludniu',
+    afternoon: `${PM}|po ?poludniu`,
     evening: 'wieczor(em|a|u)?|w nocy',
     noon: '(w (samo )?)?poludni[ea]',
     midnight: 'polnocy',
@@ -187,13 +189,13 @@ export const pl: Vocabulary = {
     link: String.raw`zeby|aby|by|niech|ze (ma|musi)|czy moze|o(?<=popros\w* \w+( \w+)? o)`,
     must: oneOf`
       sie tym zajmie|(zajmie|zajmuje) sie tym|to (zrobi|zalatwi|ogarnie)${PAUSE}
-      ma( za zadanie)?|musi|niech|powin(ien|na)|prosze|(czy )?mozesz|nie zapomnij
+      ma( za zadanie)?|musi|niech|powin(ien|na)|prosze|(czy )?mozesz|moze|mogl(a)?by|nie zapomnij
     `,
     isGiven: 'zlec(ic|am)?|przypis(z|uje)|przydziel(am)?|powiedz',
     and: 'i|oraz|lub|albo',
     objectAfter: String.raw`\w+[aeiys]c|zapros|zapytaj|odbierz`,
     mentionBefore: oneOf`
-      podziekowac|pogratulowac|(mowi|dzwoni|pisa|prosi|chcia)la?|chce|potrzebuje
+      podziekowac|pogratulowac|(mowi|dzwoni|pisa|prosi|chcia)la?|chce|potrzebuje|nie moze
       jest (chor[ya]|na urlopie)|ma (urodziny|imieniny|urlop|wolne)
     `,
     ordinaryWords: 'mark[aie]|will[aie]|now[yae]|mal[yae]|bial[yae]|czarn[yae]',

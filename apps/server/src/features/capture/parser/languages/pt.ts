@@ -35,7 +35,7 @@ export const pt: Vocabulary = {
   title: {
     opener: oneOf`
       ola|oi|ok|olha|entao|e preciso|e necessario|temos (de|que)|tem (de|que)|precisamos( de)?|convem|(preciso|quero|queria|gostava|gostaria) que
-      nao (te |se )?esquec(er|as?|e)( de)?|lembrar( de)?|podes?|podias?|(nova )?tarefa(?=:)
+      nao (te |se )?esquec(er|as?|e)( de)?|lembrar( de)?|podes?|podias?|(sera|achas?) que|(nova )?tarefa(?=:)
     `,
     courtesy: 'por favor|se faz favor|sff|pfv?|obrigad[oa](?=[.!]*$)',
     conjunction: 'mas|e',
@@ -106,6 +106,7 @@ export const pt: Vocabulary = {
       'hoje|n?esta (manha|tarde|noite)': 0,
       amanha: 1,
     },
+    yesterday: '(ante)?ontem',
     endOfDay: `(ao )?${endOf} (dia|expediente)`,
     weekdays: [
       ...workdays.map(
@@ -191,12 +192,12 @@ export const pt: Vocabulary = {
     link: 'para|pra|de|que( tem (de|que))?|se pode',
     must: oneOf`
       (trata|cuida) dis[st]o|fica com is[st]o|(fica|e) responsavel( por)?|fica de
-      precisa( de)?|te(m|ns) (de|que)|deve(ra|ria)?|vai|(voce )?podes?|por favor
+      precisa( de)?|te(m|ns) (de|que)|deve(ra|ria)?|vai|(voce )?(pod(es?|ia|eria)|consegues?)|por favor
     `,
     and: 'e|ou',
     objectAfter: String.raw`\w+[aei]r|aniversario`,
     mentionBefore: oneOf`
-      ligou|pediu|disse|quer|esta (doente|de (ferias|baixa))|faz anos|precisa de uma?|do|da(?! (os?|as?|uma?)\b)
+      ligou|pediu|disse|quer|nao (pode|consegue)|esta (doente|de (ferias|baixa))|faz anos|precisa de uma?|do|da(?! (os?|as?|uma?)\b)
     `,
     ordinaryWords: 'branco|campos?|costa|leite|marco|rosa(?= de)|neves|dias|ramos',
   },

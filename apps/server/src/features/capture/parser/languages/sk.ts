@@ -1,4 +1,4 @@
-import { numerals, oneOf, PAUSE, series, TAKEN } from '../phrases';
+import { numerals, oneOf, PAUSE, PM, series, TAKEN } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 
 const consonant = '(?<=[^aeiouy])';
@@ -87,6 +87,7 @@ export const sk: Vocabulary = {
     monthly: '(v )?kazd(y|eho|om) mesiac[ai]?|(raz |1x )?mesacne|(raz|1x) (za mesiac|do mesiaca)',
     monthEnd: `(${endOf}|posledn(y|eho) (den|dna)) kazdeho mesiaca|(vzdy|kazdy mesiac) ${endOf}( mesiaca)?`,
     starting: 'od|pocnuc',
+    adjective: /^(každo)?(denné|týždenné|mesačné)$/i,
   },
   date: {
     by: 'do|najneskor|(s )?termin(om)?( je)?|deadline|ku?',
@@ -94,6 +95,7 @@ export const sk: Vocabulary = {
     for: 'na',
     trailer: 'najneskor|vratane',
     nearDays: { 'pozajtra(jska)?': 2, 'dnes(ka|ok)?': 0, 'zajtra(jska|jsok)?': 1 },
+    yesterday: '(pred)?vcer(a|ajska|ajsok|om)',
     endOfDay: 'konca (dna|zmeny|smeny|pracovnej doby)|(?<=do )vecera|eod',
     weekdays: series`
       pondel(ok|ka|ku), utor(ok|ka|ku), stred[auy], stvrt(ok|ka|ku), piat(ok|ku|ka), sobot[auy],
@@ -147,7 +149,7 @@ export const sk: Vocabulary = {
     by: 'do|pred|v',
     oClock: String.raw`hodine|(?<=do \S+ )hodiny|hod\.?|h`,
     morning: '(hned |skoro )?rano|rana|doobed[au]|dopoludnia|predpoludnim',
-    afternoon: 'poobede|popoludni',
+    afternoon: `${PM}|poobede|popoludni`,
     evening: '(pod)?vecer|v noci',
     noon: `(na)?poludni[ae]|(?<=do )obeda|(?<=${TAKEN} na )obed`,
     midnight: 'polnoci?',
@@ -169,7 +171,8 @@ export const sk: Vocabulary = {
       pripom(en(te)?|enut) mi(,? (nech|ze mam|ze musim|aby som|ze))?|(ja )?musim|mala? by som|nesmiem zabudnut|pre (mna|seba)|ja
     `,
     article: 'pan(i|a|ovi)?|koleg(a|yna|ovi|yni)',
-    assigns: '((nova )?uloha |to je )?pre|zada(j|t|vam)( ulohu)?|uloha|aby|(moze|moh(ol|la) by)',
+    assigns:
+      '((nova )?uloha |to je )?pre|zada(j|t|vam)( ulohu)?|uloha|aby|musi|(moze|moh(ol|la) by)',
     takesOver: oneOf`
       (zariadi|urobi|spravi|vybavi|riesi|vyriesi|robi|zabezpeci|prevezme) to|(to )?ma( to)? na starosti
       postara sa( o to)?|zodpov(eda|edn[ay]|edna osoba)|riesitel|(prirad(it|te)?|pridel(it)?|deleguj)( to)?( na)?
@@ -186,7 +189,7 @@ export const sk: Vocabulary = {
     and: 'a|alebo',
     objectAfter: String.raw`\w+[aieuy]t|zavolaj|pozvi|kontaktuj|vyzdvihni`,
     mentionBefore: oneOf`
-      podakovat|(za)?(blahozelat|gratulovat)|hovorila?|volala?|pisala?|chce|chcela?|potrebuje
+      podakovat|(za)?(blahozelat|gratulovat)|hovorila?|volala?|pisala?|chce|chcela?|potrebuje|nemoze|sa (o|s)pytat
       je (chor[ya]|na dovolenke|prec)|ma (narodeniny|meniny|dovolenku|volno)
     `,
     ordinaryWords:

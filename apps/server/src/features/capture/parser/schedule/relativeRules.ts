@@ -92,6 +92,7 @@ export const relativeRules = once((words: Vocabulary): DayRule[] => {
     },
     { phrase: date.thisWeek, read: ({ today }) => LANDMARKS.endOfWeek(today) },
     { phrase: near, read: named },
+    { phrase: date.yesterday, read: () => null },
     { phrase: weekday, read: (found) => (isProperName(found, words) ? undefined : named(found)) },
     {
       phrase: `(?<weekday>${anyOf(date.shortWeekdays)})`,

@@ -73,9 +73,10 @@ export function takeRepetition(scanner: Scanner, words: Vocabulary): Repetition 
   const { recurrence, date } = words;
   for (const { phrase, read } of repetitionRules(words)) {
     for (const match of scanner.find(phrase)) {
-      const repetition = scanner.behind(match.start, date.notAfter)
-        ? undefined
-        : read(match, scanner);
+      const describes =
+        scanner.behind(match.start, date.notAfter) ??
+        recurrence.adjective?.test(scanner.text.slice(match.start, match.end));
+      const repetition = describes ? undefined : read(match, scanner);
       if (!repetition) continue;
       const lead = scanner.behind(match.start, `${date.by}|${date.on}`);
       scanner.take(widen(match, lead, scanner.ahead(match.end, datePieces(words).partOfDay)));
