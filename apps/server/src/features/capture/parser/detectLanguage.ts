@@ -22,13 +22,15 @@ const tellingPhrases = once(
       ...[weekdays, daily, weekly, monthly, ...onWeekdays],
       ...Object.values(date.landmarks),
       keysOf(date.nearDays),
-      `((${recurrence.every}|${date.next}) )?${anyOf(date.weekdays)}`,
+      // Related languages share their weekdays, so the word before one counts by itself.
+      `(${recurrence.every}|${date.next})(?= ${anyOf(date.weekdays)})`,
+      ...date.weekdays,
       `\\d\\d?(${date.ordinalMark})? ${anyOf(date.months)}`,
       `(${date.within}) (\\w+ )?${anyOf(Object.values(amount.units))}`,
       person.self,
       time.noon,
       `(${anyOf(date.ordinals.slice(0, 31))} ((${date.of ?? NEVER}) )?)?(?=\\w{5})${anyOf(date.months)}`,
-      `(${time.at}) ${anyOf(time.hours ?? [NEVER])}`,
+      `(${time.at}) ${anyOf([...(time.hours ?? []), keysOf(time.beforeHour ?? {})])}`,
       `(${time.at}) \\d\\d?([:h]\\d\\d( ?(${afterHour}))?| ?(${afterHour}))`,
     ]);
   },

@@ -3,6 +3,7 @@ import { type Scanner } from './scanner';
 import { type Vocabulary } from './vocabulary';
 
 const EDGE = `[ ,;:.!?¿¡–${TAKEN}-]`;
+const FIRST_AFTER_TAKEN = `(?<=^${EDGE}*${TAKEN}[ ,]*[a-z']+)`;
 
 function takeAll(scanner: Scanner, phrase: Phrase): void {
   for (const match of scanner.find(phrase)) scanner.take(match);
@@ -10,6 +11,8 @@ function takeAll(scanner: Scanner, phrase: Phrase): void {
 
 /** Takes "please" and "don't forget to" from the start of each clause. */
 export function takeOpeners(scanner: Scanner, { title, person }: Vocabulary): void {
+  // "Not urgent, but Eva should…"
+  takeAll(scanner, `(${title.conjunction})${FIRST_AFTER_TAKEN}`);
   // In "řekni Evě, ať" the word that could open a sentence belongs to the request.
   const opener = `(?!(?<=\\w, )(${person.link}) )(${title.opener}|${title.courtesy})`;
   takeAll(scanner, `${CLAUSE_START}${opener}([ ${TAKEN}]+${opener}){0,3}`);
@@ -32,7 +35,7 @@ export function takeInfinitiveMark(scanner: Scanner, { title }: Vocabulary): voi
 function takeLeftovers(scanner: Scanner, words: Vocabulary): void {
   const { title, person } = words;
   takeAll(scanner, title.courtesy);
-  takeAll(scanner, `(${title.conjunction}|${person.link})(?<=^${EDGE}*${TAKEN}[ ,]*[a-z']+)`);
+  takeAll(scanner, `(${person.link})${FIRST_AFTER_TAKEN}`);
   takeOpeners(scanner, words);
   takeAll(scanner, `(${title.conjunction})(?= ${TAKEN}${EDGE}*$)`);
 }

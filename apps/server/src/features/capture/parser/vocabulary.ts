@@ -102,7 +102,7 @@ interface DateWords {
   endOfDay: Phrase;
   /** From Monday. */
   weekdays: Phrase[];
-  /** These count only after "by" or "on", or before a number. */
+  /** These count only after "by" or "on", or before a number or a time. */
   shortWeekdays: Phrase[];
   months: Phrase[];
   /** Days of the month in words, from the first. */

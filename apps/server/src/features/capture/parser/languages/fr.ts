@@ -10,7 +10,7 @@ const numbers = numerals(
 );
 const weekdays = series`lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche`;
 const endOf = '(en |a la )?fin';
-const de = "(de |d')";
+const de = "(de|d')";
 
 export const fr: Vocabulary = {
   code: 'fr',
@@ -166,7 +166,7 @@ export const fr: Vocabulary = {
     asks: "(demande[rz]?|di(s|re|tes)|rappel(le|er)) a|charge[rz]?|c'est( a)?",
     link: "de|d'|qu'(il|elle)( doit)?|s(i elle|'il) peut|qui",
     must: oneOf`
-      (qui )?s'en (charge|occupe)(ra)?|est (chargee?|responsable) ${de}|se charge(ra)? ${de}(?=\w+(er|ir|re)\b)
+      (qui )?s'en (charge|occupe)(ra)?|est (chargee?|responsable) ${de}|se charge(ra)? ${de}(?= ?\w+(er|ir|re)\b)
       doit( absolument)?|devra(it)?|va|(peut|pourrait)(-(il|elle))?|(peux|pourrais)[- ]tu|tu peux|merci ${de}|stp|pense a|n'oublie pas ${de}
     `,
     and: 'et|ou',

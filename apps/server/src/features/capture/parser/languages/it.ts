@@ -24,7 +24,7 @@ export const it: Vocabulary = {
   typicalLetters: '[àèìòù]',
   title: {
     opener: oneOf`
-      ciao|ehi|ok|allora|senti|bisogna|bisognerebbe|occorre|dobbiamo|c'e da|puoi|potresti|(vorrei|voglio|serve|ho bisogno|pensi|credi) che
+      ciao|ehi|ok|allora|senti|bisogna|bisognerebbe|occorre|dobbiamo|c'e da|puoi|potresti|riesci a|(vorrei|voglio|serve|ho bisogno|pensi|credi) che
       (ricorda(ti|rsi|re)|non dimentica(re|rti)) di|(nuovo )?(compito|task)(?=:)|da fare(?=:)
     `,
     courtesy: 'per (favore|piacere|cortesia)|grazie(?=[.!]*$)',
@@ -169,7 +169,7 @@ export const it: Vocabulary = {
     asks: "(chied(i|ere|ete)|di'?|dire|dite|ricorda(re)?) ad?|incarica",
     link: 'di|che deve|se puo',
     must: oneOf`
-      se ne occupa${PAUSE}|ci pensa (lui|lei)|deve( assolutamente)?|dovr(a|ebbe)|puoi?|possa|potre(sti|bbe)|riesce a|per favore|ricordati di
+      se ne occupa${PAUSE}|ci pensa (lui|lei)|deve( assolutamente)?|dovr(a|ebbe)|puoi?|possa|potre(sti|bbe)|riesc[ei] a|per favore|ricordati di
     `,
     and: 'e|ed|o',
     objectAfter: String.raw`\w+[aei]re|chiama|richiama|invita|avvisa|senti|contatta|compleanno`,

@@ -28,7 +28,7 @@ export const pl: Vocabulary = {
   title: {
     opener: oneOf`
       hej|czesc|no( to)?|ok|dobra|sluchaj|niech|trzeba( bedzie)?|nalezy|musimy|(chce|potrzebuje|chciala?bym),? (zeby|aby)
-      (nie zapomnij|pamietaj|pamietac)(,? (zeby|aby|o))?|(czy )?(mozesz|mogl(a)?bys)|(nowe )?zadanie(?=:)
+      (nie zapomnij|pamietaj|pamietac)(,? (zeby|aby|o))?|(czy )?(mozesz|mogl(a)?bys|dasz rade)|(nowe )?zadanie(?=:)
       czy(?=( \w+){1,2} (moze|mogl(a)?by) )
     `,
     courtesy: 'prosze( cie)?|pls|(dzieki|dziekuje)(?=[.!]*$)',
@@ -189,7 +189,7 @@ export const pl: Vocabulary = {
     link: String.raw`zeby|aby|by|niech|ze (ma|musi)|czy moze|o(?<=popros\w* \w+( \w+)? o)`,
     must: oneOf`
       sie tym zajmie|(zajmie|zajmuje) sie tym|to (zrobi|zalatwi|ogarnie)${PAUSE}
-      ma( za zadanie)?|musi|niech|powin(ien|na)|prosze|(czy )?mozesz|moze|mogl(a)?by|nie zapomnij
+      ma( za zadanie)?|musi|niech|powin(ien|na)|prosze|(czy )?(mozesz|dasz rade)|moze|mogl(a)?by|nie zapomnij
     `,
     isGiven: 'zlec(ic|am)?|przypis(z|uje)|przydziel(am)?|powiedz',
     and: 'i|oraz|lub|albo',

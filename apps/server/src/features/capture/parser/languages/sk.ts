@@ -15,7 +15,7 @@ export const sk: Vocabulary = {
   title: {
     opener: oneOf`
       ahoj|cau|no|tak(ze)?|hej|ok|nech|nezabud(ni(te)?|nut)|(je )?(treba|potrebne|nutne)|musime
-      (potrebujeme?|chcem|chcela? by som),? (aby|nech)|potrebujeme?|(mozes|mozete|moh(ol|la) by si)|(nova )?uloha(?=:)
+      (potrebujeme?|chcem|chcela? by som),? (aby|nech)|potrebujeme?|(mozes|mozete|(mohol|mohla|vedela?) by si)|(nova )?uloha(?=:)
     `,
     courtesy: 'prosim( ta| vas)?|pls|(vdaka|dakujem|diky?)(?=[.!]*$)',
     conjunction: 'ale|a|tak',
@@ -183,7 +183,7 @@ export const sk: Vocabulary = {
     link: 'nech|aby|ze (ma|musi)|ci (by )?(moze|mohol|mohla)|o(?<=(poziad|popros)\\w* \\w+( \\w+)? o)',
     must: oneOf`
       (to )?ma na starosti|to (zariadi|urobi|spravi|vybavi|vyriesi)${PAUSE}|sa o to postara|sa postara o( to)?
-      nech|ma( za ulohu)?|musi|by mala?|prosim( ta)?|mozes|moh(ol|la) by si|nezabudni
+      nech|ma( za ulohu)?|musi|by mala?|prosim( ta)?|mozes|(mohol|mohla|vedela?) by si|nezabudni
     `,
     isGiven: 'zada(j|t|vam)|prirad(it|ujem)?|pridel(it|ujem)?|povedz',
     and: 'a|alebo',

@@ -43,6 +43,17 @@ function isProperName(found: Occurrence, { date }: Vocabulary): boolean {
   return hasSurname || (lead === 'none' && !scanner.behind(found.start, TAKEN));
 }
 
+/** "By Sat", "sat 10am" and "Sat at 10", but not "we sat at 3 desks". */
+function isShortWeekday(found: Occurrence, { time }: Vocabulary): boolean {
+  const { scanner, lead } = found;
+  if (lead === 'by' || lead === 'on') return true;
+  const isSetApart = scanner.opensClause(found) || scanner.isCapitalised(found.start);
+  return Boolean(
+    scanner.ahead(found.end, `\\d\\d?([:hu]\\d\\d| ?(${time.oClock}|[ap]m))`) ??
+    (isSetApart && scanner.ahead(found.end, `(${time.at}) \\d\\S*`)),
+  );
+}
+
 /** Days counted from today. A phrase comes before any shorter one that it holds. */
 export const relativeRules = once((words: Vocabulary): DayRule[] => {
   const { date, amount } = words;
@@ -96,11 +107,7 @@ export const relativeRules = once((words: Vocabulary): DayRule[] => {
     { phrase: weekday, read: (found) => (isProperName(found, words) ? undefined : named(found)) },
     {
       phrase: `(?<weekday>${anyOf(date.shortWeekdays)})`,
-      read: (found) => {
-        const isIntroduced = found.lead === 'by' || found.lead === 'on';
-        const hasTime = found.scanner.ahead(found.end, '\\d\\d?(:\\d\\d| ?[ap]m| uhr)');
-        return isIntroduced || hasTime ? named(found) : undefined;
-      },
+      read: (found) => (isShortWeekday(found, words) ? named(found) : undefined),
     },
   ];
 });
