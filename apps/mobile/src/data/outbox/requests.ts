@@ -19,8 +19,8 @@ export function requestFor(entry: OutboxEntry, later: OutboxEntry[]): Request {
     case 'task.create':
       return ['POST', '/tasks', write.task];
     case 'task.capture': {
-      // A status is left to its own edit, which may have a successor to create.
-      const { status, ...touched } = editsOf(write.capture.id, later);
+      // Left to their own edits: a status may make a successor, and a project may not exist yet.
+      const { status, projectId, ...touched } = editsOf(write.capture.id, later);
       return ['POST', '/tasks/capture', { ...write.capture, touched }];
     }
     case 'task.edit':
