@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { type User } from '@baton/domain';
 import { createTask, createTeam, joinCompany, readChanges, signIn } from '@baton/server/testing';
+import { type Page, type Route } from '@playwright/test';
 
 import { button, capture, choose, expect, field, shownText, test } from './support';
 import { admin, REQUIRED } from './support/billing';
@@ -134,4 +137,53 @@ test('namesakes are told apart by when they joined and what they work on', async
   await button(page, 'Assignee: choose').click();
   await expect(page.getByRole('radio', { name: /Joined/ })).toHaveCount(2);
   await expect(page.getByRole('radio', { name: /Works on “Count the pallets”/ })).toHaveCount(1);
+});
+
+test.describe('a sentence that is still being parsed', () => {
+  // Requests that pass through the service worker cannot be held back.
+  const options = { serviceWorkers: 'block' } as const;
+
+  async function captureAndHold(page: Page) {
+    const held = new Promise<Route>((resolve) => void page.route('**/tasks/parse', resolve));
+    await capture(page, 'Call the bank');
+    const route = await held;
+    await button(page, /^Settings/).click();
+    return () => route.abort();
+  }
+
+  test('stays in its field when the person signs out', async ({ server, openAs }) => {
+    const { alena } = await createTeam(server);
+    const page = await openAs(alena, '/', options);
+    const fail = await captureAndHold(page);
+    await button(page, 'Sign out').click();
+    await page.getByRole('radio', { name: /Keep account/ }).click();
+    await button(page, 'Sign out').last().click();
+    await expect(page.getByTestId('sign-in')).toBeVisible();
+    await fail();
+
+    await page.getByTestId('sign-in').click();
+    await expect(field(page, 'New task')).toHaveValue('Call the bank');
+  });
+
+  test('stays with its company when another is opened', async ({ server, openAs }) => {
+    const { alena } = await createTeam(server);
+    await alena.send('POST', '/companies', {
+      id: randomUUID(),
+      name: 'Zeta',
+      defaultLanguage: 'en',
+    });
+    const page = await openAs(alena, '/', options);
+    const switchCompany = async () => {
+      await button(page, /^Switch company/).click();
+      await page.getByRole('radio', { checked: false }).click();
+    };
+    const fail = await captureAndHold(page);
+    await switchCompany();
+    await expect(field(page, 'New task')).toHaveValue('');
+    await fail();
+
+    await button(page, /^Settings/).click();
+    await switchCompany();
+    await expect(field(page, 'New task')).toHaveValue('Call the bank');
+  });
 });

@@ -15,12 +15,14 @@ import {
   newId,
   queueWrite,
   selectCompany,
+  selectCompanyId,
   selectIsExpired,
   selectIsOnline,
   selectIsRefusedAsExpired,
   selectLanguage,
   selectMe,
   selectTimeZone,
+  selectUser,
   sentenceDraftName,
   taskDraftName,
   useAppDispatch,
@@ -108,6 +110,9 @@ export function useCapture(): CaptureFlow {
       capturedAt: toInstant(Date.now()),
     };
     const parsed = isOnline ? (await parse(sentence)).data : undefined;
+    const state = store.getState();
+    // The outbox is now somebody else's, or another company's. The sentence waits in its field.
+    if (selectUser(state)?.id !== myId || selectCompanyId(state) !== companyId) return;
     if (parsed) return setDraft(parsed);
     const captures = sentences.map((line) => ({ ...sentence, text: line, id: dispatch(newId()) }));
     dispatch(
