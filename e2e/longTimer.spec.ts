@@ -24,3 +24,29 @@ test('a timer forgotten for 13 hours is stopped at a corrected end', async ({ se
     .poll(async () => (await readChanges(alena, companyId)).timeEntries)
     .toMatchObject([{ minutes: 90 }]);
 });
+
+test('closing the question lasts until the next start, and Keep for 12 hours', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena } = await createTeam(server);
+  const { id } = await createTask(alena, companyId);
+  const startedAt = toInstant(Date.now() - 13 * HOUR_MS);
+  await alena.send('POST', `/tasks/${id}/time-entries`, { id: randomUUID(), startedAt });
+  const page = await openAs(alena, `/task/${id}`);
+  const keep = button(page, 'Keep it running');
+  const reopenAfter = async (hours: number) => {
+    await page.clock.setFixedTime(Date.now() + hours * HOUR_MS);
+    await page.reload();
+    await expect(page.getByText('Delete task')).toBeAttached();
+  };
+
+  await button(page, 'Close').click();
+  await expect(keep).toHaveCount(0);
+  await reopenAfter(0);
+  await keep.click();
+  await reopenAfter(11);
+  await expect(keep).toHaveCount(0);
+  await reopenAfter(13);
+  await expect(keep).toBeVisible();
+});

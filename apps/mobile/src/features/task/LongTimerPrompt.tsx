@@ -12,6 +12,7 @@ import { type ReactNode, useState } from 'react';
 import { Button, DateField, Group, ListRow, Notice, Sheet, Text, TimeField } from '@/components/ui';
 import {
   queueWrite,
+  selectIsCompanyLoaded,
   selectNow,
   selectRunningEntry,
   selectTasks,
@@ -22,20 +23,40 @@ import {
 } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
-/** Asks once about a timer that was probably forgotten, and lets its end be corrected. */
-export function LongTimerPrompt(): ReactNode {
-  const [keptEntryId, keep] = usePreference<string | null>('keptTimer', null);
-  const entry = useAppSelector((state) => {
-    const running = selectRunningEntry(state);
-    const isLong =
-      running && selectNow(state) - Date.parse(running.startedAt) > LONG_TIMER_HOURS * HOUR_MS;
-    return isLong ? running : undefined;
-  });
-  if (!entry || entry.id === keptEntryId) return null;
-  return <EndSheet key={entry.id} entry={entry} onKeep={() => keep(entry.id)} />;
+interface Confirmation {
+  entryId: string;
+  at: number;
 }
 
-function EndSheet({ entry, onKeep }: { entry: TimeEntry; onKeep: () => void }): ReactNode {
+/** Asks about a timer that was probably forgotten, and lets its end be corrected. */
+export function LongTimerPrompt(): ReactNode {
+  const [kept, keep] = usePreference<Confirmation | null>('timerConfirmation', null);
+  // Closing the sheet is no answer, so the next run of the app asks again.
+  const [dismissedId, dismiss] = useState<string>();
+  const entry = useAppSelector((state) => {
+    const running = selectIsCompanyLoaded(state) && selectRunningEntry(state);
+    if (!running) return undefined;
+    const since = kept?.entryId === running.id ? kept.at : Date.parse(running.startedAt);
+    return selectNow(state) - since > LONG_TIMER_HOURS * HOUR_MS ? running : undefined;
+  });
+  if (!entry || entry.id === dismissedId) return null;
+  return (
+    <EndSheet
+      key={entry.id}
+      entry={entry}
+      onKeep={(at) => keep({ entryId: entry.id, at })}
+      onClose={() => dismiss(entry.id)}
+    />
+  );
+}
+
+interface EndSheetProps {
+  entry: TimeEntry;
+  onKeep: (at: number) => void;
+  onClose: () => void;
+}
+
+function EndSheet({ entry, onKeep, onClose }: EndSheetProps): ReactNode {
   const t = useT();
   const format = useFormat();
   const dispatch = useAppDispatch();
@@ -50,7 +71,7 @@ function EndSheet({ entry, onKeep }: { entry: TimeEntry; onKeep: () => void }): 
     dispatch(queueWrite({ type: 'timer.stop', entryId: entry.id, endedAt: toInstant(endMoment) }));
 
   return (
-    <Sheet visible title={t('longTimer.title')} onClose={onKeep}>
+    <Sheet visible title={t('longTimer.title')} onClose={onClose}>
       <Text>{t('longTimer.message', { title, when: format.dateTime(entry.startedAt) })}</Text>
       <Group caption={t('longTimer.end')}>
         <DateField
@@ -67,7 +88,7 @@ function EndSheet({ entry, onKeep }: { entry: TimeEntry; onKeep: () => void }): 
       </Group>
       {!isInRange && <Notice tone="danger" message={t('longTimer.outOfRange')} />}
       <Button label={t('task.timer.stop')} disabled={!isInRange} onPress={stop} />
-      <Button variant="plain" label={t('longTimer.keep')} onPress={onKeep} />
+      <Button variant="plain" label={t('longTimer.keep')} onPress={() => onKeep(now)} />
     </Sheet>
   );
 }
