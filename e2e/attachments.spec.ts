@@ -1,4 +1,5 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import { LIMITS } from '@baton/domain';
 import { createTask, createTeam } from '@baton/server/testing';
@@ -34,4 +35,16 @@ test('a file reaches a colleague whole, and an oversize one is refused', async (
   await button(sender, 'Remove Smlouva č. 7.txt').click();
   await button(sender, 'Remove').click();
   await expect(shownText(reader, 'Smlouva')).toHaveCount(0);
+});
+
+test('a refused download names its cause', async ({ server, openAs }) => {
+  const { companyId, alena } = await createTeam(server);
+  const { id } = await createTask(alena, companyId);
+  const page = await openAs(alena, `/task/${id}`);
+  await attach(page, 'offer.txt', Buffer.from('Offer'));
+  await expect(button(page, /^offer\.txt/)).toBeVisible();
+
+  await rm(join(server.context.config.dataDir, 'attachments'), { recursive: true });
+  await button(page, /^offer\.txt/).click();
+  await expect(page.getByTestId('toast')).toContainText('This no longer exists.');
 });

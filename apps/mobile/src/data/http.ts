@@ -16,15 +16,39 @@ export interface Failure {
   task?: Task;
 }
 
+function authorizationOf(token: string | undefined): Record<string, string> {
+  return token ? { authorization: `Bearer ${token}` } : {};
+}
+
+/** A refusal arrives in the form that the answer was asked for, so a download's comes as bytes. */
+function bodyOf({ config, data }: AxiosResponse): Failure | undefined {
+  if (config.responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data));
+  } catch {
+    return undefined;
+  }
+}
+
 function toFailure(error: unknown): Failure {
-  if (!isAxiosError<Failure | undefined>(error)) throw error;
-  const body = error.response?.data;
+  if (!isAxiosError(error)) throw error;
+  const body = error.response && bodyOf(error.response);
   // An answer without one of our codes came from a proxy or a captive portal, not the server.
   return body?.code && body.code in ERROR_STATUS ? body : { code: 'offline' };
 }
 
 export function failureCodeOf(error: unknown): FailureCode {
   return (error as Partial<Failure> | null)?.code ?? 'server_error';
+}
+
+/** The address and credentials for a request that the system makes for the app. */
+export function addressOnServer(
+  path: string,
+): AppThunk<{ url: string; headers: Record<string, string> }> {
+  return (_dispatch, getState, { serverUrl }) => ({
+    url: axios.getUri({ baseURL: serverUrl, url: path }),
+    headers: authorizationOf(getState().session.current?.token),
+  });
 }
 
 /** Calls the server as the signed-in person, and rejects with a `Failure`. */
@@ -38,7 +62,7 @@ export function callServer<Answer>(
         baseURL: serverUrl,
         timeout: TIMEOUT_MS,
         ...request,
-        headers: { ...(token && { authorization: `Bearer ${token}` }), ...request.headers },
+        headers: { ...authorizationOf(token), ...request.headers },
       });
       dispatch(connectionChanged(true));
       return response;

@@ -3,7 +3,7 @@ export { recordsFetched } from './cache/cacheReducer';
 export { refresh } from './device/device';
 export { captureRequested } from './device/deviceSlice';
 export * from './hooks';
-export { callServer, type Failure, type FailureCode, failureCodeOf } from './http';
+export { addressOnServer, callServer, type Failure, type FailureCode, failureCodeOf } from './http';
 export { newId } from './ids';
 export { discardEntry, queueWrite, retryEntries } from './outbox/outbox';
 export { updatedElsewhere } from './outbox/outboxSlice';

@@ -14,6 +14,7 @@ import {
   useToast,
 } from '@/components/ui';
 import {
+  addressOnServer,
   callServer,
   queueWrite,
   recordsFetched,
@@ -23,7 +24,7 @@ import {
   useAppSelector,
 } from '@/data';
 import { errorKey, useFormat, useT } from '@/i18n';
-import { handOverFile, pickFile } from '@/native/files';
+import { handOverDownload, type PickedFile, withPickedFile } from '@/native/files';
 
 import { fileSizeOf } from './fileSize';
 import { oldestOnTask } from './oldestOnTask';
@@ -37,9 +38,7 @@ export function Attachments({ task, canEdit }: { task: Task; canEdit: boolean })
   const attachments = oldestOnTask(useAppSelector(selectAttachments), task.id);
   const [upload, setUpload] = useState<{ label: string; progress: number } | null>(null);
 
-  async function add(): Promise<void> {
-    const file = await pickFile();
-    if (!file) return;
+  async function send(file: PickedFile): Promise<void> {
     const refuse = (failure: unknown): void =>
       toast({
         tone: 'danger',
@@ -78,7 +77,7 @@ export function Attachments({ task, canEdit }: { task: Task; canEdit: boolean })
             icon={IconPaperclip}
             label={upload?.label ?? t('attachments.add')}
             disabled={upload !== null}
-            onPress={add}
+            onPress={() => withPickedFile(send)}
           />
         )}
       </Group>
@@ -94,21 +93,27 @@ function AttachmentRow({ task, attachment }: { task: Task; attachment: Attachmen
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const canRemove = mayRemoveAttachment(useAppSelector(selectMe), task, attachment);
-  const { id, fileName: name, mimeType, sizeBytes } = attachment;
+  const { id, fileName: name, sizeBytes } = attachment;
   const { size, unit } = fileSizeOf(sizeBytes);
   const [percent, setPercent] = useState<number | null>(null);
 
   function open(): void {
+    const url = `/attachments/${id}`;
+    const onProgress = (share: number): void => setPercent(Math.round(share * 100));
     const fetching = callServer<ArrayBuffer>({
-      url: `/attachments/${id}`,
+      url,
       responseType: 'arraybuffer',
       timeout: TRANSFER_TIMEOUT_MS,
-      onDownloadProgress: ({ progress = 0 }) => setPercent(Math.round(progress * 100)),
+      onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
     });
     setPercent(0);
-    dispatch(fetching)
+    handOverDownload({
+      ...attachment,
+      ...dispatch(addressOnServer(url)),
+      onProgress,
+      fetchWhole: async () => (await dispatch(fetching)).data,
+    })
       .finally(() => setPercent(null))
-      .then(({ data }) => handOverFile(name, mimeType, new Uint8Array(data)))
       .catch((failure: unknown) =>
         toast({
           tone: 'danger',

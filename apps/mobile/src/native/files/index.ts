@@ -1,2 +1,2 @@
-export { handOverFile } from './handOverFile';
-export { pickFile } from './pickFile';
+export { handOverDownload, handOverFile } from './handOverFile';
+export { type PickedFile, withPickedFile } from './pickFile';
