@@ -3,7 +3,14 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { queueWrite, selectDraft, selectTasks, useAppStore, useDraft } from '@/data';
+import {
+  queueWrite,
+  selectDraft,
+  selectTasks,
+  updatedElsewhere,
+  useAppStore,
+  useDraft,
+} from '@/data';
 
 export interface TextEdit {
   text: string;
@@ -39,19 +46,32 @@ export function useTextEdit(task: Task, field: 'title' | 'notes'): TextEdit {
   const key = `${field}/${task.id}`;
   // Stored as JSON, so that an emptied field differs from having no draft.
   const [draft, setDraft] = useDraft(key);
+  const [original, setOriginal] = useDraft(`${key}/original`);
   const [leftOver] = useState(draft);
   const text = draft ? (JSON.parse(draft) as string) : task[field];
   const { data: changes } = taskChangesSchema.safeParse({ [field]: text });
   const isTooLong = !changes && text.trim() !== '';
 
+  const change = (typed: string): void => {
+    if (!draft) setOriginal(JSON.stringify(task[field]));
+    setDraft(JSON.stringify(typed));
+  };
+
   const save = (): void => {
     // One departure calls this several times with no render between, so the store is asked.
     const state = store.getState();
-    if (isTooLong || !selectDraft(state, key) || !selectTasks(state).has(task.id)) return;
-    // An emptied title is put back.
-    if (changes && changes[field] !== task[field])
+    const current = selectTasks(state).get(task.id);
+    if (isTooLong || !selectDraft(state, key) || !current) return;
+    const before = original ? (JSON.parse(original) as string) : current[field];
+    // An emptied title is put back, and text left as it was found overwrites nobody's change.
+    if (changes && changes[field] !== before && changes[field] !== current[field]) {
       store.dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes }));
+      // Parsing a captured sentence also changes the text, but is nobody's edit.
+      if (current[field] !== before && current.updatedBy)
+        store.dispatch(updatedElsewhere(current.title));
+    }
     setDraft('');
+    setOriginal('');
   };
   useOnLeaving(save);
 
@@ -60,7 +80,7 @@ export function useTextEdit(task: Task, field: 'title' | 'notes'): TextEdit {
     isChanged: draft !== '',
     isValid: changes !== undefined,
     isHeldBack: isTooLong || (draft !== '' && draft === leftOver),
-    change: (typed) => setDraft(JSON.stringify(typed)),
+    change,
     save,
   };
 }
