@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { answerEffects, continueEffects, type Task } from '../index';
+import { answerEffects, continueEffects, type Task, unsettleEffects } from '../index';
 import { anAuthor, aRequest, aTask } from '../testing/builders';
 
 const answer = (task: Task): ReturnType<typeof answerEffects> =>
@@ -14,6 +14,21 @@ describe('an answer', () => {
       tasks: [{ status: 'in_progress' }],
       inputRequests: [{ settledAt: anAuthor().madeAt }],
     });
+  });
+
+  it('parks the task again when Continue is undone, unless its status was set since', () => {
+    const answered = answer(aTask());
+    const { tasks, inputRequests } = continueEffects(
+      answered.tasks[0],
+      answered.inputRequests,
+      anAuthor(),
+    );
+    const statusAfterUndo = (task: Task) =>
+      unsettleEffects(task, inputRequests[0]!, anAuthor()).tasks[0].status;
+    expect(statusAfterUndo(tasks[0])).toBe('waiting');
+    expect(statusAfterUndo({ ...tasks[0], statusChangedAt: '2031-01-01T00:00:00.000Z' })).toBe(
+      'open',
+    );
   });
 
   it("leaves a closed task, and somebody else's, as it is", () => {

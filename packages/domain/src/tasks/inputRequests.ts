@@ -85,9 +85,12 @@ export function retractEffects(task: Task, request: InputRequest, author: Author
   };
 }
 
-/** Undoes Continue: the answer shows again, and a task that has not moved on is parked again. */
+/** The answer shows again, and a task that resumed with it and has not moved on is parked again. */
 export function unsettleEffects(task: Task, request: InputRequest, author: Author): RequestEffects {
-  const parks = task.status === request.resumeStatus && task.assigneeId === author.userId;
+  const parks =
+    task.status === request.resumeStatus &&
+    task.statusChangedAt === request.settledAt &&
+    task.assigneeId === author.userId;
   return {
     tasks: [parks ? editedTask(task, { status: 'waiting' }, author) : task],
     inputRequests: [{ ...request, settledAt: null }],

@@ -11,6 +11,7 @@ export * from './SubscriptionNotice';
 export * from './SubscriptionRequired';
 export * from './TaskListRow';
 export * from './taskOrder';
+export * from './unsettlingWrites';
 export * from './useDayShortcuts';
 export * from './useDueLabel';
 export * from './useEditTask';

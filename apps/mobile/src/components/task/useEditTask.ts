@@ -1,10 +1,11 @@
 import { replacedValues, type Task, type TaskChanges } from '@baton/domain';
 
 import { useToast } from '@/components/ui';
-import { queueWrite, useAppDispatch } from '@/data';
+import { queueWrite, useAppStore, type Write } from '@/data';
 import { useT } from '@/i18n';
 import { haptics } from '@/native/haptics';
 
+import { selectUnsettlingWrites } from './unsettlingWrites';
 import { useDueText } from './useDueLabel';
 import { useMemberName } from './useMemberName';
 
@@ -12,7 +13,7 @@ import { useMemberName } from './useMemberName';
 export function useEditTask(): (task: Task, changes: TaskChanges, message?: string) => void {
   const t = useT();
   const toast = useToast();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const nameOf = useMemberName();
   const dueText = useDueText();
 
@@ -23,8 +24,8 @@ export function useEditTask(): (task: Task, changes: TaskChanges, message?: stri
   };
 
   return (task, changes, message) => {
-    const save = (values: TaskChanges): void => {
-      dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes: values }));
+    const save = (values: TaskChanges, following: Write[] = []): void => {
+      dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes: values }, ...following));
     };
     const replaced = replacedValues(task, changes);
     if (Object.keys(replaced).length === 0) {
@@ -32,12 +33,13 @@ export function useEditTask(): (task: Task, changes: TaskChanges, message?: stri
       if (changes.assigneeId && task.assigneeCandidates.length > 0) save(changes);
       return;
     }
+    const unsettling = replaced.status ? selectUnsettlingWrites(getState(), task.id) : [];
     save(changes);
     haptics[changes.status === 'done' ? 'success' : 'tap']();
     toast({
       message: message ?? describe(changes),
       detail: task.title,
-      action: { label: t('common.undo'), onPress: () => save(replaced) },
+      action: { label: t('common.undo'), onPress: () => save(replaced, unsettling) },
     });
   };
 }

@@ -1,8 +1,8 @@
-import { awaitedUserId, type InputRequest, isUnsettledAnswerFor, type Task } from '@baton/domain';
+import { awaitedUserId, type InputRequest, type Task } from '@baton/domain';
 
-import { useEditTask, useMemberName } from '@/components/task';
+import { selectUnsettlingWrites, useEditTask, useMemberName } from '@/components/task';
 import { useToast } from '@/components/ui';
-import { newId, queueWrite, selectInputRequests, useAppStore, type Write } from '@/data';
+import { newId, queueWrite, useAppStore, type Write } from '@/data';
 import { useT } from '@/i18n';
 import { haptics } from '@/native/haptics';
 
@@ -27,10 +27,8 @@ export function useAct(openSheet: (sheet: OpenSheet) => void): Act {
     toast({ message, detail: task.title, action });
   };
 
-  const settle = (task: Task, { fromUserId }: InputRequest): void => {
-    const undoing = [...selectInputRequests(getState()).values()]
-      .filter((request) => request.taskId === task.id && isUnsettledAnswerFor(request, fromUserId))
-      .map(({ id }): Write => ({ type: 'request.unsettle', requestId: id }));
+  const settle = (task: Task): void => {
+    const undoing = selectUnsettlingWrites(getState(), task.id);
     save({ type: 'task.continue', taskId: task.id }, task, t('today.actions.continued'), undoing);
   };
 
@@ -53,7 +51,7 @@ export function useAct(openSheet: (sheet: OpenSheet) => void): Act {
       case 'cancel':
         return edit(task, { status: 'cancelled' }, t('today.actions.cancelled'));
       case 'continue':
-        return request && settle(task, request);
+        return settle(task);
       case 'withdraw':
         return request && withdraw(task, request);
       case 'remind': {
