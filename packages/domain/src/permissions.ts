@@ -1,4 +1,4 @@
-import { type Attachment } from './schemas/activity';
+import { type Attachment, type InputRequest } from './schemas/activity';
 import { type Member } from './schemas/company';
 import { type Task, type TaskChanges } from './schemas/task';
 import { effectiveChanges } from './tasks/editing';
@@ -29,4 +29,8 @@ export function mayUndo(
 
 export function mayRemoveAttachment(actor: Actor, task: Owned, attachment: Attachment): boolean {
   return attachment.uploaderId === actor.userId || mayEditTask(actor, task);
+}
+
+export function mayWithdrawRequest(actor: Actor, task: Owned, request: InputRequest): boolean {
+  return request.fromUserId === actor.userId || mayEditTask(actor, task);
 }

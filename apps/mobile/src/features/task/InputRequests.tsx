@@ -1,4 +1,10 @@
-import { type InputRequest, isUnsettledAnswerFor, LIMITS, type Task } from '@baton/domain';
+import {
+  type InputRequest,
+  isUnsettledAnswerFor,
+  LIMITS,
+  mayWithdrawRequest,
+  type Task,
+} from '@baton/domain';
 import IconMessageQuestion from '@tabler/icons-react-native/IconMessageQuestion';
 import { type ReactNode, useState } from 'react';
 
@@ -26,7 +32,7 @@ export function InputRequests({ task, canEdit }: { task: Task; canEdit: boolean 
     <>
       <Group caption={t('task.input.heading')}>
         {requests.map((request) => (
-          <Exchange key={request.id} request={request} />
+          <Exchange key={request.id} task={task} request={request} />
         ))}
         {canEdit && (
           <ListRow
@@ -41,14 +47,14 @@ export function InputRequests({ task, canEdit }: { task: Task; canEdit: boolean 
   );
 }
 
-function Exchange({ request }: { request: InputRequest }): ReactNode {
+function Exchange({ task, request }: { task: Task; request: InputRequest }): ReactNode {
   const t = useT();
   const format = useFormat();
   const confirm = useConfirm();
   const nameOf = useMemberName();
   const dispatch = useAppDispatch();
   const now = useAppSelector(selectNow);
-  const { userId } = useAppSelector(selectMe);
+  const me = useAppSelector(selectMe);
   const { id: requestId, taskId, fromUserId, toUserId, question } = request;
   const isOpen = request.status === 'open';
 
@@ -79,7 +85,7 @@ function Exchange({ request }: { request: InputRequest }): ReactNode {
           <Text selectable>{request.answer}</Text>
         </>
       )}
-      {isOpen && toUserId === userId && (
+      {isOpen && toUserId === me.userId && (
         <Composer
           draftKey={`answer/${requestId}`}
           label={t('task.input.answer')}
@@ -88,7 +94,7 @@ function Exchange({ request }: { request: InputRequest }): ReactNode {
           onSend={(answer) => dispatch(queueWrite({ type: 'request.answer', requestId, answer }))}
         />
       )}
-      {isOpen && fromUserId === userId && (
+      {isOpen && mayWithdrawRequest(me, task, request) && (
         <Button
           label={t('task.input.withdraw')}
           variant="secondary"
@@ -96,7 +102,7 @@ function Exchange({ request }: { request: InputRequest }): ReactNode {
           onPress={() => void withdraw()}
         />
       )}
-      {isUnsettledAnswerFor(request, userId) && (
+      {isUnsettledAnswerFor(request, me.userId) && (
         <Button
           label={t('task.input.continue')}
           compact

@@ -2,7 +2,7 @@ import {
   answerEffects,
   buildInputRequest,
   type InputRequest,
-  mayEditTask,
+  mayWithdrawRequest,
   type Member,
   type NewInputRequest,
   retractEffects,
@@ -56,7 +56,7 @@ export async function withdraw(write: Write, id: string): Promise<void> {
   const { db, author } = write;
   const { request, task, member } = await requireVisibleRequest(db, id, author.userId);
   const { fromUserId, toUserId } = request;
-  if (fromUserId !== author.userId && !mayEditTask(member, task)) throw new Refusal('forbidden');
+  if (!mayWithdrawRequest(member, task, request)) throw new Refusal('forbidden');
   if (request.status === 'answered') throw new Refusal('already_answered');
   await write.save(task.companyId, { deleted: [{ kind: 'inputRequests', id }] });
   await recallNotice(write, task, {
