@@ -152,3 +152,68 @@ test('opening marks a task seen, and a timer runs on while the app is closed off
     .poll(async () => (await readChanges(petr, companyId)).timeEntries)
     .toMatchObject([{ minutes: 90 }]);
 });
+
+test("saving over a colleague's change to the same text says so", async ({ server, openAs }) => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const { id } = await createTask(alena, companyId, { assigneeId: petr.id, notes: 'Call' });
+  const page = await openAs(alena, `/task/${id}`);
+  const banner = shownText(page, 'was updated elsewhere');
+  const petrEdits = async (title: string, notes?: string) => {
+    await petr.send('PATCH', `/tasks/${id}`, { title, notes });
+    await expect(field(page, 'Title')).toHaveValue(title);
+  };
+  const saveNotes = async (notes: string) => {
+    await button(page, 'Save').click();
+    await expect(field(page, 'Notes')).toHaveValue(notes);
+    await expect.poll(() => alena.send('GET', `/tasks/${id}`)).toMatchObject({ notes });
+  };
+
+  await field(page, 'Notes').fill('Call first');
+  await petrEdits('Another field');
+  await saveNotes('Call first');
+  await expect(banner).toHaveCount(0);
+
+  await field(page, 'Notes').fill('Call first, or not');
+  await petrEdits('Text left as it was', 'Write');
+  await field(page, 'Notes').fill('Call first');
+  await saveNotes('Write');
+  await expect(banner).toHaveCount(0);
+
+  await field(page, 'Notes').fill('Write today');
+  await petrEdits('The same field', 'Write tomorrow');
+  await saveNotes('Write today');
+  await expect(banner).toBeVisible();
+});
+
+test('undoing a change of status brings back the answer it settled', async ({ server, openAs }) => {
+  const { companyId, petr, eva } = await createTeam(server);
+  const { id } = await createTask(petr, companyId);
+  const question = { id: randomUUID(), toUserId: eva.id, question: 'Which supplier?' };
+  await petr.send('POST', `/tasks/${id}/input-requests`, question);
+  await eva.send('POST', `/input-requests/${question.id}/answer`, { answer: 'Linz' });
+  const stored = () => readChanges(petr, companyId);
+  const page = await openAs(petr, `/task/${id}`);
+
+  await choose(page, 'Status', 'Done');
+  await expect.poll(stored).toMatchObject({ inputRequests: [{ settledAt: expect.any(String) }] });
+  await button(page, 'Undo').click();
+  await expect
+    .poll(stored)
+    .toMatchObject({ tasks: [{ status: 'waiting' }], inputRequests: [{ settledAt: null }] });
+  await expect(button(page, 'Continue')).toBeVisible();
+});
+
+test("whoever may edit a task may withdraw a colleague's question", async ({ server, openAs }) => {
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const { id } = await createTask(petr, companyId);
+  const question = { id: randomUUID(), toUserId: eva.id, question: 'Which supplier?' };
+  await petr.send('POST', `/tasks/${id}/input-requests`, question);
+  const asked = await openAs(eva, `/task/${id}`);
+  await expect(field(asked, 'Your answer')).toBeVisible();
+  await expect(button(asked, /^Withdraw/)).toHaveCount(0);
+
+  const administrator = await openAs(alena, `/task/${id}`);
+  await button(administrator, /^Withdraw/).click();
+  await confirm(administrator, 'Withdraw');
+  await expect(shownText(asked, 'Which supplier?')).toHaveCount(0);
+});
