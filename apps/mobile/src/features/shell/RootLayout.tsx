@@ -1,10 +1,10 @@
 import { type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FeedbackProvider } from '@/components/ui';
 import { selectIsSessionRestored, selectLanguage, useAppSelector, usePreference } from '@/data';
 import { I18nProvider } from '@/i18n';
 import { KeyboardProvider } from '@/native/keyboard/keyboardViews';
+import { GestureRoot } from '@/native/pointer/gestureRoot';
 import { type Appearance, ThemeProvider } from '@/theme';
 
 import { PageStack } from './PageStack';
@@ -12,13 +12,13 @@ import { StoreProvider } from './StoreProvider';
 
 export function RootLayout(): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <StoreProvider>
           <ThemedPages />
         </StoreProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBottomInset } from '@/components/layout';
+import { useReducedMotion } from '@/native/motion/reducedMotion';
 import { spacing } from '@/theme';
 
 /** Scrolls just far enough to show the whole of a view that lies below the screen's edge. */

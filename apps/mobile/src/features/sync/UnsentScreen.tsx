@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import IconCloudCheck from '@tabler/icons-react-native/IconCloudCheck';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, useBottomInset } from '@/components/layout';
-import { Button, Card, EmptyState, Text, useConfirm } from '@/components/ui';
+import { Button, Card, EmptyState, List, Text, useConfirm } from '@/components/ui';
 import {
   discardEntry,
   type OutboxEntry,
@@ -35,7 +34,7 @@ export function UnsentScreen(): ReactNode {
   };
   return (
     <Screen title={t('sync.title')} back mode="list">
-      <FlashList
+      <List
         data={[...setAside, ...waiting]}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -47,7 +46,6 @@ export function UnsentScreen(): ReactNode {
         ListEmptyComponent={
           hasFormerCompany ? null : <EmptyState icon={IconCloudCheck} title={t('sync.allSent')} />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />
     </Screen>

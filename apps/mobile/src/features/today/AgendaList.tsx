@@ -1,13 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PullToRefresh, useBottomInset } from '@/components/layout';
+import { List } from '@/components/ui';
 import { refresh, useAppDispatch } from '@/data';
 import { spacing, useTheme } from '@/theme';
 
 import { CardSlice, type SliceHandlers } from './CardSlice';
-import { useReducedMotion } from './cellMotion';
 import { type ListItem } from './listItems';
 import { MovingCell, ShownItems } from './MovingCell';
 import { PaintedState } from './PaintedState';
@@ -15,9 +15,6 @@ import { useReadingOrder } from './readingOrder';
 
 /** Each cell beyond the screen's edge has to be moved too when a row leaves. */
 const DRAW_DISTANCE = 200;
-
-/** The list measures after each batch of its first screen, and would draw only two at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 const keyOf = ({ key }: ListItem): string => key;
 // A task keeps its cell from group to group, which lets it glide there.
@@ -44,31 +41,27 @@ export function AgendaList({
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const bottomInset = useBottomInset(true);
-  const isMotionReduced = useReducedMotion();
   const [firstItems] = useState(items);
   const keepReadingOrder = useReadingOrder(list);
   const page = { backgroundColor: colors.page };
   return (
     <ShownItems value={{ items, hasChanged: items !== firstItems }}>
       <PaintedState>
-        <FlashList
+        <List
           ref={list}
           testID="today-list"
           data={items}
           drawDistance={DRAW_DISTANCE}
-          overrideProps={FIRST_DRAW}
           keyExtractor={keyOf}
           getItemType={typeOf}
           renderItem={({ item }) => (
             <CardSlice item={item} onFold={onFold} onAct={onAct} onMoveOverdue={onMoveOverdue} />
           )}
-          CellRendererComponent={isMotionReduced ? undefined : MovingCell}
+          CellRendererComponent={MovingCell}
           contentContainerStyle={[styles.cards, { backgroundColor: colors.card }]}
           ListHeaderComponent={<View style={[styles.header, page]}>{header}</View>}
           ListFooterComponent={<View style={[page, { paddingBottom: bottomInset }]}>{footer}</View>}
-          maintainVisibleContentPosition={{ disabled: true }}
           automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
           refreshControl={<PullToRefresh onRefresh={() => dispatch(refresh())} />}
           onScroll={onScroll}
           onCommitLayoutEffect={keepReadingOrder}

@@ -1,8 +1,11 @@
 import { createContext, type ReactNode, type Ref, use, useState } from 'react';
 import { type View, type ViewProps } from 'react-native';
 
+import { useReducedMotion } from '@/native/motion/reducedMotion';
+
 import { cellMotion, MotionView } from './cellMotion';
 import { type ListItem } from './listItems';
+import { placeMark } from './readingOrder';
 
 /** What the list shows now, and whether that has changed since it opened. */
 export const ShownItems = createContext<{ items: ListItem[]; hasChanged: boolean }>({
@@ -20,6 +23,7 @@ export function MovingCell({
   ...rest
 }: ViewProps & { index: number; ref?: Ref<View> }): ReactNode {
   const { items, hasChanged } = use(ShownItems);
+  const moves = !useReducedMotion();
   const key = items[index]?.key;
   const [held, setHeld] = useState({ items, key, glides: false, appears: hasChanged });
   if (held.key !== key) setHeld({ items, key, glides: false, appears: held.items !== items });
@@ -27,7 +31,8 @@ export function MovingCell({
   return (
     <MotionView
       {...rest}
-      style={[style, held.glides && cellMotion.glide, held.appears && cellMotion.appear]}
+      {...placeMark(index)}
+      style={[style, moves && [held.glides && cellMotion.glide, held.appears && cellMotion.appear]]}
     />
   );
 }

@@ -3,8 +3,6 @@ import Animated, { type CSSStyle } from 'react-native-reanimated';
 
 import { motion } from '@/theme';
 
-export { useReducedMotion } from 'react-native-reanimated';
-
 export const MotionView = Animated.View;
 
 export const cellMotion: Record<'glide' | 'appear', CSSStyle<ViewStyle>> = {

@@ -2,12 +2,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { motion } from '@/theme';
 
-const REDUCED_MOTION = matchMedia('(prefers-reduced-motion: reduce)');
-
-export function useReducedMotion(): boolean {
-  return REDUCED_MOTION.matches;
-}
-
 // A browser needs only a class name, where Reanimated would restyle every cell on every change.
 export const MotionView = View;
 

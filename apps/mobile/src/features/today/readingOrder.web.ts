@@ -3,14 +3,14 @@ import { type RefObject, useEffect, useRef } from 'react';
 
 import { motion } from '@/theme';
 
-const CELLS = ':scope > * > * > [style*="position: absolute"]';
+export const placeMark = (place: number): object => ({ dataSet: { place } });
 
-const topOf = (cell: HTMLElement): number => parseFloat(cell.style.top);
+const placeOf = (cell: HTMLElement): number => Number(cell.dataset.place);
 const hasFocus = (cell: HTMLElement): boolean => cell.contains(document.activeElement);
 
 function cellsIn(scroller: HTMLElement | undefined): HTMLElement[] {
-  return [...(scroller?.querySelectorAll<HTMLElement>(CELLS) ?? [])].sort(
-    (a, b) => topOf(a) - topOf(b),
+  return [...(scroller?.querySelectorAll<HTMLElement>('[data-place]') ?? [])].sort(
+    (a, b) => placeOf(a) - placeOf(b),
   );
 }
 
@@ -29,16 +29,17 @@ function putInOrder(cells: HTMLElement[]): void {
   for (const animation of cells.flatMap((cell) => cell.getAnimations())) animation.finish();
 }
 
-function focusNear(top: number, cells: HTMLElement[]): void {
-  const below = cells.filter((cell) => topOf(cell) >= top);
-  const above = cells.filter((cell) => topOf(cell) < top).reverse();
+function focusNear(place: number, cells: HTMLElement[]): void {
+  const below = cells.filter((cell) => placeOf(cell) >= place);
+  const above = cells.filter((cell) => placeOf(cell) < place).reverse();
   const controls = [...below, ...above].flatMap((cell) => cell.querySelector('button') ?? []);
   controls[0]?.focus();
 }
 
 /**
  * The list places its cells anywhere, whatever their order in the page, and that order is what the
- * Tab key and screen readers follow. It also passes the keyboard's focus on from a row that leaves.
+ * Tab key and screen readers follow (Shopify/flash-list#1955).
+ * It also passes the keyboard's focus on from a row that leaves.
  */
 export function useReadingOrder<Item>(list: RefObject<FlashListRef<Item> | null>): () => void {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -47,7 +48,7 @@ export function useReadingOrder<Item>(list: RefObject<FlashListRef<Item> | null>
   useEffect(() => {
     const note = ({ type }: Event): void => {
       const cell = type === 'keydown' && cellsIn(list.current?.getScrollableNode()).find(hasFocus);
-      typedAt.current = cell ? topOf(cell) : undefined;
+      typedAt.current = cell ? placeOf(cell) : undefined;
     };
     const listening = new AbortController();
     for (const type of ['keydown', 'pointerdown'])

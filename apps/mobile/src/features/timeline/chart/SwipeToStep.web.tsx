@@ -1,11 +1,11 @@
 import { type ReactNode } from 'react';
 import { PanResponder, StyleSheet, View } from 'react-native';
 
-import { cancelPressUnderDrag } from '@/native/pointer';
+import { cancelPressUnderDrag } from '@/native/pointer/cancelPressUnderDrag';
 
 import { stepAfter, SWIPE_STARTS_AT, type SwipeToStepProps } from './swipe';
 
-/** Without the gesture handler, which would load Reanimated while the timeline opens. */
+/** Without the gesture handler, which would bring all of Reanimated into the script. */
 export function SwipeToStep({ onStep, children }: SwipeToStepProps): ReactNode {
   const { panHandlers } = PanResponder.create({
     onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>

@@ -1,9 +1,9 @@
 import { type PointerEvent, type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { cancelPressUnderDrag } from '@/native/pointer';
+import { useReducedMotion } from '@/native/motion/reducedMotion';
+import { cancelPressUnderDrag } from '@/native/pointer/cancelPressUnderDrag';
 import { motion, useTheme } from '@/theme';
 
-import { useReducedMotion } from '../cellMotion';
 import { SWIPE, type SwipeProps, SwipeTrack } from './SwipeTrack';
 
 const RETURN_MS = motion.duration.regular;

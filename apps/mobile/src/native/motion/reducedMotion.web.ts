@@ -1,0 +1,5 @@
+const REDUCED_MOTION = matchMedia('(prefers-reduced-motion: reduce)');
+
+export function useReducedMotion(): boolean {
+  return REDUCED_MOTION.matches;
+}

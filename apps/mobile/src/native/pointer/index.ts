@@ -1,2 +1,0 @@
-/** Call it as a drag ends. A phone has already cancelled the press under the finger. */
-export function cancelPressUnderDrag(): void {}
