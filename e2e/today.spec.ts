@@ -225,3 +225,31 @@ for (const [locale, colorScheme, decisions] of [
     await expectAccessible(page);
   });
 }
+
+test('the Tab key follows the screen after rows have changed places, and skips covered pages', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena } = await createTeam(server);
+  const titles = ['Audit', 'Payroll', 'Stocktake'];
+  const [audit] = await Promise.all(
+    titles.map((title, index) => createTask(alena, companyId, { title, due: dueIn(index - 5) })),
+  );
+  const page = await openAs(alena, '/', TALL);
+  await expectFromTop(page, titles);
+  await alena.send('PATCH', `/tasks/${audit!.id}`, { due: dueIn(-1) });
+
+  const ringsReachedByTab = async () => {
+    const labels = new Set<string>();
+    await page.getByRole('heading').first().click();
+    for (let press = 0; press < 25; press += 1) {
+      await page.keyboard.press('Tab');
+      labels.add(await page.evaluate(() => document.activeElement?.ariaLabel ?? ''));
+    }
+    return [...labels].flatMap((label) => /^Complete (.*)/.exec(label)?.[1] ?? []);
+  };
+  await expect.poll(ringsReachedByTab).toEqual(['Payroll', 'Stocktake', 'Audit']);
+  await button(page, 'Team').click();
+  await expect(page.getByRole('heading', { name: 'Team' })).toBeVisible();
+  expect(await ringsReachedByTab()).toEqual([]);
+});

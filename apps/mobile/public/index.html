@@ -21,15 +21,6 @@
       #root {
         display: flex;
       }
-      /* A covered screen keeps its layout but is not drawn. The router's `display: none` makes
-         its rows measure zero, so its list mounts them all, and covered tabs it goes on painting. */
-      @supports (content-visibility: hidden) {
-        [aria-hidden='true'][style*='display: none'],
-        [style*='z-index: -1'] > [aria-hidden='true'] {
-          display: flex !important;
-          content-visibility: hidden;
-        }
-      }
     </style>
     <script src="/register-worker.js" defer></script>
   </head>

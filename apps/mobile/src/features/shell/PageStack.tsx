@@ -3,9 +3,18 @@ import { type ReactNode } from 'react';
 
 import { useTheme } from '@/theme';
 
+import { Coverable, STACK_PRESENTATION } from './coveredPages';
+
 export function PageStack(): ReactNode {
   const { colors } = useTheme();
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+    <Stack
+      screenLayout={({ children }) => <Coverable>{children}</Coverable>}
+      screenOptions={{
+        headerShown: false,
+        presentation: STACK_PRESENTATION,
+        contentStyle: { backgroundColor: colors.page },
+      }}
+    />
   );
 }

@@ -12,6 +12,7 @@ import { selectUnreadCount, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 import { sizes, spacing, useTheme } from '@/theme';
 
+import { Coverable } from './coveredPages';
 import { PausedWhileHidden } from './PausedWhileHidden';
 
 const TABS = [
@@ -30,7 +31,9 @@ export function TabPages({ floating }: { floating: ReactNode }): ReactNode {
       <Tabs
         tabBar={() => null}
         screenLayout={({ navigation, children }) => (
-          <PausedWhileHidden navigation={navigation}>{children}</PausedWhileHidden>
+          <Coverable>
+            <PausedWhileHidden navigation={navigation}>{children}</PausedWhileHidden>
+          </Coverable>
         )}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
       />
