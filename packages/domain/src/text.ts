@@ -16,3 +16,8 @@ export function cutAtWord(text: string, maxLength: number): string {
   const cut = text.slice(0, lastSpace > 0 ? lastSpace : maxLength);
   return cut.replace(/[\uD800-\uDBFF]$/, '').trimEnd();
 }
+
+/** Orders instants, days and ids, which need none of a collator's cost. */
+export function compareKeys(a: string, b: string): number {
+  return a < b ? -1 : Number(a !== b);
+}

@@ -1,7 +1,7 @@
 import { type Task } from '../schemas/task';
 import { isClosed } from '../tasks/status';
 import { type Day } from '../time/days';
-import { dueSeenFrom } from '../time/deadlines';
+import { compareDeadlines, dueSeenFrom } from '../time/deadlines';
 import { capacityMinutesOf } from '../time/workingTime';
 import { DAY_MS, dayAt, HOUR_MS, type Instant, toInstant } from '../time/zones';
 
@@ -81,7 +81,7 @@ export function assessWorkload(tasks: readonly Task[], timeZone: string, now: nu
     if (task.dueAt) queue.push(task as DatedTask);
     else risks.set(task.id, UNDATED);
   }
-  queue.sort((a, b) => (a.dueAt < b.dueAt ? -1 : Number(a.dueAt !== b.dueAt)));
+  queue.sort(compareDeadlines);
 
   const { today, present, riskHorizon, forecastHorizon } = clockAt(now, timeZone);
   const levelOf = (dueAt: string, isOverCapacity: boolean): RiskLevel => {

@@ -1,4 +1,5 @@
 import { type Due, type Task } from '../schemas/task';
+import { compareKeys } from '../text';
 import { type Day, plusDays } from './days';
 import { DAY_MS, dayAt, type Instant, momentOf, toInstant, wallClockAt } from './zones';
 
@@ -19,6 +20,11 @@ export function dueSeenFrom({ due, dueAt }: Dated, timeZone: string): Due | null
 
 export function isPastDue({ dueAt }: Dated, now: number): boolean {
   return dueAt !== null && Date.parse(dueAt) < now;
+}
+
+/** The earlier deadline first, and none last. */
+export function compareDeadlines({ dueAt: a }: Dated, { dueAt: b }: Dated): number {
+  return a === null || b === null ? Number(a === null) - Number(b === null) : compareKeys(a, b);
 }
 
 /** How long before its deadline a task is announced as due soon. */

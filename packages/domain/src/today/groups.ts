@@ -2,6 +2,7 @@ import { type InputRequest } from '../schemas/activity';
 import { type Task } from '../schemas/task';
 import { isUnsettledAnswerFor } from '../tasks/inputRequests';
 import { isClosed } from '../tasks/status';
+import { compareKeys } from '../text';
 import { type Day } from '../time/days';
 import { dueSeenFrom } from '../time/deadlines';
 import { dayAt } from '../time/zones';
@@ -54,7 +55,7 @@ export function groupToday(
   viewer: TodayViewer,
 ): Record<TodayGroup, TodayEntry[]> {
   const requestsByTask = new Map<string, InputRequest[]>();
-  for (const request of [...requests].sort((a, b) => a.createdAt.localeCompare(b.createdAt))) {
+  for (const request of [...requests].sort((a, b) => compareKeys(a.createdAt, b.createdAt))) {
     requestsByTask.set(request.taskId, [...(requestsByTask.get(request.taskId) ?? []), request]);
   }
   const groups: Record<TodayGroup, TodayEntry[]> = {

@@ -1,25 +1,21 @@
 import { type DayPlan } from '../schemas/dayPlan';
 import { PRIORITIES, type Task } from '../schemas/task';
+import { compareKeys } from '../text';
 import { type Day, mondayOf, plusDays } from '../time/days';
-import { dueSeenFrom, isPastDue } from '../time/deadlines';
+import { compareDeadlines, dueSeenFrom, isPastDue } from '../time/deadlines';
 import { dayAt, momentOf, toInstant } from '../time/zones';
 import { type TodayEntry, type TodayViewer } from './groups';
 
 const HORIZONS = ['tomorrow', 'thisWeek', 'later', 'noDate'] as const;
 export type Horizon = (typeof HORIZONS)[number];
 
-// Sorts after every real instant.
-const NEVER = '9';
-
-const ascending = (a: string, b: string): number => (a === b ? 0 : a < b ? -1 : 1);
-
 /** A total order, so that rows never swap places without a cause. */
 function byDeadline({ task: a }: TodayEntry, { task: b }: TodayEntry): number {
   return (
-    ascending(a.dueAt ?? NEVER, b.dueAt ?? NEVER) ||
+    compareDeadlines(a, b) ||
     PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority) ||
-    ascending(a.createdAt, b.createdAt) ||
-    ascending(a.id, b.id)
+    compareKeys(a.createdAt, b.createdAt) ||
+    compareKeys(a.id, b.id)
   );
 }
 
@@ -94,5 +90,5 @@ export function finishedSinceYesterday(
   return [...tasks]
     .filter((task) => task.status === 'done' && task.statusChangedAt >= since)
     .filter((task) => task.assigneeId === userId || task.creatorId === userId)
-    .sort((a, b) => ascending(b.statusChangedAt, a.statusChangedAt));
+    .sort((a, b) => compareKeys(b.statusChangedAt, a.statusChangedAt));
 }

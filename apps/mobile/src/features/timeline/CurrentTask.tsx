@@ -1,4 +1,4 @@
-import { type Task, type Workload } from '@baton/domain';
+import { compareKeys, type Task, type Workload } from '@baton/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { type ReactNode } from 'react';
 
@@ -20,7 +20,7 @@ const selectTimedTaskIds = createSelector(
 function startedLast(person: Workload | undefined): Task | undefined {
   return person?.tasks
     .filter(({ status }) => status === 'in_progress')
-    .sort((a, b) => b.statusChangedAt.localeCompare(a.statusChangedAt))[0];
+    .sort((a, b) => compareKeys(b.statusChangedAt, a.statusChangedAt))[0];
 }
 
 /** The task under a person's running timer, else the one they started last. */

@@ -1,4 +1,5 @@
 import {
+  compareKeys,
   isAtRisk,
   PRIORITIES,
   type Risk,
@@ -72,7 +73,7 @@ export function worstFirst(people: readonly Workload[], kind: CountKind): Judged
         RANK[a.level] - RANK[b.level] ||
         (a.task.dueAt === b.task.dueAt ? urgencyOf(b) - urgencyOf(a) : 0) ||
         compareListedTasks(a.task, b.task) ||
-        a.id.localeCompare(b.id),
+        compareKeys(a.id, b.id),
     );
 }
 

@@ -1,5 +1,7 @@
 import {
   capacityMinutesOf,
+  compareDeadlines,
+  compareKeys,
   type Day,
   type DayPlanItem,
   dueSeenFrom,
@@ -42,10 +44,7 @@ const STAGES: Record<Reason, number> = {
 const LOOKAHEAD_DAYS = 28;
 
 function byDeadline(a: Work, b: Work): number {
-  return (
-    Number(!a.task.dueAt) - Number(!b.task.dueAt) ||
-    (a.task.dueAt ?? '').localeCompare(b.task.dueAt ?? '')
-  );
+  return compareDeadlines(a.task, b.task);
 }
 
 /** The last deadline whose work, with all that is due before it, will not fit after today. */
@@ -84,8 +83,8 @@ function byRank(a: RankedWork, b: RankedWork): number {
   return (
     STAGES[a.reason] - STAGES[b.reason] ||
     (isPressed(a) ? byDeadline(a, b) || byPriority(a, b) : byPriority(a, b) || byDeadline(a, b)) ||
-    a.task.createdAt.localeCompare(b.task.createdAt) ||
-    a.task.id.localeCompare(b.task.id)
+    compareKeys(a.task.createdAt, b.task.createdAt) ||
+    compareKeys(a.task.id, b.task.id)
   );
 }
 
