@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { Kysely, Migrator, PostgresAdapter } from 'kysely';
+import { Kysely, Migrator, PostgresIntrospector } from 'kysely';
 
 import { type Config } from '../config';
 import { MIGRATIONS } from './migrations';
@@ -26,7 +26,7 @@ export async function openDatabase({ dataDir, databaseUrl }: Config): Promise<Da
 }
 
 export function isPostgres(db: Database): boolean {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
+  return db.introspection instanceof PostgresIntrospector;
 }
 
 /** Runs several reads against one state of the database. */

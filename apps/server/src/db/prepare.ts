@@ -1,12 +1,6 @@
-import {
-  type Compilable,
-  type CompiledQuery,
-  type DialectAdapter,
-  type Expression,
-  sql,
-} from 'kysely';
+import { type Compilable, type CompiledQuery, type Expression, sql } from 'kysely';
 
-import { type Database } from './database';
+import { type Database, isPostgres } from './database';
 
 /** Stands in a compiled query for the value of that name. */
 class Slot {
@@ -19,7 +13,7 @@ export type Prepared<Values, Row> = (db: Database, values: Values) => Promise<Ro
 
 /**
  * For the queries that every write makes. Building and compiling one costs more than running it,
- * so that is done once for each database, with `slot` wherever a value goes.
+ * so that is done once for each dialect, with `slot` wherever a value goes.
  *
  *     const byKey = prepare<{ key: string }>()((db, slot) => db.selectFrom(…).where('key', '=', slot('key')));
  */
@@ -27,14 +21,13 @@ export function prepare<Values>() {
   return <Row>(
     build: (db: Database, slot: SlotFor<Values>) => Compilable<Row>,
   ): Prepared<Values, Row> => {
-    const compiled = new WeakMap<DialectAdapter, CompiledQuery<Row>>();
+    const compiled: { postgres?: CompiledQuery<Row>; sqlite?: CompiledQuery<Row> } = {};
+    const slot: SlotFor<Values> = (name) => sql`${new Slot(name)}`;
     return async (db, values) => {
-      const { adapter } = db.getExecutor();
-      let query = compiled.get(adapter);
-      if (!query) {
-        query = build(db, (name) => sql`${new Slot(name)}`).compile();
-        compiled.set(adapter, query);
-      }
+      const query = (compiled[isPostgres(db) ? 'postgres' : 'sqlite'] ??= build(
+        db,
+        slot,
+      ).compile());
       const parameters = query.parameters.map((parameter) =>
         parameter instanceof Slot ? values[parameter.name as keyof Values] : parameter,
       );
