@@ -11,11 +11,11 @@ import {
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
-import { withLock } from './lock.js';
 import { APP_DIR, readIfPresent, ROOT, runExpo } from './project.js';
 
 const DIST = path.join(APP_DIR, 'dist');
-const WORK_DIR = path.join(APP_DIR, '.expo/web-build');
+// Of this process alone, so that two builds at once do not mix their files.
+const WORK_DIR = path.join(APP_DIR, `.expo/web-build-${process.pid}`);
 const STAMP = '.build.json';
 const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 const SOURCES = [
@@ -25,6 +25,7 @@ const SOURCES = [
   'apps/mobile/assets',
   'apps/mobile/public',
   'apps/mobile/app.config.ts',
+  'apps/mobile/babel.config.js',
   'apps/mobile/metro.config.js',
 ];
 
@@ -46,12 +47,6 @@ function fingerprintSources() {
 
 function readStamp() {
   return JSON.parse(readIfPresent(path.join(DIST, STAMP)) ?? '{}');
-}
-
-/** A build that began after we asked is new enough, even if files have changed again since. */
-function isFresh(askedAt) {
-  const stamp = readStamp();
-  return stamp.startedAt >= askedAt || stamp.fingerprint === fingerprintSources();
 }
 
 /** Tells the service worker which files make up this build. */
@@ -76,28 +71,23 @@ function compressScriptsAndFonts(exportDir) {
   }
 }
 
-async function exportAndSwap() {
-  const stamp = { startedAt: Date.now(), fingerprint: fingerprintSources(), serverUrl: SERVER_URL };
+async function exportAndSwap(fingerprint) {
   const next = path.join(WORK_DIR, 'next');
-  const previous = path.join(WORK_DIR, 'previous');
   console.log('Building the web app. The first time takes about a minute.');
   // Metro's cache holds the address that it last wrote into the code.
   const clearCache = (readStamp().serverUrl ?? '') === SERVER_URL ? [] : ['--clear'];
   await runExpo(['export', '--platform', 'web', '--output-dir', next, ...clearCache]);
-  fillInServiceWorker(next, stamp.fingerprint);
+  fillInServiceWorker(next, fingerprint);
   compressScriptsAndFonts(next);
-  writeFileSync(path.join(next, STAMP), JSON.stringify(stamp));
+  writeFileSync(path.join(next, STAMP), JSON.stringify({ fingerprint, serverUrl: SERVER_URL }));
 
   // Two renames, so that a running server never serves half a build.
-  rmSync(previous, { recursive: true, force: true });
-  if (existsSync(DIST)) renameSync(DIST, previous);
+  if (existsSync(DIST)) renameSync(DIST, path.join(WORK_DIR, 'previous'));
   renameSync(next, DIST);
+  rmSync(WORK_DIR, { recursive: true });
 }
 
 export async function buildWebIfStale() {
-  const askedAt = Date.now();
-  if (isFresh(askedAt)) return;
-  await withLock(path.join(WORK_DIR, 'lock'), async () => {
-    if (!isFresh(askedAt)) await exportAndSwap();
-  });
+  const fingerprint = fingerprintSources();
+  if (readStamp().fingerprint !== fingerprint) await exportAndSwap(fingerprint);
 }
