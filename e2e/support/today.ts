@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { dayAt, type Due, plusDays } from '@baton/domain';
+import { dueOn } from '@baton/domain/testing';
 import { type Client } from '@baton/server/testing';
 import { expect, type Locator, type Page } from '@playwright/test';
 
@@ -8,9 +9,7 @@ import { button } from './steps';
 
 const timeZone = 'Europe/Prague';
 
-export function dueOn(day: string, time: string | null = null): Due {
-  return { day, time, timeZone };
-}
+export { dueOn };
 
 export function dueIn(days: number, time: string | null = null): Due {
   return dueOn(plusDays(dayAt(Date.now(), timeZone), days), time);
@@ -25,7 +24,7 @@ export function row(page: Page, title: string): Locator {
   return page.getByTestId(/^row-/).filter({ hasText: title });
 }
 
-/** The list reuses its cells, so only the screen, and not the document, has them in order. */
+/** By their place on the screen, because the document's order follows a moment later. */
 export async function expectFromTop(page: Page, texts: string[]): Promise<void> {
   const topOf = async (text: string): Promise<number> =>
     (await page.getByTestId('today-list').getByText(text).first().boundingBox())?.y ?? NaN;

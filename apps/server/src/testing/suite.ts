@@ -16,6 +16,4 @@ export function serverForSuite(options?: Parameters<typeof startTestServer>[0]):
   return server;
 }
 
-export function dueOn(day: string, time: string | null = null) {
-  return { day, time, timeZone: 'Europe/Prague' };
-}
+export { dueOn } from '@baton/domain/testing';

@@ -17,8 +17,6 @@ interface Props {
   actions?: ReactNode;
   /** In "list" mode the children scroll themselves, and bring their own gutter and bottom inset. */
   mode?: 'scroll' | 'list';
-  /** Keeps scrolling content clear of the capture field and the dock. */
-  tab?: boolean;
   wide?: boolean;
   children: ReactNode;
 }
@@ -33,14 +31,13 @@ export function Screen({
   back,
   actions,
   mode = 'scroll',
-  tab = false,
   wide,
   children,
 }: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
-  const paddingBottom = useBottomInset(tab);
+  const paddingBottom = useBottomInset(false);
   const column = [styles.column, { maxWidth: wide ? sizes.wideColumn : sizes.column }];
   return (
     <KeyboardAvoidingView

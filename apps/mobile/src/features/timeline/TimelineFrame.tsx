@@ -54,7 +54,7 @@ export function TimelineFrame({ view, action, children }: Props): ReactNode {
   // On the smallest phones the switch stands in for the title, which leaves the rows more room.
   const isShort = height < SHORT_BELOW && !isWide;
   return (
-    <Screen {...(!isShort && header)} mode="list" tab wide>
+    <Screen {...(!isShort && header)} mode="list" wide>
       <View style={styles.content}>
         {isShort && (
           <View style={styles.shortHeader}>

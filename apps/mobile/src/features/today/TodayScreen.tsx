@@ -22,7 +22,7 @@ import { useSectionInView } from './useSectionInView';
 
 export function TodayScreen({ footer }: { footer?: ReactNode }): ReactNode {
   return (
-    <Screen mode="list" tab>
+    <Screen mode="list">
       <TodayHeader />
       <Agenda footer={footer} />
     </Screen>

@@ -14,5 +14,4 @@ export const haptics = {
   success: feedback(async () =>
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   ),
-  error: feedback(async () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
 };
