@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS, toInstant } from '@baton/domain';
 
 import { type ServerContext } from './context';
 import { sweepAttachmentFiles } from './features/attachments/files';
+import { sweepInvites } from './features/invites/expiry';
 import { sweepDeadlines } from './features/notifications/deadlines';
 import { sweepPlanReminders } from './features/notifications/planReminders';
 import { sweepSubscriptions } from './features/subscription/sweep';
@@ -28,6 +29,7 @@ const SWEEPS: Sweep[] = [
   sweepDeadlines,
   sweepPlanReminders,
   sweepSubscriptions,
+  sweepInvites,
   sweepAttachmentFiles,
   dropExpired,
 ];

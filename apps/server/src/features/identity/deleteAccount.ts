@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { listRecords, requireUser } from '../../db/records';
 import { toRecord } from '../../db/rows';
 import { type Write } from '../../db/transaction';
-import { saveWithoutAddress } from '../invites/invites';
+import { saveWithoutAddress } from '../invites/address';
 import { removeMember } from '../members/membership';
 
 /** A sole member's company goes with them. */

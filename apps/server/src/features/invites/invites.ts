@@ -21,6 +21,7 @@ import { addMember } from '../members/membership';
 import { requireSubscription } from '../subscription/entitlement';
 import { settleLedger } from '../subscription/ledger';
 import { notifyAdmins } from '../subscription/warnings';
+import { saveWithoutAddress } from './address';
 
 const INVITE_DAYS = 14;
 
@@ -58,9 +59,7 @@ export async function revokeInvite(write: Write, code: string): Promise<Invite> 
   const invite = await requireInvite(write.db, code);
   await requireAdmin(write.db, invite.companyId, write.author.userId);
   if (invite.status === 'accepted') throw new Refusal('invite_invalid');
-  const revoked: Invite = { ...invite, status: 'revoked' };
-  await write.save(invite.companyId, { invites: [revoked] });
-  return revoked;
+  return saveWithoutAddress(write, { ...invite, status: 'revoked' });
 }
 
 /** Membership is checked before validity, so a member who opens a used link is let through. */
@@ -92,17 +91,6 @@ export async function previewInvite(
   };
 }
 
-/** The stored answer to the invite's creation holds the address too. */
-export async function saveWithoutAddress({ db, save }: Write, invite: Invite): Promise<void> {
-  await save(invite.companyId, { invites: [{ ...invite, email: null }] });
-  if (!invite.email) return;
-  await db
-    .deleteFrom('replies')
-    .where('userId', '=', invite.createdBy)
-    .where('body', 'like', `%"id":"${invite.id}"%`)
-    .execute();
-}
-
 export async function acceptInvite(write: Write, code: string): Promise<Company> {
   const { invite, company, alreadyMember } = await openInvite(
     write.db,
@@ -117,7 +105,6 @@ export async function acceptInvite(write: Write, code: string): Promise<Company>
   const { seatLimit } = (await settleLedger(write, company.id)).company;
   if (seatLimit !== null && memberCount >= seatLimit) throw new Refusal('seats_full');
   await addMember(write, company.id, 'member');
-  // Nothing ties the address to the account, so deleting the account could not find it later.
   await saveWithoutAddress(write, { ...invite, status: 'accepted' });
   return company;
 }

@@ -3,8 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, isClosed, MINUTE_MS, toInstant } from '@baton/domain';
 import { expect, test } from 'vitest';
 
-import { createInvite, createTask, createTeam, readChanges, signIn } from '../../testing';
+import {
+  type Client,
+  createInvite,
+  createTask,
+  createTeam,
+  readChanges,
+  signIn,
+} from '../../testing';
 import { dueOn, NOW, serverForSuite } from '../../testing/suite';
+import { sweepInvites } from '../invites/expiry';
 import { sweepDeadlines } from '../notifications/deadlines';
 
 const server = serverForSuite();
@@ -37,6 +45,34 @@ test('a revoked or expired invite is no longer valid, except to a member', async
   expect((await sam.request('POST', `/invites/${aging.code}/accept`)).status).toBe(410);
 });
 
+test('an invite loses its address when it is revoked, outlives its sender or expires', async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  await alena.send('PATCH', `/companies/${companyId}/members/${petr.id}`, { role: 'admin' });
+  // As the app sends its writes, so that the server keeps each answer.
+  const write = async (person: Client, method: string, path: string, body?: object) =>
+    (await person.request(method, path, body, { 'idempotency-key': randomUUID() })).body;
+  const invite = (sender: Client, name: string) =>
+    write(sender, 'POST', `/companies/${companyId}/invites`, { email: `${name}@guest.example` });
+  await write(alena, 'DELETE', `/invites/${(await invite(alena, 'revoked')).code}`);
+  await invite(petr, 'orphaned');
+  await petr.send('DELETE', `/companies/${companyId}/members/${petr.id}`);
+  await invite(alena, 'expired');
+  server.setNow(NOW + DAY_MS);
+  await invite(alena, 'pending');
+  server.setNow(NOW + 14 * DAY_MS);
+  await sweepInvites(server.context);
+
+  const { invites } = await readChanges(alena, companyId);
+  expect(invites.filter(({ status }) => status !== 'accepted')).toMatchObject([
+    { status: 'revoked', email: null },
+    { status: 'revoked', email: null },
+    { status: 'pending', email: 'pending@guest.example' },
+    { status: 'expired', email: null },
+  ]);
+  const replies = await server.context.db.selectFrom('replies').select('body').execute();
+  expect(JSON.stringify(replies).match(/\w+@guest/g)).toEqual(['pending@guest']);
+});
+
 test('removal hands open work to the owner and stops the timer', async () => {
   const { companyId, alena, petr, eva } = await createTeam(server);
   const open = await createTask(petr, companyId);
@@ -63,6 +99,24 @@ test('removal hands open work to the owner and stops the timer', async () => {
     status: 403,
     body: { code: 'not_a_member' },
   });
+});
+
+test('the owner hears of the questions she inherits, and does not inherit her own', async () => {
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const askPetr = async (asker: Client) => {
+    const { id: taskId } = await createTask(asker, companyId);
+    const question = { id: randomUUID(), toUserId: petr.id, question: 'Which?' };
+    await asker.send('POST', `/tasks/${taskId}/input-requests`, question);
+    return taskId;
+  };
+  const [, evas, closed] = [await askPetr(alena), await askPetr(eva), await askPetr(eva)];
+  await eva.send('PATCH', `/tasks/${closed}`, { status: 'done' });
+  await alena.send('DELETE', `/companies/${companyId}/members/${petr.id}`);
+
+  const { inputRequests, notifications } = await readChanges(alena, companyId);
+  const inherited = { fromUserId: eva.id, toUserId: alena.id };
+  expect(inputRequests).toMatchObject([inherited, inherited]);
+  expect(notifications).toMatchObject([{ type: 'input_requested', taskId: evas, actorId: eva.id }]);
 });
 
 test('a removed member keeps no notification and gets no new one', async () => {

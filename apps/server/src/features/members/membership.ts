@@ -9,10 +9,11 @@ import {
   stoppedEntry,
 } from '@baton/domain';
 
-import { listRecords, requireCompany, requireUser } from '../../db/records';
+import { listRecords, requireCompany, requireRecord, requireUser } from '../../db/records';
 import { type Write } from '../../db/transaction';
 import { Refusal } from '../../refusal';
-import { notifyAboutTask } from '../notifications/notify';
+import { saveWithoutAddress } from '../invites/address';
+import { notify, notifyAboutTask } from '../notifications/notify';
 
 /** Makes the write's author a member. */
 export async function addMember(
@@ -47,37 +48,57 @@ export async function passOwnershipFrom(write: Write, member: Member): Promise<s
   return heir.userId;
 }
 
+/** Nobody can be asked their own question, so those that the heir asked are withdrawn. */
+async function passQuestions(write: Write, member: Member, heirId: string): Promise<void> {
+  const { companyId, userId: toUserId } = member;
+  const open = await listRecords(write.db, 'inputRequests', {
+    companyId,
+    toUserId,
+    status: 'open',
+  });
+  for (const question of open) {
+    const { id, taskId, fromUserId: actorId } = question;
+    if (actorId === heirId) {
+      await write.save(companyId, { deleted: [{ kind: 'inputRequests', id }] });
+      continue;
+    }
+    await write.save(companyId, { inputRequests: [{ ...question, toUserId: heirId }] });
+    const task = await requireRecord(write.db, 'tasks', taskId);
+    if (!isClosed(task))
+      await notify(write, [heirId], { companyId, type: 'input_requested', task, actorId });
+  }
+}
+
+async function revokeInvitesKnownTo(write: Write, member: Member): Promise<void> {
+  const { companyId, userId } = member;
+  // An administrator could read every pending code, and come back through it once removed.
+  const isOustedAdmin = isAdmin(member) && write.author.userId !== userId;
+  for (const invite of await listRecords(write.db, 'invites', { companyId })) {
+    if (isInviteOpen(invite, write.now) && (isOustedAdmin || invite.createdBy === userId))
+      await saveWithoutAddress(write, { ...invite, status: 'revoked' });
+  }
+}
+
 /** The owner inherits the member's open tasks and the questions still waiting for them. */
 export async function removeMember(write: Write, member: Member): Promise<void> {
   const { db, author } = write;
   const { companyId, userId } = member;
   const ownerId = await passOwnershipFrom(write, member);
   const assigned = await listRecords(db, 'tasks', { companyId, assigneeId: userId });
-  const questions = await listRecords(db, 'inputRequests', {
-    companyId,
-    toUserId: userId,
-    status: 'open',
-  });
   const entries = await listRecords(db, 'timeEntries', { companyId, userId });
-  // An administrator could read every pending code, and come back through it once removed.
-  const isOustedAdmin = isAdmin(member) && author.userId !== userId;
-  const invites = await listRecords(db, 'invites', { companyId });
   const tasks = assigned
     .filter((task) => !isClosed(task))
     .map((task) => editedTask(task, { assigneeId: ownerId }, author));
 
   await write.save(companyId, {
     tasks,
-    inputRequests: questions.map((question) => ({ ...question, toUserId: ownerId })),
     timeEntries: entries
       .filter(({ endedAt }) => !endedAt)
       .map((entry) => stoppedEntry(entry, author.storedAt)),
-    invites: invites
-      .filter((invite) => isInviteOpen(invite, write.now))
-      .filter((invite) => isOustedAdmin || invite.createdBy === userId)
-      .map((invite) => ({ ...invite, status: 'revoked' })),
     deleted: [{ kind: 'members', id: member.id }],
   });
+  await passQuestions(write, member, ownerId);
+  await revokeInvitesKnownTo(write, member);
   // Only the member could read these, and their devices drop the whole company.
   for (const table of ['notifications', 'dayPlans'] as const) {
     await db
