@@ -45,11 +45,12 @@ export type ChangeSet = z.infer<typeof changeSetSchema>;
 
 /** The most that PostgreSQL's integer column holds. */
 const MAX_REVISION = 2 ** 31 - 1;
+const revisionParamSchema = z.coerce.number().int().min(0).max(MAX_REVISION);
 
 export const changesQuerySchema = z.object({
-  since: z.coerce.number().int().min(0).max(MAX_REVISION).default(0),
-  /** The previous page's `cursor`, which tells the server that a first sync is under way. */
-  cursor: z.string().max(100).optional(),
+  since: revisionParamSchema.default(0),
+  /** The previous page's `cursor`. Without it, a first sync's later pages bring old history too. */
+  cursor: revisionParamSchema.optional(),
 });
 
 export const changesPageSchema = changeSetSchema.required().extend({
@@ -57,7 +58,7 @@ export const changesPageSchema = changeSetSchema.required().extend({
   /** Changes when a backup is restored, after which revisions cannot be compared. */
   epoch: z.string(),
   more: z.boolean(),
-  cursor: z.string().optional(),
+  cursor: z.int().optional(),
 });
 export type ChangesPage = z.infer<typeof changesPageSchema>;
 

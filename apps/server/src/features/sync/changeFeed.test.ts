@@ -5,10 +5,12 @@ import {
   changesPageSchema,
   DAY_MS,
   successorIdOf,
+  type Task,
   toInstant,
 } from '@baton/domain';
 import { expect, test } from 'vitest';
 
+import { listRecords } from '../../db/records';
 import { createTask, createTeam, readChanges } from '../../testing';
 import { NOW, serverForSuite } from '../../testing/suite';
 import { PAGE_SIZE } from './changeFeed';
@@ -63,6 +65,42 @@ test.each([true, false])(
     expect(new Set(ids).size).toBe(ids.length);
     expect(ids.filter((id) => id !== old.id)).toHaveLength(1 + 3 * batchSize);
     expect(ids.includes(old.id)).toBe(!usesCursor);
+  },
+);
+
+test.each([true, false])(
+  'a first sync ends complete and current, whatever changes between its pages (cursor: %s)',
+  async (usesCursor) => {
+    const { companyId, alena } = await createTeam(server);
+    const create = () => createTask(alena, companyId);
+    const [renamed, deleted, closed] = [await create(), await create(), await create()];
+    for (let page = 0; page < 3; page++) {
+      const tasks = Array.from({ length: PAGE_SIZE }, () => ({ ...renamed, id: randomUUID() }));
+      await server.context.commit(({ save }) => save(companyId, { tasks }));
+    }
+    const held = new Map<string, Task>();
+    const read = async (query: string) => {
+      const page = await alena.send<ChangesPage>('GET', `/companies/${companyId}/changes?${query}`);
+      for (const task of page.tasks) held.set(task.id, task);
+      for (const { id } of page.deleted) held.delete(id);
+      return page;
+    };
+
+    let page = await read('since=0');
+    await alena.send('PATCH', `/tasks/${renamed.id}`, { title: 'Renamed' });
+    await alena.send('DELETE', `/tasks/${deleted.id}`);
+    // A device that was offline for weeks sends a completion that is history at once.
+    const longAgo = toInstant(NOW - 31 * DAY_MS);
+    const tasks = [{ ...closed, status: 'done', statusChangedAt: longAgo } as const];
+    await server.context.commit(({ save }) => save(companyId, { tasks }));
+    await create();
+    while (page.more)
+      page = await read(`since=${page.revision}${usesCursor ? `&cursor=${page.cursor}` : ''}`);
+
+    const stored = await listRecords(server.context.db, 'tasks', { companyId });
+    expect(held.get(closed.id)?.status).toBe('done');
+    expect(held.size).toBe(stored.length);
+    expect(stored).toMatchObject(stored.map(({ id }) => held.get(id)!));
   },
 );
 

@@ -19,29 +19,35 @@ import { changesFor } from './visibility';
 
 /** Records of one kind per page. A revision is never split, so a page can hold more. */
 export const PAGE_SIZE = 1000;
-const FIRST_SYNC_CURSOR = 'first-sync';
 
 interface FeedRequest {
   reader: Member;
   since: number;
-  cursor?: string;
+  cursor?: number;
   now: number;
 }
 type Source = RecordKind | 'deletions';
 type Query = SelectQueryBuilder<Record<string, Record<string, unknown>>, string, object>;
 
-/** A first sync leaves out old history, and comments, which load with their task. */
-function withoutHistory(query: Query, source: Source, now: number): Query {
+/**
+ * A first sync leaves out old history, and comments, which load with their task. What changed
+ * after the revision at which it began is kept, since an earlier page may hold the record.
+ */
+function withoutHistory(query: Query, source: Source, beganAt: number, now: number): Query {
   const horizon = toInstant(now - HISTORY_DAYS * DAY_MS);
   switch (source) {
     case 'tasks':
       return query.where((where) =>
-        where('status', 'not in', CLOSED_STATUSES).or('statusChangedAt', '>=', horizon),
+        where('revision', '>', beganAt)
+          .or('status', 'not in', CLOSED_STATUSES)
+          .or('statusChangedAt', '>=', horizon),
       );
     case 'notifications':
-      return query.where((where) => where('read', '=', 0).or('createdAt', '>=', horizon));
+      return query.where((where) =>
+        where('revision', '>', beganAt).or('read', '=', 0).or('createdAt', '>=', horizon),
+      );
     case 'comments':
-      return query.where((where) => where.lit(false));
+      return query.where('revision', '>', beganAt);
     default:
       return query;
   }
@@ -51,12 +57,12 @@ export async function readChanges(
   db: Database,
   { reader, since, cursor, now }: FeedRequest,
 ): Promise<Omit<ChangesPage, 'epoch'>> {
-  const isFirstSync = since === 0 || cursor === FIRST_SYNC_CURSOR;
   const company = await db
     .selectFrom('companies')
     .selectAll()
     .where('id', '=', reader.companyId)
     .executeTakeFirstOrThrow();
+  const firstSyncBeganAt = since === 0 ? company.revision : cursor;
 
   // Lowered below to the last revision that fits on this page.
   let { revision } = company;
@@ -69,7 +75,8 @@ export async function readChanges(
       .where('revision', '<=', revision);
     if (source === 'notifications' || source === 'dayPlans')
       query = query.where('userId', '=', reader.userId);
-    return (isFirstSync ? withoutHistory(query, source, now) : query).orderBy('revision');
+    if (firstSyncBeganAt) query = withoutHistory(query, source, firstSyncBeganAt, now);
+    return query.orderBy('revision');
   }
 
   // A client that holds nothing yet has nothing to delete.
@@ -108,6 +115,6 @@ export async function readChanges(
       .map(({ kind, id }) => ({ kind, id })),
     revision,
     more,
-    cursor: more && isFirstSync ? FIRST_SYNC_CURSOR : undefined,
+    cursor: more ? firstSyncBeganAt : undefined,
   };
 }
