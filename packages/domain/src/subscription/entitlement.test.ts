@@ -21,6 +21,60 @@ const logOf = (facts: BillingFact[]): BillingEvent[] =>
   facts.map((fact, index) => ({ sequence: index + 1, at: BOUGHT, fact }));
 const after = (...facts: BillingFact[]) => foldSubscription(CREATED, logOf(facts));
 
+const OVERRIDES = ['trial', 'active', 'expired'] as const;
+const PLAN_STEPS = [
+  'purchased',
+  'renewed',
+  'renewal_failed',
+  'recovered',
+  'cancelled',
+  'resumed',
+  'changed',
+  'change_booked',
+] as const;
+const STEPS = [...PLAN_STEPS, 'refunded', ...OVERRIDES] as const;
+
+/** A log made of those steps that can follow a purchase, and what it leaves the company with. */
+function storyOf(steps: (typeof STEPS)[number][]) {
+  const facts: BillingFact[] = [purchase];
+  let paid = { months: 1, renews: true, isInGrace: false };
+  /** What a refund or an operator has put in the plan's place. */
+  let unpaid: { status: (typeof OVERRIDES)[number]; end: number } | undefined;
+  const paidEnd = () => Date.UTC(2027, paid.months + 1, 0, 9);
+  const graceEnd = () => paidEnd() + 16 * DAY_MS;
+  const nextMonth = () => ({ plan, paidUntil: periodEnd('monthly', toInstant(paidEnd()), BOUGHT) });
+
+  for (const [index, type] of steps.entries()) {
+    if (type === 'trial' || type === 'active' || type === 'expired') {
+      const days = type === 'expired' ? 0 : index + 1;
+      unpaid = { status: type, end: Date.parse(BOUGHT) + days * DAY_MS };
+      facts.push({ type: 'overridden', status: type, until: toInstant(unpaid.end) });
+    } else if (unpaid) {
+      if (type !== 'purchased') continue;
+      facts.push(purchase);
+      paid = { months: 1, renews: true, isInGrace: false };
+      unpaid = undefined;
+    } else if (type === 'refunded') {
+      facts.push({ type });
+      unpaid = { status: 'expired', end: Date.parse(BOUGHT) };
+    } else if (type === 'cancelled' || type === 'resumed') {
+      facts.push({ type });
+      paid.renews = type === 'resumed';
+    } else if (type === 'changed' || type === 'change_booked') {
+      facts.push({ type, ...order, plan: { ...plan, seats: index + 1 } });
+      paid.renews = true;
+    } else if (type === 'renewal_failed' && paid.renews) {
+      facts.push({ type, graceUntil: toInstant(graceEnd()) });
+      paid.isInGrace = true;
+    } else if (paid.renews && type === (paid.isInGrace ? 'recovered' : 'renewed')) {
+      facts.push({ type, ...nextMonth(), cycleStart: BOUGHT });
+      paid = { months: paid.months + 1, renews: true, isInGrace: false };
+    }
+  }
+  const outcome = unpaid ?? { status: 'active', end: paid.isInGrace ? graceEnd() : paidEnd() };
+  return { log: logOf(facts), ...outcome, renews: !unpaid && paid.renews && !paid.isInGrace };
+}
+
 describe('entitlement', () => {
   it('ends the trial at the exact moment, 14 days on', () => {
     const end = Date.parse('2027-01-15T09:00:00Z');
@@ -62,34 +116,32 @@ describe('entitlement', () => {
     ]);
   });
 
-  it('gives exactly the months paid for, with events repeated and out of order', () => {
+  it('gives exactly the time paid for or granted, with events repeated and out of order', () => {
+    const anyStep = { arbitrary: fc.constantFrom(...STEPS), weight: 1 };
+    const planStep = fc.constantFrom(...PLAN_STEPS);
     const deliveries = fc
-      .array(fc.constantFrom('renewed', 'cancelled', 'resumed', 'changed', 'change_booked'))
-      .chain((types) => {
-        let paidUntil = periodEnd('monthly', BOUGHT);
-        const later = types.map((type, index): BillingFact => {
-          if (type === 'cancelled' || type === 'resumed') return { type };
-          if (type !== 'renewed') return { type, ...order, plan: { ...plan, seats: index + 1 } };
-          paidUntil = periodEnd('monthly', paidUntil, BOUGHT);
-          return { type, plan, paidUntil };
-        });
-        const log = logOf([purchase, ...later]);
-        const delivered = fc.array(fc.constantFrom(...log)).chain((repeats) => {
-          const all = [...log, ...repeats];
+      .array(fc.oneof(anyStep, { arbitrary: planStep, weight: 5 }), { maxLength: 30, size: 'max' })
+      .map(storyOf)
+      .chain((story) => {
+        const delivered = fc.array(fc.constantFrom(...story.log)).chain((repeats) => {
+          const all = [...story.log, ...repeats];
           return fc.shuffledSubarray(all, { minLength: all.length });
         });
-        return fc.tuple(fc.constant(log), delivered);
+        return fc.tuple(fc.constant(story), delivered);
       });
 
     fc.assert(
-      fc.property(deliveries, ([log, delivered]) => {
+      fc.property(deliveries, ([{ log, status, end, renews }, delivered]) => {
         const subscription = foldSubscription(CREATED, delivered);
         expect(subscription).toEqual(foldSubscription(CREATED, log));
-        const monthsPaid = log.filter(({ fact }) => 'paidUntil' in fact).length;
-        const lastDayOfPaidMonth = Date.UTC(2027, monthsPaid + 1, 0, 9);
-        expect(subscription.periodEnd).toBe(toInstant(lastDayOfPaidMonth));
+        expect(entitlementOf(subscription, end - 1)).toMatchObject({
+          subscriptionStatus: status,
+          subscriptionExpiresAt: toInstant(end),
+          subscriptionRenews: renews,
+        });
+        expect(entitlementOf(subscription, end).subscriptionStatus).toBe('expired');
       }),
-      { seed: 5, numRuns: 200 },
+      { seed: 5, numRuns: 300 },
     );
   });
 });
