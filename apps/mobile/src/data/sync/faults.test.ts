@@ -1,6 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { DAY_MS, LIMITS } from '@baton/domain';
 import { fillDisk, startTestServer, takeBackup, type TestServer } from '@baton/server/testing';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import axios from 'axios';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { cacheScope, loadCache } from '../cache/persistence';
 import * as data from '../index';
@@ -37,6 +40,24 @@ test('a write that meets a full disk waits, and arrives by itself when there is 
   await makeSpace();
   await until(() => expect(titlesOn(petr)).toEqual(['A', 'B']));
   await until(() => expect(alena.select((state) => state.outbox.entries)).toEqual([]));
+});
+
+test('a device is soon online again after one call fails while its socket stays up', async () => {
+  await petr.settled();
+  // Lets the calls that `settled` started finish, since any answer would end the state.
+  await setTimeout(500);
+  petr.network.loseNextReply();
+  await expect(petr.call('POST', '/me/device-links', {})).rejects.toEqual({ code: 'offline' });
+  await until(() => expect(petr.select(data.selectIsOnline)).toBe(true));
+});
+
+test('a write that keeps failing while reads work is not retried in a tight loop', async () => {
+  const calls = vi.spyOn(axios, 'request');
+  onTestFinished(() => calls.mockRestore());
+  petr.network.dropWrites();
+  petr.create('Blocked');
+  await setTimeout(1500);
+  expect(calls.mock.calls.filter(([{ method }]) => method === 'POST').length).toBeLessThan(12);
 });
 
 test('devices ahead of a restored server load it afresh, and keep their unsent work', async () => {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import { successorIdOf, type Task, toInstant } from '@baton/domain';
 import { startTestServer } from '@baton/server/testing';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import axios from 'axios';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { draftKey } from '../device/device';
 import * as data from '../index';
@@ -125,6 +127,39 @@ test("one person's outbox and cache do not reach the next person on the device",
   expect(titlesOn(petr)).toEqual([]);
   expect(petr.cacheDisk.keys()).toEqual([]);
   expect(titlesOn(alena)).toEqual(['Private']);
+});
+
+test('answers that arrive after sign-out do not reach the next person', async () => {
+  await delegated('Private');
+  const leaver = petr.userId;
+  const held: (() => void)[] = [];
+  const authorization = `Bearer ${petr.select((state) => state.session.current?.token)}`;
+  const delay = axios.interceptors.response.use(async (response) => {
+    const { method, headers } = response.config;
+    if (method === 'get' && headers.authorization === authorization)
+      await new Promise<void>((release) => held.push(release));
+    return response;
+  });
+  onTestFinished(() => axios.interceptors.response.eject(delay));
+  // With no cache, the app asks for the whole company, beside the profile and the companies.
+  petr.cacheDisk.keys().forEach(petr.cacheDisk.remove);
+  await petr.restart();
+  await until(() => expect(held).toHaveLength(3));
+
+  await petr.dispatch(data.signOut({ forgetDevice: true }));
+  await petr.dispatch(data.signIn());
+  const beta = { id: randomUUID(), name: 'Beta', defaultLanguage: 'en' };
+  petr.dispatch(data.enterCompany(await petr.call('POST', '/companies', beta)));
+  await petr.companyLoaded();
+  const shown = () => petr.select(({ session, cache }) => ({ session, cache }));
+  const before = shown();
+  held.forEach((release) => release());
+  await setImmediate();
+
+  expect(shown()).toEqual(before);
+  expect(petr.select(data.selectCompany).name).toBe('Beta');
+  await petr.settled();
+  expect(petr.cacheDisk.keys().map(petr.cacheDisk.get).join()).not.toContain(leaver);
 });
 
 test('erasing an account leaves none of its unsent or half-typed text on the device', async () => {

@@ -61,6 +61,25 @@ function tickEachMinute(store: AppStore, services: DeviceServices, signal: Abort
   signal.addEventListener('abort', () => clearTimeout(timer));
 }
 
+/**
+ * Going offline wakes too: only an answer ends that state, and the call that failed may never be
+ * repeated. Each change counts as a failure until a pause passes without another, or a call that
+ * fails while others succeed would be woken in a tight loop.
+ */
+function wakeOnConnectionChange(store: AppStore, signal: AbortSignal): void {
+  let hasChanged = false;
+  const waking = persistentJob(async () => {
+    if (!hasChanged) return;
+    hasChanged = false;
+    store.dispatch(refresh());
+    throw new Error('The connection has not settled');
+  }, signal);
+  watch(store, selectIsOnline, signal, (_isOnline, wasOnline) => {
+    hasChanged = wasOnline !== undefined;
+    waking.request();
+  });
+}
+
 /** Restores the session and keeps the store in step with the server until the signal aborts. */
 export function startSync(store: AppStore, services: DeviceServices, signal: AbortSignal): void {
   const onWake: SyncContext['onWake'] = (listener, until) =>
@@ -75,12 +94,7 @@ export function startSync(store: AppStore, services: DeviceServices, signal: Abo
   store.dispatch(readDevice());
   tickEachMinute(store, services, signal);
   services.outboxStorage.onOutsideChange(() => store.dispatch(readOutbox()));
-  watch(
-    store,
-    selectIsOnline,
-    signal,
-    (isOnline, wasOnline) => isOnline && wasOnline === false && wake(),
-  );
+  wakeOnConnectionChange(store, signal);
 
   whileSelected(
     store,
