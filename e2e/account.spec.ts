@@ -10,7 +10,8 @@ import {
 } from '@baton/server/testing';
 import { type Page } from '@playwright/test';
 
-import { button, capture, confirm, expect, expectAccessible, test } from './support';
+import { button, capture, confirm, expect, expectAccessible, shownText, test } from './support';
+import { order } from './support/billing';
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
 const expectToday = (page: Page) => expect(page.getByText('Nothing due today')).toBeVisible();
@@ -149,13 +150,35 @@ test('a declined recovery prompt stays away, and forgetting the account offers t
   await expect(page.getByLabel('Your name')).toBeVisible();
 });
 
-test('a kept account is back after one tap', async ({ server, openAs }) => {
-  const page = await openAs((await createTeam(server)).petr, '/settings');
+test('a kept account is back after one tap, and no link replaces it unasked', async ({
+  server,
+  openAs,
+}) => {
+  const { petr, eva } = await createTeam(server);
+  const page = await openAs(petr, '/settings');
   await press(page, 'Sign out');
   await page.getByRole('radio', { name: /Keep account/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByTestId('sign-in')).toBeVisible();
+
+  const { code } = await eva.send<DeviceLink>('POST', '/me/device-links');
+  await page.goto(`/link/${code}`);
+  await expect(page.getByText('You will leave the account that this device keeps.')).toBeVisible();
+  await press(page, 'Cancel');
   await page.getByTestId('sign-in').click();
+  await press(page, 'Settings');
+  await expect(page.getByText('Petr', { exact: true })).toBeVisible();
+});
+
+test('signing out warns of changes that have not been sent', async ({ server, openAs }) => {
+  const page = await openAs((await createTeam(server)).petr);
   await expectToday(page);
+  await page.context().setOffline(true);
+  await capture(page, 'Call the bank');
+  await expect(page.getByTestId('capture-field')).toHaveValue('');
+  await press(page, 'Settings');
+  await press(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('1 change has not been sent.');
 });
 
 test('a device link asks before it replaces an account, and works once', async ({
@@ -230,4 +253,49 @@ test('a member deletes their account, and the only administrator cannot', async 
   await expect(member.getByTestId('sign-in')).toBeVisible();
   expect((await petr.request('GET', '/me')).status).toBe(401);
   expect((await alena.request('GET', '/me')).status).toBe(200);
+});
+
+test('a buyer leaves once there is a successor, and is warned then and on deleting the account', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const warning = 'The subscription you bought for Acme keeps renewing';
+  await order(alena, companyId, 5);
+  const page = await openAs(alena, '/settings');
+  await press(page, 'Leave company');
+  await expect(page.getByTestId('confirm')).toContainText('You are the only administrator');
+
+  await alena.send('PATCH', `/companies/${companyId}/members/${petr.id}`, { role: 'admin' });
+  await confirm(page, 'Team');
+  await expect(button(page, /^Petr.*Administrator/)).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Leave company');
+  await expect(page.getByTestId('confirm')).toContainText(warning);
+  await confirm(page, 'Leave');
+  await expect(shownText(page, 'You are no longer a member of Acme.')).toBeVisible();
+  expect((await readChanges(petr, companyId)).company.ownerId).toBe(petr.id);
+
+  await page.reload();
+  await press(page, 'Delete account');
+  await expect(page.getByTestId('confirm')).toContainText(warning);
+});
+
+test('leaving offline waits for the connection, and leads to the next company', async ({
+  server,
+  openAs,
+}) => {
+  const { petr } = await createTeam(server);
+  await createCompany(petr, 'Beta');
+  const page = await openAs(petr, '/settings');
+  await press(page, 'Leave company');
+  await page.context().setOffline(true);
+  await confirm(page, 'Leave');
+  await expectToday(page);
+  await page.context().setOffline(false);
+  await expect(shownText(page, 'You are no longer a member of Acme.')).toBeVisible();
+
+  await press(page, 'Settings');
+  await expect(page.getByRole('heading', { name: 'Beta' })).toBeVisible();
+  await expect(button(page, 'Leave company')).toHaveCount(0);
 });

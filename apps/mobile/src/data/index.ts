@@ -13,7 +13,14 @@ export * from './risk';
 export * from './selectors';
 export { type DeviceServices } from './services';
 export * from './session/formerCompanies';
-export { eraseAccount, linkDevice, refreshAccount, signIn, signOut } from './session/session';
+export {
+  eraseAccount,
+  holdsDeviceKey,
+  linkDevice,
+  refreshAccount,
+  signIn,
+  signOut,
+} from './session/session';
 export { enterCompany } from './session/sessionSlice';
 export { type AppState, type AppThunk } from './state';
 export { type AppDispatch, type AppStore, createAppStore } from './store';

@@ -1,7 +1,8 @@
 import { type Member } from '@baton/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
-import { selectCompany, selectIsOnline, selectMe, useAppSelector } from '@/data';
+import { selectIsOnline, selectUser, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
 import { useBillingStatusQuery, useOwnPlansQuery } from './subscriptionApi';
@@ -12,12 +13,13 @@ import { useBillingStatusQuery, useOwnPlansQuery } from './subscriptionApi';
  */
 export function useRenewalWarning(leaver?: Member): string | null {
   const t = useT();
-  const me = useAppSelector(selectMe);
+  const myId = useAppSelector(selectUser)?.id;
   const isOnline = useAppSelector(selectIsOnline);
-  const { subscriptionRenews } = useAppSelector(selectCompany);
-  const colleague = leaver?.userId === me.userId ? undefined : leaver;
+  // A buyer may have no company any more.
+  const subscriptionRenews = useAppSelector(({ cache }) => cache?.company.subscriptionRenews);
+  const colleague = leaver?.userId === myId ? undefined : leaver;
   const own = useOwnPlansQuery(undefined, { skip: Boolean(colleague) });
-  const status = useBillingStatusQuery(me.companyId, { skip: !colleague });
+  const status = useBillingStatusQuery(colleague?.companyId ?? skipToken);
 
   // The screen may have stayed open while the plan was bought or cancelled.
   const { refetch } = colleague ? status : own;

@@ -39,6 +39,11 @@ export function signIn(): AppThunk<Promise<void>> {
   };
 }
 
+/** Also after a sign-out that kept the account, and after a session has expired. */
+export function holdsDeviceKey(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { secrets }) => (await secrets.get(DEVICE_KEY)) !== null;
+}
+
 /** Signs in to the account that a device or recovery code belongs to. */
 export function linkDevice(code: string): AppThunk<Promise<void>> {
   return (dispatch, _getState, services) =>

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { Button, Loading, Notice } from '@/components/ui';
-import { failureCodeOf, selectUser, useAppSelector } from '@/data';
+import { failureCodeOf, holdsDeviceKey, selectUser, useAppDispatch, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
 
 import { FailureNotice } from './FailureNotice';
@@ -27,13 +27,17 @@ function InvalidLink(): ReactNode {
 
 function LinkPrompt({ code }: { code: string }): ReactNode {
   const t = useT();
+  const dispatch = useAppDispatch();
+  const isSignedOut = useAppSelector(selectUser) === null;
   const { link, warning, isBusy, failure } = useDeviceLink();
-  // A link must never replace someone's account unasked.
-  const [mustAsk] = useState(useAppSelector(selectUser) !== null);
-  const linkAtOnce = useEffectEvent(() => link(code));
+  const [mustAsk, setMustAsk] = useState(false);
+  // A link replaces the device's key, which may be someone's only way into their account.
+  const askOrLink = useEffectEvent((holdsKey: boolean) =>
+    holdsKey ? setMustAsk(true) : link(code),
+  );
   useEffect(() => {
-    if (!mustAsk) linkAtOnce();
-  }, [mustAsk]);
+    void dispatch(holdsDeviceKey()).then((holdsKey) => askOrLink(holdsKey));
+  }, [dispatch]);
 
   if (failureCodeOf(failure) === 'code_invalid') return <InvalidLink />;
   if (!mustAsk && !failure)
@@ -59,6 +63,7 @@ function LinkPrompt({ code }: { code: string }): ReactNode {
         </>
       }
     >
+      {mustAsk && isSignedOut && <Notice tone="warning" message={t('identity.linkLeavesKept')} />}
       {warning ? <Notice tone="warning" message={warning} /> : null}
     </WelcomePage>
   );

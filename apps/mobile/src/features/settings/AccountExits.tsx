@@ -10,7 +10,7 @@ import { useDeleteAccount } from './useDeleteAccount';
 /** For someone without a company, who has no Settings to leave from. */
 export function AccountExits(): ReactNode {
   const t = useT();
-  const { askAndDelete, isDeleting } = useDeleteAccount(null);
+  const { askAndDelete, isDeleting } = useDeleteAccount();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <View style={styles.exits}>

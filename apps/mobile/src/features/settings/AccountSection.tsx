@@ -4,7 +4,6 @@ import IconLogout from '@tabler/icons-react-native/IconLogout';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { type ReactNode, useState } from 'react';
 
-import { useRenewalWarning } from '@/components/task';
 import { Group, ListRow, useConfirm } from '@/components/ui';
 import { useT } from '@/i18n';
 
@@ -17,7 +16,7 @@ export function AccountSection({ user }: { user: User }): ReactNode {
   const t = useT();
   const confirm = useConfirm();
   const recovery = useRecoveryCode();
-  const { askAndDelete, isDeleting } = useDeleteAccount(useRenewalWarning());
+  const { askAndDelete, isDeleting } = useDeleteAccount();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function makeRecoveryCode(): Promise<void> {

@@ -1,6 +1,7 @@
 import { isAdmin } from '@baton/domain';
 import IconBuilding from '@tabler/icons-react-native/IconBuilding';
 import IconCreditCard from '@tabler/icons-react-native/IconCreditCard';
+import IconDoorExit from '@tabler/icons-react-native/IconDoorExit';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { router } from 'expo-router';
@@ -12,10 +13,13 @@ import {
   selectCompanies,
   selectCompany,
   selectMe,
+  selectMembers,
   useAppDispatch,
   useAppSelector,
 } from '@/data';
 import { useT } from '@/i18n';
+
+import { useLeaveCompany } from './useLeaveCompany';
 
 export function CompanySection(): ReactNode {
   const t = useT();
@@ -23,6 +27,9 @@ export function CompanySection(): ReactNode {
   const me = useAppSelector(selectMe);
   const current = useAppSelector(selectCompany);
   const companies = useAppSelector(selectCompanies);
+  // A sole member has nobody to leave the company to. It goes with their account.
+  const hasColleagues = useAppSelector(selectMembers).size > 1;
+  const askAndLeave = useLeaveCompany();
   const [isSwitching, setIsSwitching] = useState(false);
 
   function switchTo(companyId: string): void {
@@ -55,6 +62,14 @@ export function CompanySection(): ReactNode {
           label={t('settings.addCompany')}
           onPress={() => router.push('/onboarding')}
         />
+        {hasColleagues && (
+          <ListRow
+            icon={IconDoorExit}
+            label={t('settings.leaveCompany')}
+            destructive
+            onPress={askAndLeave}
+          />
+        )}
       </Group>
       <ChoiceSheet
         visible={isSwitching}

@@ -1,12 +1,8 @@
-import { isAdmin } from '@baton/domain';
-import { router } from 'expo-router';
-
+import { useRenewalWarning } from '@/components/task';
 import { useConfirm, useToast } from '@/components/ui';
 import {
-  type AppState,
   eraseAccount,
   failureCodeOf,
-  selectMembers,
   selectUser,
   useAppDispatch,
   useAppSelector,
@@ -16,15 +12,9 @@ import { errorKey, useT } from '@/i18n';
 import { paragraphs } from '@/lib/paragraphs';
 
 import { useDeleteAccountMutation } from './accountApi';
+import { useSuccessor } from './useSuccessor';
 
-/** In the open company. The device does not know the members of the others; the server does. */
-function selectIsOnlyAdminOfOthers(state: AppState): boolean {
-  const members = [...selectMembers(state).values()];
-  const [admin, ...otherAdmins] = members.filter(isAdmin);
-  return members.length > 1 && otherAdmins.length === 0 && admin?.userId === selectUser(state)?.id;
-}
-
-export function useDeleteAccount(renewalWarning: string | null): {
+export function useDeleteAccount(): {
   askAndDelete: () => Promise<void>;
   isDeleting: boolean;
 } {
@@ -33,17 +23,13 @@ export function useDeleteAccount(renewalWarning: string | null): {
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const userId = useAppSelector((state) => selectUser(state)?.id);
-  const isBlocked = useAppSelector(selectIsOnlyAdminOfOthers);
+  const renewalWarning = useRenewalWarning();
+  const { needsSuccessor, offerTeam } = useSuccessor();
   const [, setKeepsAccount] = usePreference('keepsAccount', false);
   const [deleteAccount, { isLoading: isDeleting }] = useDeleteAccountMutation();
 
-  async function offerTeam(): Promise<void> {
-    const question = { title: t('errors.last_admin'), message: t('settings.lastAdmin') };
-    if (await confirm({ ...question, confirmLabel: t('team.title') })) router.push('/team');
-  }
-
   async function askAndDelete(): Promise<void> {
-    if (isBlocked) return offerTeam();
+    if (needsSuccessor) return offerTeam();
     const isConfirmed = await confirm({
       title: t('settings.deleteQuestion'),
       message: paragraphs(t('settings.deleteText'), renewalWarning),

@@ -45,6 +45,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Zařízení se přihlásí k účtu, kterému kód patří.',
   linkLeaves:
     'Opustíte účet %{name}. Bez záchranného kódu nebo jiného zařízení se k němu nevrátíte.',
+  linkLeavesKept:
+    'Opustíte účet uložený v tomto zařízení. Bez záchranného kódu nebo jiného zařízení se k němu nevrátíte.',
   linkUnsent: {
     one: '%{count} změna zatím nebyla odeslána.',
     few: '%{count} změny zatím nebyly odeslány.',

@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Přepnout firmu',
   subscription: 'Předplatné',
   addCompany: 'Přidat se k firmě nebo ji založit',
+  leaveCompany: 'Opustit firmu',
+  leaveQuestion: 'Opustit firmu %{company}?',
+  leaveText:
+    'Ztratíte přístup a vaše otevřené úkoly přejdou na správce. K návratu budete potřebovat novou pozvánku.',
+  leave: 'Opustit',
   notifications: 'Oznámení',
   notificationTypes: {
     assigned: 'Přidělená práce',

@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Dieses Gerät wird bei dem Konto angemeldet, zu dem der Code gehört.',
   linkLeaves:
     'Sie verlassen das Konto von %{name}. Ohne Wiederherstellungscode oder anderes Gerät können Sie nicht zurückkehren.',
+  linkLeavesKept:
+    'Sie verlassen das Konto, das auf diesem Gerät gespeichert ist. Ohne Wiederherstellungscode oder anderes Gerät können Sie nicht zurückkehren.',
   linkUnsent: {
     one: '%{count} Änderung wurde noch nicht gesendet.',
     other: '%{count} Änderungen wurden noch nicht gesendet.',

@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Firma wechseln',
   subscription: 'Abo',
   addCompany: 'Firma beitreten oder anlegen',
+  leaveCompany: 'Firma verlassen',
+  leaveQuestion: '%{company} verlassen?',
+  leaveText:
+    'Ihr Zugang endet, Ihre offenen Aufgaben gehen an den Admin. Für eine Rückkehr brauchen Sie eine neue Einladung.',
+  leave: 'Verlassen',
   notifications: 'Mitteilungen',
   notificationTypes: {
     assigned: 'Mir zugewiesene Aufgaben',

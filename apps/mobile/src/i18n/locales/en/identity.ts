@@ -44,6 +44,8 @@ export const identity = {
   linkText: 'This device will sign in to the account that the code belongs to.',
   linkLeaves:
     'You will leave the account of %{name}. Without its recovery code or another device, you can’t get back to it.',
+  linkLeavesKept:
+    'You will leave the account that this device keeps. Without its recovery code or another device, you can’t get back to it.',
   linkUnsent: {
     one: '%{count} change has not been sent yet.',
     other: '%{count} changes have not been sent yet.',

@@ -9,6 +9,11 @@ export const settings = {
   switchCompany: 'Switch company',
   subscription: 'Subscription',
   addCompany: 'Join or create a company',
+  leaveCompany: 'Leave company',
+  leaveQuestion: 'Leave %{company}?',
+  leaveText:
+    'You lose access, and your open tasks pass to the administrator. To come back you need a new invite.',
+  leave: 'Leave',
   notifications: 'Notifications',
   notificationTypes: {
     assigned: 'Work assigned to me',

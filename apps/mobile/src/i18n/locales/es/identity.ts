@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Este dispositivo entrará en la cuenta a la que pertenece el código.',
   linkLeaves:
     'Saldrás de la cuenta de %{name}. Sin su código de recuperación u otro dispositivo, no podrás volver.',
+  linkLeavesKept:
+    'Saldrás de la cuenta guardada en este dispositivo. Sin su código de recuperación u otro dispositivo, no podrás volver.',
   linkUnsent: {
     one: 'Queda %{count} cambio sin enviar.',
     many: 'Quedan %{count} cambios sin enviar.',

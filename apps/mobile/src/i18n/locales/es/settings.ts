@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Cambiar de empresa',
   subscription: 'Suscripción',
   addCompany: 'Crear o unirse a una empresa',
+  leaveCompany: 'Salir de la empresa',
+  leaveQuestion: '¿Salir de %{company}?',
+  leaveText:
+    'Pierdes el acceso y tus tareas abiertas pasan al administrador. Para volver necesitarás una nueva invitación.',
+  leave: 'Salir',
   notifications: 'Notificaciones',
   notificationTypes: {
     assigned: 'Trabajo que me asignan',

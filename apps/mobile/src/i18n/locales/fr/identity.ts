@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Cet appareil se connectera au compte auquel appartient le code.',
   linkLeaves:
     'Vous quitterez le compte « %{name} ». Sans son code de récupération ou un autre appareil, vous ne pourrez pas y revenir.',
+  linkLeavesKept:
+    'Vous quitterez le compte conservé sur cet appareil. Sans son code de récupération ou un autre appareil, vous ne pourrez pas y revenir.',
   linkUnsent: {
     one: '%{count} modification n’est pas encore envoyée.',
     many: '%{count} modifications ne sont pas encore envoyées.',

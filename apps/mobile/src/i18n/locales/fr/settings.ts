@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Changer d’entreprise',
   subscription: 'Abonnement',
   addCompany: 'Rejoindre ou créer une entreprise',
+  leaveCompany: 'Quitter l’entreprise',
+  leaveQuestion: 'Quitter « %{company} » ?',
+  leaveText:
+    'Vous perdez l’accès, et vos tâches ouvertes passent à l’administrateur. Pour revenir, il vous faudra une nouvelle invitation.',
+  leave: 'Quitter',
   notifications: 'Notifications',
   notificationTypes: {
     assigned: 'Tâches qui me sont confiées',

@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Questo dispositivo accederà all’account a cui appartiene il codice.',
   linkLeaves:
     'Uscirai dall’account di %{name}. Senza il codice di recupero o un altro dispositivo non potrai rientrare.',
+  linkLeavesKept:
+    'Uscirai dall’account salvato su questo dispositivo. Senza il codice di recupero o un altro dispositivo non potrai rientrare.',
   linkUnsent: {
     one: '%{count} modifica non è ancora stata inviata.',
     many: '%{count} modifiche non sono ancora state inviate.',

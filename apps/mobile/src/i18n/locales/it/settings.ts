@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Cambia azienda',
   subscription: 'Abbonamento',
   addCompany: 'Crea o unisciti a un’azienda',
+  leaveCompany: 'Lascia l’azienda',
+  leaveQuestion: 'Lasciare %{company}?',
+  leaveText:
+    'Perdi l’accesso e le tue attività aperte passano all’amministratore. Per rientrare ti servirà un nuovo invito.',
+  leave: 'Lascia',
   notifications: 'Notifiche',
   notificationTypes: {
     assigned: 'Lavoro assegnato a me',

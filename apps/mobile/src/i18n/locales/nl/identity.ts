@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Dit apparaat logt in op het account waar de code bij hoort.',
   linkLeaves:
     'Je verlaat het account van %{name}. Zonder herstelcode of ander apparaat kun je er niet meer in.',
+  linkLeavesKept:
+    'Je verlaat het account dat op dit apparaat is bewaard. Zonder herstelcode of ander apparaat kun je er niet meer in.',
   linkUnsent: {
     one: '%{count} wijziging is nog niet verstuurd.',
     other: '%{count} wijzigingen zijn nog niet verstuurd.',

@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Bedrijf wisselen',
   subscription: 'Abonnement',
   addCompany: 'Lid worden of bedrijf aanmaken',
+  leaveCompany: 'Bedrijf verlaten',
+  leaveQuestion: '%{company} verlaten?',
+  leaveText:
+    'Je toegang vervalt en je open taken gaan naar de beheerder. Om terug te komen heb je een nieuwe uitnodiging nodig.',
+  leave: 'Verlaten',
   notifications: 'Meldingen',
   notificationTypes: {
     assigned: 'Aan mij toegewezen werk',

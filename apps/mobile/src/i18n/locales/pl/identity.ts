@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Urządzenie zaloguje się na konto, do którego należy kod.',
   linkLeaves:
     'Opuścisz konto: %{name}. Bez kodu odzyskiwania lub innego urządzenia nie da się do niego wrócić.',
+  linkLeavesKept:
+    'Opuścisz konto zapisane na tym urządzeniu. Bez kodu odzyskiwania lub innego urządzenia nie da się do niego wrócić.',
   linkUnsent: {
     one: 'Nie wysłano jeszcze %{count} zmiany.',
     few: 'Nie wysłano jeszcze %{count} zmian.',

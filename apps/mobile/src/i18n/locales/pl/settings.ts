@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Zmień firmę',
   subscription: 'Subskrypcja',
   addCompany: 'Dołącz do firmy lub ją utwórz',
+  leaveCompany: 'Opuść firmę',
+  leaveQuestion: 'Opuścić firmę %{company}?',
+  leaveText:
+    'Stracisz dostęp, a Twoje otwarte zadania przejmie administrator. Do powrotu potrzebne będzie nowe zaproszenie.',
+  leave: 'Opuść',
   notifications: 'Powiadomienia',
   notificationTypes: {
     assigned: 'Przydzielone mi zadania',

@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Este dispositivo vai iniciar sessão na conta a que o código pertence.',
   linkLeaves:
     'Vai sair da conta de %{name}. Sem o código de recuperação ou outro dispositivo, não poderá voltar.',
+  linkLeavesKept:
+    'Vai sair da conta guardada neste dispositivo. Sem o código de recuperação ou outro dispositivo, não poderá voltar.',
   linkUnsent: {
     one: 'Há %{count} alteração por enviar.',
     many: 'Há %{count} alterações por enviar.',

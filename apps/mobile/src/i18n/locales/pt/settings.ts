@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Mudar de empresa',
   subscription: 'Subscrição',
   addCompany: 'Criar ou aderir a uma empresa',
+  leaveCompany: 'Sair da empresa',
+  leaveQuestion: 'Sair de %{company}?',
+  leaveText:
+    'Perde o acesso e as suas tarefas abertas passam para o administrador. Para voltar, precisa de um novo convite.',
+  leave: 'Sair',
   notifications: 'Notificações',
   notificationTypes: {
     assigned: 'Trabalho atribuído a mim',

@@ -46,6 +46,8 @@ export const identity: Catalogue['identity'] = {
   linkText: 'Zariadenie sa prihlási do účtu, ktorému kód patrí.',
   linkLeaves:
     'Opustíte účet %{name}. Bez záchranného kódu alebo iného zariadenia sa k nemu nevrátite.',
+  linkLeavesKept:
+    'Opustíte účet uložený v tomto zariadení. Bez záchranného kódu alebo iného zariadenia sa k nemu nevrátite.',
   linkUnsent: {
     one: '%{count} zmena zatiaľ nebola odoslaná.',
     few: '%{count} zmeny zatiaľ neboli odoslané.',

@@ -11,6 +11,11 @@ export const settings: Catalogue['settings'] = {
   switchCompany: 'Prepnúť firmu',
   subscription: 'Predplatné',
   addCompany: 'Pridať sa k firme alebo ju založiť',
+  leaveCompany: 'Opustiť firmu',
+  leaveQuestion: 'Opustiť firmu %{company}?',
+  leaveText:
+    'Stratíte prístup a vaše otvorené úlohy prejdú na správcu. Na návrat budete potrebovať novú pozvánku.',
+  leave: 'Opustiť',
   notifications: 'Oznámenia',
   notificationTypes: {
     assigned: 'Pridelená práca',
