@@ -41,10 +41,10 @@ export function MemberLanes({
   const { colors } = useTheme();
   const { member } = person;
   const [isUnfolded, setIsUnfolded] = useRecyclingState(false, [member.userId]);
-  const lanes = lanesOf(person, grid);
+  const { lanes, unplaced } = lanesOf(person, grid, isUnfolded ? Infinity : LANES_WHEN_ALONE);
   const foldAt = isAlone ? LANES_WHEN_ALONE : lanesShownFolded(lanes);
   const shown = isUnfolded ? lanes : lanes.slice(0, foldAt);
-  const folded = lanes.slice(foldAt).flat().length;
+  const folded = lanes.slice(foldAt).flat().length + unplaced;
   const undated = tasksCounted(person, 'noDeadline').length;
   const worst = tasksCounted(person, 'atRisk').length > 0 ? 'atRisk' : 'tight';
   const scope = { userId: member.userId, projectId: filters.projectId };

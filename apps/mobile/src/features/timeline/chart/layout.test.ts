@@ -53,7 +53,7 @@ it('marks the ends at which a bar runs beyond the range', () => {
 
 it('keeps the risks in sight when a row is folded', () => {
   const days = ['2027-01-08', '2027-01-05', '2027-01-07', '2027-01-05', '2027-01-05'];
-  const lanes = lanesOf(alenaWith(days.map(dueBy)), { ...WEEK, dayWidth: 40 });
+  const { lanes } = lanesOf(alenaWith(days.map(dueBy)), { ...WEEK, dayWidth: 40 });
   const shown = lanes.slice(0, lanesShownFolded(lanes)).flat();
   expect(shown.map(({ level }) => level)).toEqual(['overdue', 'overdue', 'overdue']);
 });
@@ -78,8 +78,13 @@ it('gives every bar a thumb-sized slot that overlaps no other in its lane', () =
             due: dueOn(plusDays(WEEK.firstDay, due)),
           }),
         );
-        const lanes = lanesOf(alenaWith(tasks), { ...WEEK, dayCount, dayWidth: width / dayCount });
+        const grid = { ...WEEK, dayCount, dayWidth: width / dayCount };
+        const { lanes } = lanesOf(alenaWith(tasks), grid);
         expect(lanes.flat()).toHaveLength(tasks.length);
+        expect(lanesOf(alenaWith(tasks), grid, 3)).toEqual({
+          lanes: lanes.slice(0, 3),
+          unplaced: lanes.slice(3).flat().length,
+        });
         for (const lane of lanes) {
           const slots = lane.map(({ slot }) => slot).sort((a, b) => a.left - b.left);
           slots.forEach((slot, index) => {

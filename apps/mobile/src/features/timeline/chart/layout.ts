@@ -113,9 +113,17 @@ export function barOf(task: Task, level: RiskLevel, grid: Grid): Bar | null {
   };
 }
 
-/** The worst tasks are placed first, so folding the lower lanes away keeps the risks in sight. */
-export function lanesOf(person: Workload, grid: Grid): Bar[][] {
+/**
+ * The worst tasks are placed first, so folding the lower lanes away keeps the risks in sight.
+ * Bars beyond `mostLanes` are only counted, because each is tried against every lane.
+ */
+export function lanesOf(
+  person: Workload,
+  grid: Grid,
+  mostLanes = Infinity,
+): { lanes: Bar[][]; unplaced: number } {
   const lanes: Bar[][] = [];
+  let unplaced = 0;
   for (const { task, level } of worstFirst([person], 'open')) {
     const bar = barOf(task, level, grid);
     if (!bar) continue;
@@ -123,9 +131,10 @@ export function lanesOf(person: Workload, grid: Grid): Bar[][] {
       slot.right <= bar.slot.left || bar.slot.right <= slot.left;
     const lane = lanes.find((bars) => bars.every(isClear));
     if (lane) lane.push(bar);
-    else lanes.push([bar]);
+    else if (lanes.length < mostLanes) lanes.push([bar]);
+    else unplaced += 1;
   }
-  return lanes;
+  return { lanes, unplaced };
 }
 
 /** A folded row grows with its risks, so that a calm colleague takes little of the screen. */
