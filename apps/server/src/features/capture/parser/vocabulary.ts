@@ -128,6 +128,10 @@ interface DateWords {
   fromNow: Phrase;
   /** After these a day describes something and is no deadline: "minutes of Friday". */
   notAfter: Phrase;
+  /** Verbs that can only tell the past, so the day beside one is over: "came in on Sunday". */
+  happened: Phrase;
+  /** The day in its clause loses to any other: "don't do it today", "Eva is off today". */
+  rulesOut: Phrase;
   /** Picks a weekday or week in a way that the parser does not follow: "last", "other". */
   whichOne: Phrase;
   /** The two words of each way to say "from … to …". */
@@ -209,6 +213,10 @@ interface PersonWords {
   objectAfter: Phrase;
   /** Before these a name is only talked about: "is ill", "anrufen". */
   mentionBefore: Phrase;
+  /** So it is before a past tense or a state, unless that hands the task over: "lost", "is in". */
+  reported: Phrase;
+  /** After one of these a past tense is a request: "aby Eva poslala". */
+  wish?: Phrase;
   /** A name that is also an ordinary word needs a cue or punctuation. */
   ordinaryWords?: Phrase;
   /** Where names decline, one in its basic form is the subject wherever it stands. */

@@ -1,5 +1,14 @@
-import { anyOf, CLAUSE_START, isPhrase, NEVER, type Phrase, TAKEN } from '../phrases';
-import { type Scanner, type Span, widen } from '../scanner';
+import {
+  anyOf,
+  CLAUSE_START,
+  hasPhrase,
+  isPhrase,
+  NEVER,
+  type Phrase,
+  TAKEN,
+  UNREAD,
+} from '../phrases';
+import { foldInPlace, type Scanner, type Span, widen } from '../scanner';
 import { takeInfinitiveMark } from '../title';
 import { type Vocabulary } from '../vocabulary';
 import { type Mention } from './mentions';
@@ -22,10 +31,20 @@ function isTalkedAbout(scanner: Scanner, name: Span, { person }: Vocabulary): bo
   return scanner.ahead(name.end, `${GAP}(${person.mentionBefore})`) !== undefined;
 }
 
+/** "Eva lost the key". A name that is called, as in "Evo", is not being reported on. */
+function isReportedOn(scanner: Scanner, name: Mention, { person }: Vocabulary): boolean {
+  const verb = name.isExact && scanner.ahead(name.end, `[ ${TAKEN}${UNREAD}]*(${person.reported})`);
+  if (!verb) return false;
+  // The typed text, because "I need you to" has been taken by now.
+  return !hasPhrase(foldInPlace(scanner.text.slice(0, name.start)), person.wish ?? NEVER);
+}
+
 /** "With Eva", "call Eva", "Eva is ill". */
-function isOnlyMentioned(scanner: Scanner, name: Span, words: Vocabulary): boolean {
+function isOnlyMentioned(scanner: Scanner, name: Mention, words: Vocabulary): boolean {
   const isObject = scanner.behind(name.start, `${words.functionWords}|${words.person.objectAfter}`);
-  return Boolean(isObject) || isTalkedAbout(scanner, name, words);
+  return (
+    Boolean(isObject) || isTalkedAbout(scanner, name, words) || isReportedOn(scanner, name, words)
+  );
 }
 
 function isOrdinaryWord(scanner: Scanner, name: Mention, { person }: Vocabulary): boolean {
@@ -53,7 +72,7 @@ const requested: Reading = (scanner, name, words) => {
 
 /** "Assign the order to Eva". */
 const enclosed: Reading = (scanner, name, { person }) => {
-  if (!scanner.precedesPause(name)) return undefined;
+  if (!scanner.precedesPause(name) && !scanner.ahead(name.end, person.must)) return undefined;
   for (const [lead, closing] of person.frames) {
     const [verb] = scanner.find(`${CLAUSE_START}(${lead})`);
     const link = scanner.behind(name.start, closing);
@@ -91,6 +110,7 @@ const setApart: Reading = (scanner, name, words) =>
 /** "Eva sends …", "Eva to send …". */
 export const opening: Reading = (scanner, name, words) => {
   if (!scanner.opensClause(name) || isTalkedAbout(scanner, name, words)) return undefined;
+  if (isReportedOn(scanner, name, words)) return undefined;
   const cue = cueAfter(scanner, name, words);
   return cue || !isOrdinaryWord(scanner, name, words) ? widen(name, undefined, cue) : undefined;
 };

@@ -8,6 +8,8 @@ const thisOne = '(tohoto|tohohle|toho) ';
 const weekdays = series`
   pondel(i|ka|ku|ek), uter(y|ka|ku|ek), stred[auy], ctvrt(ek|ka|ku), pat(ek|ku), sobot[auy],
   nedel[ei]`;
+/** "Za pět minut dvanáct" is a time only where nothing is counted after it. */
+const toHour = (minutes: string): string => `za ${minutes}( minut)?(?= [a-z]+${PAUSE})`;
 
 export const cs: Vocabulary = {
   code: 'cs',
@@ -71,7 +73,7 @@ export const cs: Vocabulary = {
     spentOn: 'na',
     labels: oneOf`
       verz[ei]|bod[eu]?|kapitol[aeuy]|clan(ek|ku)|odstav(ec|ce|ci)|oddilu?|sekc[ei]|paragrafu?|stran[aeuy]
-      faktur[aeuy]|objednav(k[auy]|ce)|cisl[oa]|c|mistnosti?|kancelar[ei]?|patr[aeou]|podlazi|poschodi
+      faktur[aeuy]|objednav(k[auy]|ce)|cisl[oa]|c|mistnosti?|byt[eu]|kancelar[ei]?|patr[aeou]|podlazi|poschodi
       rad[aeuy]|regal[eu]?|kol[aeou]|ctvrtleti|kvartalu?|vyroci|pokusu?|trid[aeuy]|meritk[ou]|fv
     `,
     measures:
@@ -142,6 +144,12 @@ export const cs: Vocabulary = {
     fromNow: 'od ted',
     notAfter:
       'ulic[ei]|namesti|trid[aeu]|nabrezi|ze?|od|po|ne|krome|pan(a|u|i|em|ovi)?|polovin[eu]|uprostred',
+    happened: oneOf`
+      (?<!by\b[^,]*)(pris(el|l[aoy])|dorazil[aoy]?|volal[ai]?|psal[ai]?|nahlasila?|ztratila?|rozbil[ao]?)
+    `,
+    rulesOut: oneOf`
+      ne|neni|nejde|nemu\w+|nestih\w+|ne(?!ch|jp)\w+(ej|ejte|uj|ujte|[aei]t)|nechod|je (nemocn[ya]|pryc|zavreno)
+    `,
     whichOne: 'minul(y|e|ou|eho)|posledni|prvni|druh(y|e|ou)|treti|sud(y|e|ou)|lich(y|e|ou)',
     ranges: [
       ['od', 'do'],
@@ -166,7 +174,13 @@ export const cs: Vocabulary = {
     hours: series`
       jedne, druh(e|ou), treti, ctvrt(e|ou), pat(e|ou), sest(e|ou), sedm(e|ou), osm(e|ou),
       devat(e|ou), desat(e|ou), jedenact(e|ou), dvanact(e|ou)`,
-    beforeHour: { 'tri ?ctvrte na': -15, 'ctvrt na': -45, pul: -30 },
+    beforeHour: {
+      'tri ?ctvrte na': -15,
+      'ctvrt na': -45,
+      pul: -30,
+      [toHour('pet')]: -5,
+      [toHour('deset')]: -10,
+    },
   },
   project: {
     lead: 've?|do|ke?|pro|na|pod',
@@ -185,7 +199,7 @@ export const cs: Vocabulary = {
     takesOver: oneOf`
       (zaridi|udela|vyridi|resi|vyresi|dela|zajisti|prevezme|vezme) to|(to )?ma( to)? na starosti?
       postara se( o to)?|(z)?odpov(ida|edn[ay]|edna osoba)|resitel|(prirad(it|te)?|deleguj|delegovat)( to)?( na)?
-      (zadej|zadat|predej|dej) to|ukol pro
+      (zadej|zadat|predej|dej) to(hle|to)?|to(hle|to) (zadej|predej|dej)|ukol pro
     `,
     frames: [['prirad(it|te)?|zad(ej|at)|deleguj|delegovat', '(na)?']],
     asks: '^na|rekni|rict|rici|vyrid|napis|pozad(ej|at)|popros(it)?|pripomen|chci po|potrebuj[iu] od',
@@ -201,6 +215,11 @@ export const cs: Vocabulary = {
       (po)?(dekovat|prat|blahoprat|gratulovat)|rikala?|volala?|psala?|chce|chtela?|potrebuje|nemuze|se zeptat
       je (nemocn[ya]|na dovolene|pryc)|ma (narozeniny|svatek|dovolenou|volno)
     `,
+    reported: oneOf`
+      ((se|si|mi|nam|to|uz|zase) ){0,3}(?!\w*(mail|rial|kabel|del|panel|hotel|fil|bal|schval|dela|(po|ode|roze|za)sila)\b)(\w{2,}([aeiy]|nu)|(pri|ode|na)s|\w*nes|rek|\w*moh)la?(?! (by|za ukol)\b)
+      je (na(?! rade)|ve?|u|mimo|doma)|neni
+    `,
+    wish: '(a|kdy)?by',
     ordinaryWords:
       'nov[yae]|mal[yae]|velk[yae]|cern[yae]|bil[yae]|star[yae]|kratk[yae]|dlouh[yae]|zelen[yae]',
     cases: {

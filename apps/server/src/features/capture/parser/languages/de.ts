@@ -34,6 +34,7 @@ export const de: Vocabulary = {
   title: {
     opener: oneOf`
       hallo|hey|hi|ok(ay)?|also|ae?hm?|nicht vergessen|vergiss nicht|(dran|daran) denken|denk (dran|daran)
+      (es )?wae?re (super|gut|toll|schoe?n|nett),? wenn
       (meinst|glaubst) du|(kannst|koe?nntest) du( mal)?|wir (mue?ssen|sollten)|ich (moe?chte|will),? dass|(neue )?aufgabe(?=:)|todo(?=:)
     `,
     courtesy: 'bitte( mal)?|danke(?=[.!]*$)',
@@ -75,7 +76,7 @@ export const de: Vocabulary = {
     lasting: 'fue?r',
     spentOn: 'fue?r|an',
     labels: oneOf`
-      version|abschnitt|kapitel|punkt|absatz|paragraph|seite|raum|zimmer|buro|halle|tor|regal|reihe
+      version|abschnitt|kapitel|punkt|absatz|paragraph|seite|raum|zimmer|wohnung|buro|halle|tor|regal|reihe
       rechnung|auftrag|bestellung|ticket|nummer|pos(ition)?|stock(werk)?|etage|og|quartal|mahnung|versuch
       geburtstag|jubilaum|mal|masstab
     `,
@@ -97,7 +98,7 @@ export const de: Vocabulary = {
     starting: 'ab( dem)?',
   },
   date: {
-    by: 'bis|spae?testens|vor( dem)?|zum|frist( ist)?|fae?llig|deadline|termin(?=:)',
+    by: 'bis|spae?testens|vor( dem)?|zum|(frist|stichtag|deadline)( ist( der)?)?|fae?llig|termin(?=:)',
     on: 'am|an|noch|gleich|schon|diese[nmr]?|kommende[nmr]?|den|irgendwann|im laufe( der)?',
     for: 'fue?r',
     trailer: 'noch|spae?testens',
@@ -136,6 +137,13 @@ export const de: Vocabulary = {
     fromNow: 'ab jetzt',
     notAfter:
       'frau|herrn?|[hf]r\\.|familie|firma|strass?e des|platz des|vom|von|seit|ab|nach|nicht|auf|ausser|mitte|der|des',
+    happened: oneOf`
+      kam(en)?|(an|rein)kam(en)?|eingingen|einging|(an|rein)?gekommen|eingegangen|passiert|ausgefallen|rief|schrieb
+      (?<=\bhat\b[^,]*)(angerufen|geschrieben|gemeldet|verloren)
+    `,
+    rulesOut: oneOf`
+      nicht(?! (vergessen|spae?ter))(?<!vergiss nicht)|ist (krank|geschlossen|im urlaub)
+    `,
     whichOne: '(letzte|vorige|vergangene|erste|zweite|dritte|vierte|ue?bernae?chste)[nrm]?',
     ranges: [
       ['vo[nm]', 'bis( zum)?|auf( den)?'],
@@ -183,7 +191,7 @@ export const de: Vocabulary = {
     assigns: '((neue )?aufgabe |das ist )?(fue?r|an)|dass|lass|kann|koe?nnte',
     takesOver: oneOf`
       (das )?(ue?bernimmt|erledigt|macht)( das)?|(darum |${CLAUSE_START})kue?mmert sich|(zustae?ndig|verantwortlich)( ist)?
-      aufgabe fue?r|(zuweisen|zugewiesen|delegieren) an|(?<!(ich|man|du) )(soll(te)?|muss)
+      (aufgabe|ist (et)?was) fue?r|(zuweisen|zugewiesen|delegieren) an|(?<!(ich|man|du) )(soll(te)?|muss)( sich)?
     `,
     frames: [
       ['delegiere|ue?bertrage?', '(an)?'],
@@ -203,6 +211,10 @@ export const de: Vocabulary = {
       (die|das|den|ein\w*|sein\w*|ihr\w*) [\w ${TAKEN}]+ ((zuruck)?geben|zeigen|erklaren|mitteilen)${CLAUSE_END}
       hat (angerufen|gefragt|gesagt|geburtstag|urlaub)|ist (krank|im urlaub)|braucht|will|sagt|meint|von|vom
       k(ann|onnte) [ ${TAKEN}]*nicht
+    `,
+    reported: oneOf`
+      hat(te)?(?![^,]* (zu \w+n|\w+zu\w+en|zeit|aufgabe)\b)|war|wurde|kam|ging|rief|schrieb|fand|verlor|vergass?|(melde|sag|schick|frag|mach|brach|bestell)te
+      ist(?![^,]* (zustae?ndig|verantwortlich|dran|an der reihe|eingeteilt)\b)
     `,
     ordinaryWords: oneOf`
       will(?= (ich|er|sie|man|der|die|das|den|ein\w*|noch|nicht|wissen)\b)|(?<=\w )will(?! \w+t\b)

@@ -36,7 +36,7 @@ export const en: Vocabulary = {
   title: {
     opener: oneOf`
       hey|hi|ok(ay)?|so|also|um+|uh|well(?=,)|(can|could|would) (you|someone|somebody)
-      do you think|i (wonder|was wondering) (if|whether)
+      (it )?would be (great|good|nice) if|do you think|i (wonder|was wondering) (if|whether)
       (don'?t forget|do not forget|remember|make sure|be sure)( to| that| you)?
       (we )?(need|have|needs) to|we (should|must)|let'?s|(todo|to-do|to do|task|new task|reminder)(?=:)
     `,
@@ -88,7 +88,7 @@ export const en: Vocabulary = {
     spentOn: 'on|for|of|to',
     labels: oneOf`
       version|ver|release|build|section|clause|chapter|paragraph|article|item|point|step|page|room
-      floor|level|aisle|bay|gate|row|shelf|invoice|inv|po|ticket|ref|number|no|batch|lot|scale|size
+      floor|flat|apartment|level|aisle|bay|gate|row|shelf|invoice|inv|po|ticket|ref|number|no|batch|lot|scale|size
       attempt|anniversary|birthday|quarter|edition|street|avenue
     `,
     measures:
@@ -162,6 +162,13 @@ export const en: Vocabulary = {
     fromNow: 'from now|time',
     notAfter:
       'the|our|my|of|from|since|after|not|to|than|dated|about|starting|(mrs?|ms|dr)\\.?|except',
+    happened: oneOf`
+      arrived|came( in)?|happened|broke( down)?|went (down|out|wrong)|rang|phoned|wrote|forgot
+      (?<!\b(be|is|are|gets?|have|needs?|wants?)\b[^,]*)(called|reported|received|complained|failed|lost)(?= ?$| (on|the|an?|his|her|about|today|this)\b)
+    `,
+    rulesOut: oneOf`
+      (not|\w+n't|dont|cant|cannot|never)(?! (forget|later))|is (off|out|away|ill|sick|closed)
+    `,
     whichOne: 'last|previous|past|other|first|second|third|fourth|1st|2nd|3rd|4th',
     ranges: [
       ['from', 'to|until|till|through'],
@@ -209,9 +216,12 @@ export const en: Vocabulary = {
     `,
     takesOver: oneOf`
       (assign(ed)?|delegated?)( it| this)?( to)?|(give|hand|leave) (it|this|that)( one)?( over)? (to|with)
-      over to(?<=${CLAUSE_START}over to)|owner|assignee|responsible|(task|job|one) for|(?<=be \w+ )by
+      over to(?<=${CLAUSE_START}over to)|owner|assignee|responsible|(task|job|one) for|(?<=(be|gets?) \w+ )by
     `,
-    frames: [['assign|delegate|leave|hand( over)?', '(over )?to']],
+    frames: [
+      ['assign|delegate|leave|hand( over)?', '(over )?to'],
+      ['give|pass', '(?<=(job|task|work) )(over |on )?to'],
+    ],
     asks: `((can|could) you )?(ask|tell|get|remind)|((i|we) )?(need|want)|(i|we)('d| would) like`,
     link: 'to|(if|whether) (he|she|they) (can|could)|(that )?(he|she) (should|must|(needs|has) to)',
     must: oneOf`
@@ -230,6 +240,11 @@ export const en: Vocabulary = {
       is (off|out|ill|sick|away|leaving|on (holiday|leave|vacation))|will be (off|out|away)
       needs(?! to)|has (a|an|his|her|asked|lost)|can('?t| ?not)|could(n'?t| not)
     `,
+    reported: oneOf`
+      ((already|just|never|accidentally) )?((?!shred|embed)\w{2,}[^e\W]ed|forgot|broke|found|took|gave|made|told|wrote|bought|brought|got|went|came|saw|paid|spoke|met|thought|did(n'?t)?)
+      (has|had)(n'?t| not| already| just| been| \w+(ed|en|ght|nt))|is(n'?t| not| still| stuck| busy)|(is|will be) (at|in(?! charge))
+    `,
+    wish: 'if',
     ordinaryWords: oneOf`
       will|may|(mark|bill|pat|rob|grant|sue|chase|drew|book|check|post|page)(?! (${verb}s?|\w+s the)\b)
       white|black|green|brown|new|long|short|price|post|ward|wood|stone|field|day|fine|cook

@@ -77,9 +77,11 @@ export const es: Vocabulary = {
       ((todos los dias|cada dia|cada manana) )?(de lunes a viernes|entre semana)
     `,
     daily:
-      '(cada|todos los) dias?|(cada|todas las) (manana|tarde|noche)s?|a diario|diariamente|una vez al dia',
-    weekly: '(de )?cada semana|todas las semanas|semanalmente|una vez (a la|por) semana',
-    monthly: '(de )?(cada mes|todos los meses)|mensualmente|una vez (al|por) mes',
+      '(cada|todos los) dias?|(cada|todas las) (manana|tarde|noche)s?|a diario|diariamente|una vez al dia|con (periodicidad|frecuencia) diaria',
+    weekly:
+      '(de )?cada semana|todas las semanas|semanalmente|una vez (a la|por) semana|con (periodicidad|frecuencia) semanal',
+    monthly:
+      '(de )?(cada mes|todos los meses)|mensualmente|una vez (al|por) mes|con (periodicidad|frecuencia) mensual',
     monthEnd: `(${endOf}|el ultimo dia de) cada mes|cada (fin|final) de mes`,
     starting: 'a partir del?|desde|empezando',
   },
@@ -124,6 +126,10 @@ export const es: Vocabulary = {
     fromNow: 'a partir de ahora',
     notAfter:
       'calle|avenida|avda?\\.?|plaza|paseo|del?|desde|no|excepto|salvo|al?|un|don|senor|sr\\.?|san(to)?',
+    happened: oneOf`
+      llego|llegaron|(ha|han) (llegado|llamado|escrito)|recibimos|llamaron|escribio|perdio|se (rompio|averio)
+    `,
+    rulesOut: 'no(?! (te |se )?olvid)|esta (enferm[oa]|fuera|cerrad[oa])',
     whichOne: 'pasado|ultimo|primer|segundo|tercer',
     ranges: [
       ['del?|de las|desde( el| las)?', 'al?|a las|hasta( el| las)?'],
@@ -144,6 +150,8 @@ export const es: Vocabulary = {
     noon: 'medio ?dia',
     midnight: '(la )?medianoche',
     afterHour: { 'y media': 30, 'y cuarto': 15, 'menos cuarto': -15 },
+    beforeHour: { '(un )?cuarto para las?': -15 },
+    to: '(?<=(cinco|diez|veinte|veinticinco|minutos) )para las?(?! \\w+ (?!(horas|l[oa]s)\\b)\\w+[aeo]s\\b)',
     plus: 'y',
     minus: 'menos',
   },
@@ -175,6 +183,11 @@ export const es: Vocabulary = {
     objectAfter: 'cumpleanos|cumple|despedida',
     mentionBefore: oneOf`
       ha (llamado|pedido|dicho)|esta (enferm[oa]|de (baja|vacaciones))|no (puede|podra)|quiere|dice|dijo|llamo|necesita (un|una|el|la)|del?
+    `,
+    reported: oneOf`
+      ((ya|no|se|me|nos|le|lo) )*((ha|habia) (\w+[aiy]do|roto|hecho|visto|puesto|escrito|vuelto)|fue|hizo|tuvo|estuvo|vino|trajo|puso|perdio|olvido)
+      ((ya|no|se|me|nos|le) )*(?!primero|luego|solo|mismo|pronto|como|cuando|todo|pero)\w{3,}o (el|la|los|las|una?|unos|unas|sus?|que)
+      (no )?esta (en|de|fuera|con)
     `,
     ordinaryWords: 'blanco|bueno|campos?|casas?|mesa|flores|sala|calle|marco|rosa(?= de)',
     invertedVerb: 'l[oa]s? (revisa|prepara|manda|envia|firma|paga|recoge)',

@@ -121,6 +121,10 @@ export const fr: Vocabulary = {
     after: 'apres|a partir de',
     fromNow: 'a partir de maintenant',
     notAfter: "rue|avenue|du|de|d'|depuis|apres|pas|sauf|au|a|un|monsieur|madame|mme|m\\.",
+    happened: oneOf`
+      (est|sont) arrivee?s?|(a|ont|ai|avons) (appele|ecrit|perdu|recu|signale)|tombee? en panne
+    `,
+    rulesOut: 'pas(?! (oublier|plus tard))(?<!oubliez? pas)|est (malade|absente?|fermee?)',
     whichOne: 'dernier|premier|deuxieme|troisieme',
     ranges: [
       ['d[eu]', 'au?'],
@@ -173,6 +177,10 @@ export const fr: Vocabulary = {
     objectAfter: String.raw`\w+(er|ir|dre)|appelle|rappelle|invite|relance|contacte|anniversaire`,
     mentionBefore: oneOf`
       a (appele|demande|dit|besoin)|est (malade|absente?|en conges?|en vacances)|ne (peut|pourra) pas|veut|dit|part|du|de (chez|la|l')
+    `,
+    reported: oneOf`
+      (n'|m'|nous |l')?a(vait)? ((deja|pas|encore|bien) )*(?!une\b|\w*(faire|dre|ttre|ivre|ire|ure)\b)\w{2,}(e|i|u|is|it|ert)
+      (s'|n')?est(?! (chargee?|responsable|en charge|priee?|censee?))|etait|vient de
     `,
     ordinaryWords: 'petit|grand|blanc|pierre(?= (de|a)\\b)|marche|page',
   },

@@ -82,9 +82,10 @@ export const it: Vocabulary = {
       ((ogni giorno|tutti i giorni) )?dal? lunedi al? venerdi
     `,
     daily:
-      'ogni (giorno|mattina|pomeriggio|sera)|tutti i giorni|tutte le (mattine|sere)|quotidianamente|giornalmente|una volta al giorno',
-    weekly: 'ogni settimana|tutte le settimane|settimanalmente|una volta (a|alla|la) settimana',
-    monthly: '(di )?ogni mese|tutti i mesi|mensilmente|una volta al mese',
+      'ogni (giorno|mattina|pomeriggio|sera)|tutti i giorni|tutte le (mattine|sere)|quotidianamente|giornalmente|una volta al giorno|(con|a) cadenza (giornaliera|quotidiana)',
+    weekly:
+      'ogni settimana|tutte le settimane|settimanalmente|una volta (a|alla|la) settimana|(con|a) cadenza settimanale',
+    monthly: '(di )?ogni mese|tutti i mesi|mensilmente|una volta al mese|(con|a) cadenza mensile',
     monthEnd: `(${endOf}|l'ultimo giorno) di ogni mese|(ad? )?ogni fine mese|ogni mese a fine mese`,
     starting: 'a partire dal?|dal?',
   },
@@ -128,6 +129,10 @@ export const it: Vocabulary = {
     fromNow: 'da (ora|adesso)',
     notAfter:
       "via(le)?|piazza(le)?|corso|largo|di|del(la)?|dell'|dal?|dalla|dopo|non|tranne|al?|una?|signora?|sig\\.(ra)?|meta",
+    happened: oneOf`
+      (?<!(essere|sia|siano) )(arrivat[oaie]|ricevut[oi]|segnalat[oaie])|(ha|hanno) (chiamato|scritto|perso)|si e rott[oa]
+    `,
+    rulesOut: 'non(?! (dimentic|oltre))|e (malat[oa]|assente|chius[oa])',
     whichOne: 'scors[oa]|ultim[oa]|prim[oa]|second[oa]|terz[oa]',
     ranges: [
       ['da(l|lle)?', 'a(l|lle)?'],
@@ -148,6 +153,8 @@ export const it: Vocabulary = {
     noon: 'mezzogiorno',
     midnight: 'mezzanotte',
     afterHour: { 'e mezz[ao]': 30, 'e un quarto': 15, 'e tre quarti': 45, 'meno un quarto': -15 },
+    beforeHour: { 'un quarto alle': -15 },
+    to: '(?<=minuti )alle',
     plus: 'e',
     minus: 'meno',
   },
@@ -163,7 +170,7 @@ export const it: Vocabulary = {
     assigns: '(questo e )?per|ad?|che|puo|responsabile',
     takesOver: oneOf`
       se ne occup(a|era)|ci pens(a|era)|l[oa] (fa|fara|segue|gestisce)|(compito|task|attivita|lavoro) per|tocca a
-      (assegna|affida|delega)(re|to|ta|lo|la)? ad?|a (cura|carico) di|(?<=fa[ri] \w+ )ad?
+      (assegna|affida|delega)(re|to|ta|lo|la)? ad?|a (cura|carico) di|in carico ad?|(?<=fa[ri] \w+ )ad?
     `,
     frames: [['(assegna|affida|delega)(re)?', 'ad?']],
     asks: "(chied(i|ere|ete)|di'?|dire|dite|ricorda(re)?) ad?|incarica",
@@ -175,6 +182,10 @@ export const it: Vocabulary = {
     objectAfter: String.raw`\w+[aei]re|chiama|richiama|invita|avvisa|senti|contatta|compleanno`,
     mentionBefore: oneOf`
       ha (chiamato|chiesto|detto|bisogno)|e (malat[oa]|in ferie|assente)|non (puo|riesce)|vuole|dice|del|della
+    `,
+    reported: oneOf`
+      ((non|mi|ci|si) )*(ha|aveva) ((gia|appena|ancora) )?\w+[ts]o|era
+      ((non|si) )*e'? (in|a casa|fuori|(?!incaricat|pregat)\w+(at|ut|it|ast)[oa])
     `,
     ordinaryWords: 'bianc[oh]i?|ross[oi]|nero|verde|piccolo|costa|porta|sala|conti',
     invertedVerb: 'l[oaie] (prepara|manda|invia|firma|paga|ritira|controlla)',

@@ -28,6 +28,7 @@ export const nl: Vocabulary = {
   title: {
     opener: oneOf`
       hoi|hey|hallo|ok(e|ay)?|nou|dus|eh+m?|niet vergeten( om)?|vergeet niet( om)?|denk eraan( om)?
+      (het )?zou (fijn|mooi|goed|top) zijn als
       (kun|kan|wil|zou) je( even)?|we moeten|ik wil (graag )?dat|zorg (ervoor )?dat|(nieuwe )?taak(?=:)|todo(?=:)
     `,
     courtesy: String.raw`graag|alsjeblieft|alstublieft|aub|a\.u\.b\.?|svp|(bedankt|dank je( wel)?)(?=[.!]*$)`,
@@ -127,6 +128,11 @@ export const nl: Vocabulary = {
     fromNow: 'vanaf nu',
     notAfter:
       'meneer|mevrouw|(dhr|mevr|mw)\\.?|van|vanaf|sinds|na|naar|niet|behalve|de|halverwege|midden',
+    happened: oneOf`
+      (binnen|aan)?(kwam(en)?|gekomen)|kwam(en)? binnen|gebeurde?|belde|mailde|schreef
+      (?<=\bheeft\b[^,]*)(gebeld|gemaild|gemeld|verloren)
+    `,
+    rulesOut: 'niet(?! (vergeten|later))(?<!vergeet niet)|is (ziek|vrij|dicht|gesloten)',
     whichOne: 'vorige|afgelopen|laatste|eerste|tweede|derde|vierde|andere',
     ranges: [
       ['van', 'tot( en met)?|t/m|naar'],
@@ -147,7 +153,7 @@ export const nl: Vocabulary = {
     midnight: 'middernacht',
     beforeHour: { 'kwart over': 15, 'kwart voor': -15, half: -30 },
     past: 'over',
-    to: '(?<=(vijf|tien|5|10|minuten) )voor',
+    to: '(?<=(vijf|tien|twintig|5|10|20|minuten) )voor',
   },
   project: {
     lead: '(in|voor|onder|bij|aan)( het)?',
@@ -164,18 +170,19 @@ export const nl: Vocabulary = {
     assigns: '((nieuwe )?(taak|actie|klus) |dit is )?voor|dat|doet|regelt|laat|kan|wil|zou',
     takesOver: oneOf`
       (toewijzen|toegewezen|wijs( dit)? toe|delegeren) aan|(actie|taak|klus)(je)? voor|actie(?=:)|verantwoordelijke?( is)?
-      (dat|dit) (doet|regelt)|(?<!(ik|je|men) )moet|(?<=te \w+en )door|geef (dit|het) aan
+      (dat|dit) (doet|regelt|pakt)|is (iets|wat) voor|(?<!(ik|je|men) )moet|(?<=te \w+en )door|geef (dit|het) aan
     `,
     frames: [
       ['wijs', 'toe aan'],
       ['delegeer', 'aan'],
       ['laat', 'door'],
+      ['geef', 'maar aan'],
     ],
     asks: 'vraag( aan)?|zeg( tegen)?|herinner',
     link: '(eraan )?om|(of|dat) (hij|ie|ze|zij)|eraan',
     must: oneOf`
       (pakt|neemt) (dit|het|dat) (op|over)|(doet|regelt) (dit|het|dat)${PAUSE}|is (hiervoor )?verantwoordelijk( voor)?
-      moet|gaat|zal|graag|(kun|kan|wil|zou) j(e|ij)( even)?
+      (?<=pakt \w+ )op${PAUSE}|moet|gaat|zal|graag|(kun|kan|wil|zou) j(e|ij)( even)?
     `,
     isGiven: 'toewijzen|delegeren|overdragen',
     and: 'en|of',
@@ -185,6 +192,10 @@ export const nl: Vocabulary = {
       (de|het|een|zijn|haar) [\w ${TAKEN}]+ ((terug)?geven|laten zien|uitleggen)${CLAUSE_END}
       heeft (gebeld|gevraagd)|is (ziek|jarig|vrij|op vakantie)|belde|vroeg|zegt|zei|van
       k[ao]n [ ${TAKEN}]*niet
+    `,
+    reported: oneOf`
+      (heeft|had)(?![^,]* (te \w+n|tijd|taak)\b)|was|kwam|ging|vond|vergat|verloor|schreef|liet|kreeg|(meld|mail|stuur|maak|vertel)[dt]e
+      is(?![^,]* (verantwoordelijk|aan de beurt)\b)
     `,
     ordinaryWords: 'wil|klein|groot|wit|zwart|post|kok|bos',
     invertedVerb: oneOf`(?<=(^|${TAKEN})[ ,]*|^(de|het) (\w+ ){1,3})(\w+t(?<!niet|ort|act|ect)|kan|zal)`,

@@ -32,7 +32,7 @@ export const pl: Vocabulary = {
       czy(?=( \w+){1,2} (moze|mogl(a)?by) )
     `,
     courtesy: 'prosze( cie)?|pls|(dzieki|dziekuje)(?=[.!]*$)',
-    conjunction: 'ale|i|a|to',
+    conjunction: 'ale|i|a|to|wiec',
   },
   priority: {
     low: oneOf`
@@ -77,7 +77,7 @@ export const pl: Vocabulary = {
     lasting: 'na|przez',
     spentOn: 'na',
     labels: oneOf`
-      wersj[aie]|punkt(u|cie)?|pkt|rozdzia(l|lu|le)|paragrafu?|sekcj[aie]|stron[aey]|pokoju?|sal[aie]
+      wersj[aie]|punkt(u|cie)?|pkt|rozdzia(l|lu|le)|paragrafu?|sekcj[aie]|stron[aey]|pokoju?|mieszkani[aeu]|sal[aie]
       faktur[aey]|fakturze|fv|zamowieni[aeu]|numeru?|pietr(o|a|ze)|rzedzie|rzedu|regal[eu]?|kwartal[eu]?|skal[ai]
     `,
     measures: 'procent|proc|zl|zlotych|euro|sztuki?|szt|osob|palet|kartonow|metrow|litrow',
@@ -137,6 +137,10 @@ export const pl: Vocabulary = {
     fromNow: 'od teraz',
     notAfter:
       'ulic[aey]|ul\\.?|ale[ij][ae]?|al\\.|placu?|ze?|od|po|nie|oprocz|pan(a|i|u|em)?|polowie',
+    happened: oneOf`
+      (?<!by\b[^,]*)(przysz(edl|l[ao])|dotarl[aoy]?|dzwonila?|pisala?|zglosila?|zgubila?|zepsul[ao]?)
+    `,
+    rulesOut: 'nie(?! (zapomn|pozniej))|jest (chor[ya]|na urlopie|zamkniete)',
     whichOne: '(zeszl|ubiegl)(y|a|ego|ej)|ostatnia?|pierwsz[ya]|drug[ia]|trzecia?',
     ranges: [
       ['od', 'do'],
@@ -150,7 +154,7 @@ export const pl: Vocabulary = {
   time: {
     at: String.raw`(o|okolo|ok\.?|kolo)( godz(inie|iny|\.)?)?|((do|na|przed) )?godz(in[aey]|\.)?`,
     by: 'do|przed',
-    oClock: 'h|(?<=a )godzina|(?<=ej )godzinie',
+    oClock: 'h|(?<=\\d)-?(t|sz|gi|ci|m)?ej|(?<=a )godzina|(?<=ej )godzinie',
     morning: '(z samego |z )?ran[oa]|przed poludniem',
     afternoon: `${PM}|po ?poludniu`,
     evening: 'wieczor(em|a|u)?|w nocy',
@@ -161,6 +165,7 @@ export const pl: Vocabulary = {
       'w ?pol do': -30,
       'kwadrans po': 15,
       'za kwadrans|za pietnascie|kwadrans przed': -15,
+      'za dwadziescia': -20,
       'za dziesiec': -10,
       'za piec': -5,
     },
@@ -193,11 +198,16 @@ export const pl: Vocabulary = {
     `,
     isGiven: 'zlec(ic|am)?|przypis(z|uje)|przydziel(am)?|powiedz',
     and: 'i|oraz|lub|albo',
-    objectAfter: String.raw`\w+[aeiys]c|zapros|zapytaj|odbierz`,
+    objectAfter: String.raw`(?!wiec\b)\w+[aeiys]c|zapros|zapytaj|odbierz`,
     mentionBefore: oneOf`
       podziekowac|pogratulowac|(mowi|dzwoni|pisa|prosi|chcia)la?|chce|potrzebuje|nie moze
       jest (chor[ya]|na urlopie)|ma (urodziny|imieniny|urlop|wolne)
     `,
+    reported: oneOf`
+      ((sie|mi|nam|to|juz|znowu|nie) ){0,3}(?!\w*(maila?|rial|kabel|model|panel|hotel|fil|syla|ustala?|dziela?)\b)(\w{2,}[aeiuy]|\w*(sz|szed|nios|wioz|laz|mog))la?(?! (by|zadanie)\b)
+      jest (na|we?|u|poza)|nie ma
+    `,
+    wish: '(ze|a|gdy|jak)?by',
     ordinaryWords: 'mark[aie]|will[aie]|now[yae]|mal[yae]|bial[yae]|czarn[yae]',
     cases: {
       vocative: [

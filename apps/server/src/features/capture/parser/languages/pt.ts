@@ -90,9 +90,11 @@ export const pt: Vocabulary = {
       (todos os dias )?de segunda(-feira)? a sexta(-feira)?
     `,
     daily:
-      'todos os dias|todo( o)? dia|(a )?cada dia|todas as (manhas|tardes|noites)|toda (manha|tarde|noite)|diariamente|uma vez (por|ao) dia',
-    weekly: 'todas as semanas|toda semana|(a )?cada semana|semanalmente|uma vez (por|na) semana',
-    monthly: '(de )?(todos os meses|todo( o)? mes|cada mes)|mensalmente|uma vez (por|ao|no) mes',
+      'todos os dias|todo( o)? dia|(a )?cada dia|todas as (manhas|tardes|noites)|toda (manha|tarde|noite)|diariamente|uma vez (por|ao) dia|com (periodicidade|frequencia) diaria',
+    weekly:
+      'todas as semanas|toda semana|(a )?cada semana|semanalmente|uma vez (por|na) semana|com (periodicidade|frequencia) semanal',
+    monthly:
+      '(de )?(todos os meses|todo( o)? mes|cada mes)|mensalmente|uma vez (por|ao|no) mes|com (periodicidade|frequencia) mensal',
     monthEnd: `(${endOf}|ultimo dia de) (cada|todo) mes|todo ${endOf} mes`,
     starting: 'a partir d[aeo]|comecando',
   },
@@ -142,6 +144,10 @@ export const pt: Vocabulary = {
     fromNow: 'a partir de agora',
     notAfter:
       'rua|avenida|av\\.?|praca|largo|ponte|d[eoa]|desde|apos|nao|exceto|uma?|senhora?|[sd]ra?\\.?|meados',
+    happened: oneOf`
+      chegou|chegaram|recebemos|ligou|ligaram|escreveu|perdeu|avariou|aconteceu
+    `,
+    rulesOut: 'nao(?! (te |se )?esquec)|esta (doente|fora|fechad[oa])',
     whichOne: 'ultim[oa]|primeir[oa]|terceir[oa]|passad[oa]',
     ranges: [
       ['d[eoa]|das', 'as?|ate( as)?|para'],
@@ -163,7 +169,7 @@ export const pt: Vocabulary = {
     midnight: 'meia[- ]noite',
     afterHour: { 'e meia': 30, 'e um quarto': 15, 'menos um quarto': -15 },
     beforeHour: { 'um quarto para as?': -15 },
-    to: '(?<=(cinco|dez|quinze|vinte) )(para|pra) ?as?',
+    to: '(?<=(cinco|dez|quinze|vinte|minutos|\\b(5|10|15|20|25)) )((para|pra) ?as?|para o|pr[ao])(?! \\w+ (?!(horas|[oa]s)\\b)\\w+[aeo]s\\b)',
     plus: 'e',
     minus: 'menos',
   },
@@ -181,8 +187,8 @@ export const pt: Vocabulary = {
     assigns:
       '(is[st]o e )?(para|pra|pro)( [oa])?|ao|que|responsavel|(fala|pede|diz) (pr[ao]|para [oa])',
     takesOver: oneOf`
-      (fica|e) com( [oa])?|fica para( [oa])?|(tarefa|e) (para|pra|pro)( [oa])?|(atribu(ir|i|a|id[oa])|deleg(ar|a|ue)) (ao?|para( [oa])?)
-      a cargo d[oa]|responsavel e|quem (trata|faz|cuida|resolve)( dis[st]o| is[st]o)? e|trata dis[st]o|passa para( [oa])?
+      (ficam?|e) com( [oa])?|ficam? para( [oa])?|(tarefa|e) (para|pra|pro)( [oa])?|(atribu(ir|i|a|id[oa])|deleg(ar|a|ue)) (ao?|para( [oa])?)
+      a cargo d[oa]|responsavel e|quem (trata|faz|cuida|resolve)( dis[st]o| is[st]o)? e|trata dis[st]o|passa (para( [oa])?|pr[ao])
     `,
     frames: [
       ['atribu(ir|i|a)|deleg(ar|a|ue)', 'ao?|para( [oa])?'],
@@ -198,6 +204,10 @@ export const pt: Vocabulary = {
     objectAfter: String.raw`\w+[aei]r|aniversario`,
     mentionBefore: oneOf`
       ligou|pediu|disse|quer|nao (pode|consegue)|esta (doente|de (ferias|baixa))|faz anos|precisa de uma?|do|da(?! (os?|as?|uma?)\b)
+    `,
+    reported: oneOf`
+      ((ja|nao|se|me|nos) )*((?!ficou|museu|pneu)\w{2,}(ou|eu|iu)(-\w+)?|foi|fez|teve|esteve|veio|trouxe|viu|deu)
+      (nao )?esta (em|de|n[oa]|fora|com)
     `,
     ordinaryWords: 'branco|campos?|costa|leite|marco|rosa(?= de)|neves|dias|ramos',
   },

@@ -3,6 +3,8 @@ import { type Vocabulary } from '../vocabulary';
 
 const consonant = '(?<=[^aeiouy])';
 const endOf = '(na |ku )?(konc(a|om|i|u)|koniec)';
+/** "O päť minút dvanásť" is a time only where nothing is counted after it. */
+const toHour = (minutes: string): string => `(o|za) ${minutes}( minut)?(?= [a-z]+${PAUSE})`;
 
 export const sk: Vocabulary = {
   code: 'sk',
@@ -66,7 +68,7 @@ export const sk: Vocabulary = {
     spentOn: 'na',
     labels: oneOf`
       verzi[aeiu]|bod[eu]?|kapitol[aeuy]|clan(ok|ku)|odsek[u]?|oddiel[ue]?|sekci[aeiu]|stran[aeuy]
-      faktur[aeuy]|objednavk[aeuy]|cisl[oa]|c|miestnosti?|kancelari[aeiu]|poschodi[aeu]?|podlazi[aeu]?
+      faktur[aeuy]|objednavk[aeuy]|cisl[oa]|c|miestnosti?|byt[eu]|kancelari[aeiu]|poschodi[aeu]?|podlazi[aeu]?
       rad[aeu]?|regal[eiu]?|kol[aeou]|stvrtrok[au]?|kvartalu?|vyroci[aeu]|pokusu?|mierk[aeu]|fv
     `,
     measures: 'percent[ao]?|eura?|kusov|kusy|ks|ludi|osob|paliet|krabic|kopii|metrov|litrov',
@@ -132,6 +134,12 @@ export const sk: Vocabulary = {
     fromNow: 'od ?teraz',
     notAfter:
       'ulic[aeiu]|namesti[aeu]?|tried[aeu]|zo?|od|po|nie|okrem|pan(a|i|om|ovi)?|polovici|uprostred',
+    happened: oneOf`
+      (?<!by\b[^,]*)(pris(iel|l[aoi])|dorazil[aoi]?|volal[ai]?|pisal[ai]?|nahlasila?|stratila?|pokazil[ao]?)
+    `,
+    rulesOut: oneOf`
+      nie|nejde|nemoz\w+|nestih\w+|ne(?!ch)\w+(aj|ajte|uj|ujte|[aei]t)|nerob|nechod|je (chor[ya]|prec|zatvorene)
+    `,
     whichOne: 'minul(y|u|eho|ej)|posledn[yu]|prv[yu]|druh[yu]|treti|parn[yu]|neparn[yu]',
     ranges: [
       ['od', 'do'],
@@ -157,7 +165,13 @@ export const sk: Vocabulary = {
       jednej, druhej, tretej, stvrtej, piatej, siestej, siedmej, osmej, deviatej, desiatej,
       jedenastej, dvanastej, trinastej, strnastej, patnastej, sestnastej, sedemnastej, osemnastej,
       devatnastej, dvadsiatej`,
-    beforeHour: { 'tri ?stvrte na': -15, 'stvrt na': -45, pol: -30 },
+    beforeHour: {
+      'tri ?stvrte na': -15,
+      'stvrt na': -45,
+      pol: -30,
+      [toHour('pat')]: -5,
+      [toHour('desat')]: -10,
+    },
   },
   project: {
     lead: 'vo?|do|ku?|pre|na|pod',
@@ -176,7 +190,7 @@ export const sk: Vocabulary = {
     takesOver: oneOf`
       (zariadi|urobi|spravi|vybavi|riesi|vyriesi|robi|zabezpeci|prevezme) to|(to )?ma( to)? na starosti
       postara sa( o to)?|zodpov(eda|edn[ay]|edna osoba)|riesitel|(prirad(it|te)?|pridel(it)?|deleguj)( to)?( na)?
-      (zadaj|zadat|daj) to|uloha pre
+      (zadaj|zadat|daj) (to)?to|toto (zadaj|daj)|uloha pre
     `,
     frames: [['prirad(it|te)?|pridel(it)?|zada[jt]|deleguj', '(na)?']],
     asks: '^na|poved(z|at)|odkaz|napis|poziada[jt]|popros(it)?|pripomen|chcem od|potrebujem od',
@@ -192,6 +206,11 @@ export const sk: Vocabulary = {
       podakovat|(za)?(blahozelat|gratulovat)|hovorila?|volala?|pisala?|chce|chcela?|potrebuje|nemoze|sa (o|s)pytat
       je (chor[ya]|na dovolenke|prec)|ma (narodeniny|meniny|dovolenku|volno)
     `,
+    reported: oneOf`
+      ((sa|si|mi|nam|to|uz|zase) ){0,3}(?!\w*(mail|rial|kabel|del|panel|hotel|fil|bal|schval|siela)\b)(\w{2,}([aeiy]|nu)la?|(\w*(nies|moh|bud)|(pri|odi|na)s)(ol|la))(?! (by|za ulohu)\b)
+      je (na(?! rade)|vo?|u|mimo|doma)|nie je
+    `,
+    wish: '(a|ke)?by',
     ordinaryWords:
       'nov[yae]|mal[yae]|velk[yae]|ciern[yae]|biel[yae]|star[yae]|kratk[yae]|zelen[yae]',
     cases: {

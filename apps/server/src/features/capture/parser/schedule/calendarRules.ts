@@ -4,6 +4,7 @@ import { isLabelled, isMeasured, seemsCounted } from '../numbers';
 import { NEVER, once, placeIn, TAKEN } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 import { calendarDay, comingDayOfMonth, endOfNamedMonth, LANDMARKS } from './calendar';
+import { isInSpokenClock } from './clock';
 import {
   datePieces,
   dayNumber,
@@ -112,5 +113,7 @@ function isDayOfMonth(found: Occurrence, words: Vocabulary): boolean {
 export const dayOfMonthRule = once((words: Vocabulary): DayRule => ({
   phrase: `${datePieces(words).dayOfMonth}( (${words.amount.units.day})(?= ${TAKEN}))?`,
   read: (found) =>
-    isDayOfMonth(found, words) ? comingDayOfMonth(found.today, dayNumber(found, words)) : undefined,
+    isDayOfMonth(found, words) && !isInSpokenClock(found.scanner, found, words)
+      ? comingDayOfMonth(found.today, dayNumber(found, words))
+      : undefined,
 }));

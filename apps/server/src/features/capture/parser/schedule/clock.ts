@@ -2,7 +2,7 @@ import { type TimeOfDay } from '@baton/domain';
 
 import { anyNumber, measurePhrase, numberOf } from '../numbers';
 import { hasPhrase, keysOf, NEVER, once, type Phrase, valueIn } from '../phrases';
-import { type Groups } from '../scanner';
+import { type Groups, type Scanner, type Span } from '../scanner';
 import { type Vocabulary } from '../vocabulary';
 import { datePieces } from './dayRule';
 
@@ -28,7 +28,8 @@ export const clockPhrase = once((words: Vocabulary): Phrase => {
   // "Three", "15:30", "noon".
   const hour = `(?<hour>\\d\\d?|${anyNumber([...amount.numbers.slice(0, 24), ...hours])})`;
   const minute = `(?<mark>[:.hu]| h )(?<minute>[0-5]\\d)`;
-  const named = `(?<noon>${time.noon})(?! (${time.at}) )|(?<midnight>${time.midnight})`;
+  const anotherHour = `(${time.at}) |\\d[\\d:.]* ?(${time.oClock})\\b`;
+  const named = `(?<noon>${time.noon})(?! (${anotherHour}))|(?<midnight>${time.midnight})`;
   const unit = `\\.? ?(?<unit>${time.oClock})`;
   // "Y media", "menos diez", "thirty", but not the twenty of "at three twenty boxes".
   const afterHour = ` (?<afterHour>${keysOf(time.afterHour ?? {})})`;
@@ -43,6 +44,16 @@ export const clockPhrase = once((words: Vocabulary): Phrase => {
     `(${afterHour}|${late})?( ?(?<part>${partOfDay}))?`
   );
 });
+
+/** The twelve of "ten to twelve" is no day of the month, and its ten minutes are no delay. */
+export function isInSpokenClock(scanner: Scanner, span: Span, words: Vocabulary): boolean {
+  return scanner
+    .find(clockPhrase(words))
+    .some(
+      ({ start, end, groups }) =>
+        (groups.early ?? groups.beforeHour) && start < span.end && span.start < end,
+    );
+}
 
 /** The hour on a 24-hour clock. The first text in `context` to name a part of the day decides. */
 function hourOf(groups: Groups, context: string[], { time, amount }: Vocabulary): number {

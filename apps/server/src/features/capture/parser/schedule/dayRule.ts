@@ -18,6 +18,8 @@ export interface Occurrence extends Match {
 /** One way to say a day. */
 export interface DayRule {
   phrase: Phrase;
+  /** "Today" and "tomorrow", which say when to act more often than other days do. */
+  isNear?: boolean;
   /** Null for a date that cannot be right, such as 31 February; nothing for no date at all. */
   read: (occurrence: Occurrence) => Day | null | undefined;
 }

@@ -4,14 +4,9 @@ import { hasPhrase, NEVER, once, UNREAD } from '../phrases';
 import { type Match, type Scanner, type Span, widen } from '../scanner';
 import { type Vocabulary } from '../vocabulary';
 import { calendarRules, dayOfMonthRule } from './calendarRules';
+import { type Candidate, chooseDay } from './chooseDay';
 import { datePieces, type DayRule, type Lead, leadChain } from './dayRule';
 import { relativeRules } from './relativeRules';
-
-interface Candidate extends Span {
-  /** Null for a date that is no deadline. */
-  day: Day | null;
-  lead: Lead;
-}
 
 interface Search {
   scanner: Scanner;
@@ -19,8 +14,6 @@ interface Search {
   today: Day;
   recurrence: RecurrenceRule;
 }
-
-const RANK: Record<Lead, number> = { by: 2, on: 1, none: 1, for: 0 };
 
 const surroundings = once((words: Vocabulary) => {
   const { date, time, recurrence } = words;
@@ -43,6 +36,15 @@ function kindOf(lead: Match | undefined, { date }: Vocabulary): Lead {
   return kinds.find((kind) => lead && hasPhrase(lead.text, date[kind])) ?? 'none';
 }
 
+/** "Came in on Sunday", "am Sonntag kam", and "lost the key on Sunday, order another". */
+function isInReport(scanner: Scanner, span: Span, words: Vocabulary): boolean {
+  const { happened, yesterday } = words.date;
+  const reach = scanner.ahead(span.end, ', \\w+') ? "( [\\w']+){0,4}" : '';
+  const verb = scanner.behind(span.start, `(${happened})${reach}`);
+  const hasOwnDay = verb && scanner.behind(verb.start, `${datePieces(words).weekday}|${yesterday}`);
+  return Boolean(verb && !hasOwnDay) || scanner.ahead(span.end, happened) !== undefined;
+}
+
 function candidateOf(match: Match, rule: DayRule, search: Search): Candidate | undefined {
   const { scanner, words, today, recurrence } = search;
   const around = surroundings(words);
@@ -54,10 +56,19 @@ function candidateOf(match: Match, rule: DayRule, search: Search): Candidate | u
   const day = rule.read({ ...match, scanner, today, lead, isMonthly: recurrence === 'monthly' });
   if (day === undefined) return undefined;
   const span = widen(match, before, scanner.ahead(match.end, around.trailer));
-  const describes = scanner.behind(span.start, `${words.date.notAfter}|${UNREAD}`);
+  const { isNear = false } = rule;
+  const mayBeOver = !isNear || day === today;
+  const describes =
+    scanner.behind(span.start, `${words.date.notAfter}|${UNREAD}`) ??
+    (mayBeOver && isInReport(scanner, span, words));
   const isDeadline = lead === 'by' || (!describes && day !== null && day >= today);
   // "In 999 years" lies beyond the calendar that tasks use.
-  return { ...span, lead, day: isDeadline && daySchema.safeParse(day).success ? day : null };
+  return {
+    ...span,
+    lead,
+    isNear,
+    day: isDeadline && daySchema.safeParse(day).success ? day : null,
+  };
 }
 
 /** A match that overlaps an earlier candidate is a part of it, and is not read a second time. */
@@ -73,25 +84,21 @@ function candidatesOf(rules: DayRule[], search: Search): Candidate[] {
   return candidates;
 }
 
-function takeBest(rules: DayRule[], search: Search): Day | undefined {
+function takeBest(rules: DayRule[], search: Search): Day | null | undefined {
   const candidates = candidatesOf(rules, search);
-  const [best] = candidates
-    .filter(({ day }) => day)
-    .sort((a, b) => RANK[b.lead] - RANK[a.lead] || a.start - b.start);
+  const best = chooseDay(candidates, search.scanner, search.words);
   for (const candidate of candidates) {
     // "Tomorrow, 11 March" says one day twice.
-    if (candidate.day && candidate.day === best?.day) search.scanner.take(candidate);
+    if (candidate.day && candidate.day === best) search.scanner.take(candidate);
     else search.scanner.leaveUnread(candidate);
   }
-  return best?.day ?? undefined;
+  return best;
 }
 
-/** The deadline's day. Other days in the sentence stay in the title. */
-export function takeDay(search: Search): Day | undefined {
+/** The deadline's day, or null when it could be either of two. Other days stay in the title. */
+export function takeDay(search: Search): Day | null | undefined {
   const { words, today } = search;
   const endOfDay = { phrase: words.date.endOfDay, read: () => today };
-  return (
-    takeBest([...calendarRules(words), ...relativeRules(words)], search) ??
-    takeBest([dayOfMonthRule(words), endOfDay], search)
-  );
+  const day = takeBest([...calendarRules(words), ...relativeRules(words)], search);
+  return day === undefined ? takeBest([dayOfMonthRule(words), endOfDay], search) : day;
 }

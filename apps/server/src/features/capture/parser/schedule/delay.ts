@@ -2,7 +2,7 @@ import { durationPhrase, minutesOf } from '../durations';
 import { hasPhrase, isPhrase } from '../phrases';
 import { type Scanner } from '../scanner';
 import { type Vocabulary } from '../vocabulary';
-import { DAY_MINUTES } from './clock';
+import { DAY_MINUTES, isInSpokenClock } from './clock';
 
 /** "In two hours", as minutes from now. */
 export function takeDelay(scanner: Scanner, words: Vocabulary): number | undefined {
@@ -17,7 +17,7 @@ export function takeDelay(scanner: Scanner, words: Vocabulary): number | undefin
       minutes < DAY_MINUTES &&
       isPhrase(hours, time.oClock) &&
       hasPhrase(lead, `${time.at}|${time.by}`);
-    if (!(lead || tail) || isClock) continue;
+    if (!(lead || tail) || isClock || isInSpokenClock(scanner, match, words)) continue;
     scanner.take(match);
     return minutes;
   }

@@ -102,7 +102,7 @@ export const relativeRules = once((words: Vocabulary): DayRule[] => {
       read: (found) => (date.isMonthFirst ? undefined : inNextWeek(found)),
     },
     { phrase: date.thisWeek, read: ({ today }) => LANDMARKS.endOfWeek(today) },
-    { phrase: near, read: named },
+    { phrase: near, read: named, isNear: true },
     { phrase: date.yesterday, read: () => null },
     { phrase: weekday, read: (found) => (isProperName(found, words) ? undefined : named(found)) },
     {

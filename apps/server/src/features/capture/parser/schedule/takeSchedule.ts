@@ -21,12 +21,13 @@ export function takeSchedule(
   // After the repetition, because "from Monday to Friday" is one.
   leaveRanges(scanner, words);
   const stated = takeDay({ scanner, words, today: clock.day, recurrence: recurrenceRule });
-  const delay = stated ? undefined : takeDelay(scanner, words);
+  const delay = stated === undefined ? takeDelay(scanner, words) : undefined;
   if (delay) {
     return { due: { ...wallClockAt(now + delay * MINUTE_MS, timeZone), timeZone }, recurrenceRule };
   }
   // A time alone means today or tomorrow, which is wrong for "every other Friday".
-  const time = hasUnreadDays && !stated ? null : (takeTime(scanner, words) ?? null);
+  const isDayUnknown = stated === null || (hasUnreadDays && !stated);
+  const time = isDayUnknown ? null : (takeTime(scanner, words) ?? null);
   if (!stated && !time && recurrenceRule === 'none') return { due: null, recurrenceRule };
   const earliest = time && time <= clock.time ? plusDays(clock.day, 1) : clock.day;
   return { due: { day: firstFrom(stated ?? earliest), time, timeZone }, recurrenceRule };

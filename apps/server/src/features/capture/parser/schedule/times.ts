@@ -19,11 +19,15 @@ const surroundings = once((words: Vocabulary) => {
 
 /** A number without "at" is a time only where its form, or the day beside it, says so. */
 function isUnintroducedTime(scanner: Scanner, clock: Match, words: Vocabulary): boolean {
-  const { hour, mark, unit, part, beforeHour } = clock.groups;
+  const { early, hour, mark, unit, part, beforeHour } = clock.groups;
   if (isLabelled(scanner, clock, words) && !unit && !part) return false;
-  if (mark === '.' && !unit && !part) return scanner.touches(clock, TAKEN);
+  // "4.02" is a flat or a price sooner than a time.
+  if (mark === '.' && !unit && !part)
+    return /[05]$/.test(clock.text) && scanner.touches(clock, TAKEN);
   if (mark === ':' || beforeHour || /^[ap]\.?m/.test(part ?? '')) return true;
   if (unit && !isPhrase(unit, words.amount.units.hour)) return true;
+  // "Tomorrow ten past two". In digits, "5 po 10" is a quantity and its price.
+  if (early && !/^\d/.test(early) && scanner.touches(clock, TAKEN)) return true;
   if (part || !hour) return scanner.isAtEdge(clock);
   // "14h" is a time, and "2h" an estimate.
   const isLate = numberOf(hour, words.amount.numbers) >= FIRST_SPOKEN_HOUR;
