@@ -161,7 +161,7 @@ export const fr: Vocabulary = {
       (il )?faut que (je|j')|pour moi|note pour moi
     `,
     article: String.raw`m\.|mme|monsieur|madame`,
-    assigns: "((nouvelle )?tache |c'est )?pour|a|responsable ?|(est-ce )?(que|qu')",
+    assigns: "((nouvelle )?tache |c'est )?pour|a|responsable ?|(est[- ]ce )?(que|qu')",
     takesOver: oneOf`
       (?<=(er|ir|re) )par|(assign|attribu|confi|delegu)(er?|ee|ez)( ca| cela)? a|tache pour
       faut (que|qu')

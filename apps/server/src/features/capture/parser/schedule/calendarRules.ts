@@ -1,7 +1,7 @@
 import { type Day, plusDays, weekdayOf } from '@baton/domain';
 
 import { isLabelled, isMeasured, seemsCounted } from '../numbers';
-import { NEVER, once, placeIn, TAKEN } from '../phrases';
+import { anyOf, NEVER, once, placeIn, TAKEN } from '../phrases';
 import { type Vocabulary } from '../vocabulary';
 import { calendarDay, comingDayOfMonth, endOfNamedMonth, LANDMARKS } from './calendar';
 import { isInSpokenClock } from './clock';
@@ -42,7 +42,9 @@ function weekdayWithNumber(found: Occurrence, words: Vocabulary): Day | null | u
 export const calendarRules = once((words: Vocabulary): DayRule[] => {
   const { date } = words;
   const { anyWeekday, dayOfMonth, month, of } = datePieces(words);
-  const weekday = `((?<weekday>${anyWeekday}),? )?`;
+  const abbreviationDot = `(?<=\\b(${anyOf(date.shortWeekdays)}))\\.`;
+  const namedWeekday = `(?<weekday>${anyWeekday})(${abbreviationDot})?,? `;
+  const weekday = `(${namedWeekday})?`;
   const year = `((,? ${of}|[-/])(?<year>20\\d\\d))?`;
   const article = `(?<article>(${date.article ?? NEVER}) ?)?`;
   const monthFirst: DayRule = {
@@ -84,7 +86,7 @@ export const calendarRules = once((words: Vocabulary): DayRule[] => {
       },
     },
     {
-      phrase: `(?<weekday>${anyWeekday}),? ${dayOfMonth}`,
+      phrase: `${namedWeekday}${dayOfMonth}`,
       read: (found) => weekdayWithNumber(found, words),
     },
   ];

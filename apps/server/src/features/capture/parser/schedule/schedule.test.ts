@@ -116,3 +116,15 @@ test.each<[Language, string, string]>([
 ])('a stated frequency repeats the task in %s: %s', (language, text, repeats) => {
   expect(summaryOf(text, language)).toEqual({ title: 'Backup', due: TODAY, repeats });
 });
+
+test.each<[Language, string, string]>([
+  ['it', 'Rinnovo polizza entro ven. 9 aprile', 'Rinnovo polizza'],
+  ['es', 'Renovar la póliza vie. 9 abr.', 'Renovar la póliza'],
+  ['pt', 'Renovar a apólice sex. 09/04', 'Renovar a apólice'],
+  ['en', 'Renew the policy by Fri., 9 April', 'Renew the policy'],
+])(
+  'a weekday shortened with a dot belongs to the date after it, in %s',
+  (language, text, title) => {
+    expect(summaryOf(text, language)).toMatchObject({ due: '2027-04-09', title });
+  },
+);
