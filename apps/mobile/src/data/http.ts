@@ -37,6 +37,12 @@ function toFailure(error: unknown): Failure {
   return body?.code && body.code in ERROR_STATUS ? body : { code: 'offline' };
 }
 
+/** Tells what a call is expected to reject with from a fault in the app or the device. */
+export function isFailure(error: unknown): error is Failure {
+  const code = (error as Partial<Failure> | null)?.code;
+  return code !== undefined && (code === 'offline' || code in ERROR_STATUS);
+}
+
 export function failureCodeOf(error: unknown): FailureCode {
   return (error as Partial<Failure> | null)?.code ?? 'server_error';
 }

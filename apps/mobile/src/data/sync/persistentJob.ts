@@ -1,3 +1,5 @@
+import { isFailure } from '../http';
+
 const FIRST_PAUSE_MS = 500;
 const LONGEST_PAUSE_MS = 15_000;
 
@@ -22,9 +24,11 @@ export function persistentJob(work: () => Promise<void>, signal: AbortSignal): J
       try {
         await work();
         failures = 0;
-      } catch {
+      } catch (error) {
+        if (signal.aborted) break;
+        if (!isFailure(error)) console.error(error);
         const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** failures++, LONGEST_PAUSE_MS);
-        if (!signal.aborted) pause = setTimeout(hurry, pauseMs * (0.5 + Math.random() / 2));
+        pause = setTimeout(hurry, pauseMs * (0.5 + Math.random() / 2));
       }
     }
     isRunning = false;

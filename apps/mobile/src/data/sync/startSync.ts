@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@baton/domain';
 import { api } from '../api';
 import { cacheScope } from '../cache/persistence';
 import { readClock, readDevice, refresh } from '../device/device';
+import { type Failure } from '../http';
 import { queueWrite, readOutbox } from '../outbox/outbox';
 import {
   selectCompanies,
@@ -72,7 +73,7 @@ function wakeOnConnectionChange(store: AppStore, signal: AbortSignal): void {
     if (!hasChanged) return;
     hasChanged = false;
     store.dispatch(refresh());
-    throw new Error('The connection has not settled');
+    throw { code: 'offline' } satisfies Failure;
   }, signal);
   watch(store, selectIsOnline, signal, (_isOnline, wasOnline) => {
     hasChanged = wasOnline !== undefined;
