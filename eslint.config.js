@@ -100,7 +100,7 @@ export default defineConfig(
   forbidImports([`${APP}/components/**`], layers('app', 'features'), 'Imports run downwards.'),
   forbidImports(
     [`${APP}/components/{ui,layout}/**`, `${APP}/{native,theme,i18n,lib}/**`],
-    layers('app', 'features', 'data', 'components/task'),
+    layers('app', 'features', 'data', 'components/task', 'components/subscription'),
     'This layer knows nothing of the store.',
   ),
   forbidImports(

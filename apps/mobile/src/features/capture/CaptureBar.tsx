@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOCK_INSET } from '@/components/layout';
-import { SubscriptionRequired } from '@/components/task';
+import { SubscriptionRequired } from '@/components/subscription';
 import { FeedbackOutlet, Notice } from '@/components/ui';
 import { useT } from '@/i18n';
 import { KeyboardStickyView } from '@/native/keyboard/keyboardViews';

@@ -1,4 +1,4 @@
-import { useRenewalWarning } from '@/components/task';
+import { useRenewalWarning } from '@/components/subscription';
 import { useConfirm, useToast } from '@/components/ui';
 import {
   eraseAccount,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useRenewalWarning } from '@/components/task';
+import { useRenewalWarning } from '@/components/subscription';
 import { useConfirm } from '@/components/ui';
 import { queueWrite, selectCompany, selectMe, useAppDispatch, useAppSelector } from '@/data';
 import { useT } from '@/i18n';

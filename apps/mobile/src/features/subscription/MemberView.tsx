@@ -1,7 +1,7 @@
 import { isAdmin } from '@baton/domain';
 import { type ReactNode } from 'react';
 
-import { NotifyAdminsButton } from '@/components/task/NotifyAdminsButton';
+import { NotifyAdminsButton } from '@/components/subscription';
 import { Avatar, Group, ListRow, Notice } from '@/components/ui';
 import { selectIsExpired, selectMembers, useAppSelector } from '@/data';
 import { useT } from '@/i18n';

@@ -3,7 +3,7 @@ import IconShare2 from '@tabler/icons-react-native/IconShare2';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { SubscriptionRequired } from '@/components/task';
+import { SubscriptionRequired } from '@/components/subscription';
 import { Group, ListRow, Notice, useToast } from '@/components/ui';
 import {
   selectCompany,

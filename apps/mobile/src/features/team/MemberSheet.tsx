@@ -1,7 +1,7 @@
 import { isAdmin, LIMITS, type Member, type MemberChanges } from '@baton/domain';
 import { type ReactNode, useState } from 'react';
 
-import { useRenewalWarning } from '@/components/task';
+import { useRenewalWarning } from '@/components/subscription';
 import { Button, Notice, Sheet, TextField, useConfirm } from '@/components/ui';
 import { queueWrite, selectMe, selectMembers, useAppDispatch, useAppSelector } from '@/data';
 import { useT } from '@/i18n';

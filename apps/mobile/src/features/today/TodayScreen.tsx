@@ -4,7 +4,7 @@ import IconSun from '@tabler/icons-react-native/IconSun';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { Screen } from '@/components/layout';
-import { SubscriptionNotice } from '@/components/task';
+import { SubscriptionNotice } from '@/components/subscription';
 import { EmptyState } from '@/components/ui';
 import { captureRequested, useAppDispatch, useAppSelector, usePreference } from '@/data';
 import { useT } from '@/i18n';

@@ -1,0 +1,4 @@
+export * from './NotifyAdminsButton';
+export * from './SubscriptionNotice';
+export * from './SubscriptionRequired';
+export * from './useRenewalWarning';
