@@ -1,13 +1,13 @@
-import { type BillingStatus, type Plan } from '@baton/domain';
+import { type BillingStatus, MINUTE_MS, type Plan } from '@baton/domain';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
+import { billingStatusOutdated, useBillingStatusQuery } from '@/components/subscription';
 import { useToast } from '@/components/ui';
 import {
   failureCodeOf,
   refresh,
   selectCompany,
   selectIsOnline,
-  selectNow,
   useAppDispatch,
   useAppSelector,
 } from '@/data';
@@ -47,30 +47,14 @@ export function useBilling(): Billing {
   const { service, storeSheet } = useBillingService();
   const company = useAppSelector(selectCompany);
   const isOnline = useAppSelector(selectIsOnline);
-  const minute = useAppSelector(selectNow);
-  const [status, setStatus] = useState<BillingStatus | null>(null);
-  const [hasLoadFailed, setLoadFailed] = useState(false);
-  const [reloads, setReloads] = useState(0);
   const [isBusy, setBusy] = useState(false);
   const isRunning = useRef(false);
 
   // A pending or booked order leaves the company's row as it was, hence the check each minute.
+  const query = useBillingStatusQuery(company.id, { pollingInterval: MINUTE_MS });
   useEffect(() => {
-    let isLatest = true;
-    service.getStatus().then(
-      (loaded) => {
-        if (!isLatest) return;
-        setStatus(loaded);
-        setLoadFailed(false);
-      },
-      () => isLatest && setLoadFailed(true),
-    );
-    return () => {
-      isLatest = false;
-    };
-  }, [service, company, isOnline, minute, reloads]);
-
-  const reload = (): void => setReloads((count) => count + 1);
+    dispatch(billingStatusOutdated);
+  }, [company, isOnline, dispatch]);
 
   async function run(action: () => Promise<Outcome>): Promise<void> {
     if (isRunning.current) return;
@@ -88,17 +72,17 @@ export function useBilling(): Billing {
     isRunning.current = false;
     setBusy(false);
     // Also after a failure: a purchase whose reply was lost has still happened.
-    reload();
+    dispatch(billingStatusOutdated);
     dispatch(refresh());
   }
 
   return {
-    status,
-    hasLoadFailed,
+    status: query.currentData ?? null,
+    hasLoadFailed: query.error !== undefined,
     takesPayment: service.takesPayment,
     storeSheet,
     canAct: isOnline && !isBusy,
-    reload,
+    reload: query.refetch,
     subscribe: ({ seats, period }) => run(() => service.subscribe(seats, period)),
     restore: () => run(() => service.restore()),
     setRenewal: (renews) =>

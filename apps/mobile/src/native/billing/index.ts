@@ -1,2 +1,2 @@
-export { createLocalBilling } from './localBilling';
+export { createLocalBilling, type LocalStorePorts } from './localBilling';
 export type { BillingService, PurchaseOutcome, RestoreOutcome } from './types';
