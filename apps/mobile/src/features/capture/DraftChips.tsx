@@ -9,22 +9,10 @@ import IconUser from '@tabler/icons-react-native/IconUser';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AssigneeSheet,
-  DueSheet,
-  EstimateSheet,
-  PrioritySheet,
-  ProjectSheet,
-  RecurrenceSheet,
-  useDueText,
-  useMemberName,
-  useProjectName,
-} from '@/components/task';
+import { type TaskField, TaskFieldSheet, useFieldTexts } from '@/components/task';
 import { Chip } from '@/components/ui';
-import { useFormat, useT } from '@/i18n';
+import { useT } from '@/i18n';
 import { spacing, type Tone } from '@/theme';
-
-type Field = 'assignee' | 'due' | 'priority' | 'project' | 'recurrence' | 'estimate';
 
 interface Props {
   draft: TaskDraft;
@@ -33,14 +21,10 @@ interface Props {
 
 export function DraftChips({ draft, onEdit }: Props): ReactNode {
   const t = useT();
-  const format = useFormat();
-  const nameOf = useMemberName();
-  const dueText = useDueText();
-  const projectName = useProjectName();
-  const [editing, setEditing] = useState<Field | null>(null);
-  const { assigneeId, priority, recurrenceRule, estimateMinutes } = draft;
+  const texts = useFieldTexts(draft);
+  const [editing, setEditing] = useState<TaskField | null>(null);
 
-  const chip = (field: Field, icon: Icon, value: string, tone?: Tone): ReactNode => (
+  const chip = (field: TaskField, icon: Icon, value: string, tone?: Tone): ReactNode => (
     <Chip
       icon={icon}
       label={value}
@@ -49,67 +33,36 @@ export function DraftChips({ draft, onEdit }: Props): ReactNode {
       onPress={() => setEditing(field)}
     />
   );
-  const sheet = (field: Field): { visible: boolean; onClose: () => void } => ({
-    visible: editing === field,
-    onClose: () => setEditing(null),
-  });
 
   return (
     <>
       <View style={styles.chips}>
-        {assigneeId
-          ? chip('assignee', IconUser, nameOf(assigneeId))
+        {draft.assigneeId
+          ? chip('assignee', IconUser, texts.assignee)
           : chip('assignee', IconUser, t('capture.choose'), 'warning')}
-        {chip('due', IconCalendar, dueText(draft.due))}
+        {chip('due', IconCalendar, texts.due)}
         {chip(
           'priority',
           IconFlag,
-          t(`taskFields.priorities.${priority}`),
-          priority === 'urgent' ? 'danger' : undefined,
+          texts.priority,
+          draft.priority === 'urgent' ? 'danger' : undefined,
         )}
-        {chip('project', IconFolder, projectName(draft.projectId))}
+        {chip('project', IconFolder, texts.project)}
         {chip(
           'recurrence',
           IconRepeat,
-          t(
-            recurrenceRule === 'none'
-              ? 'capture.noRepeat'
-              : `taskFields.recurrences.${recurrenceRule}`,
-          ),
+          draft.recurrenceRule === 'none' ? t('capture.noRepeat') : texts.recurrence,
         )}
-        {chip(
-          'estimate',
-          IconHourglass,
-          estimateMinutes === null ? t('taskFields.noEstimate') : format.duration(estimateMinutes),
-        )}
+        {chip('estimate', IconHourglass, texts.estimate)}
       </View>
-      <AssigneeSheet
-        {...sheet('assignee')}
-        value={assigneeId}
-        candidates={draft.assigneeCandidates}
-        onSelect={(value) => onEdit({ assigneeId: value })}
-      />
-      <DueSheet {...sheet('due')} value={draft.due} onSelect={(due) => onEdit({ due })} />
-      <PrioritySheet
-        {...sheet('priority')}
-        value={priority}
-        onSelect={(value) => onEdit({ priority: value })}
-      />
-      <ProjectSheet
-        {...sheet('project')}
-        value={draft.projectId}
-        onSelect={(projectId) => onEdit({ projectId })}
-      />
-      <RecurrenceSheet
-        {...sheet('recurrence')}
-        value={recurrenceRule}
-        onSelect={(value) => onEdit({ recurrenceRule: value })}
-      />
-      <EstimateSheet
-        {...sheet('estimate')}
-        value={estimateMinutes}
-        onSelect={(value) => onEdit({ estimateMinutes: value })}
-      />
+      {editing && (
+        <TaskFieldSheet
+          field={editing}
+          values={draft}
+          onChange={onEdit}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,33 +1,19 @@
 import { type TaskChanges } from '@baton/domain';
 import { type ReactNode } from 'react';
 
-import { useMemberName, useProjectName } from '@/components/task';
+import { TASK_FIELDS, useFieldTexts } from '@/components/task';
 import { Text } from '@/components/ui';
-import { type TranslationKey, useFormat, useT } from '@/i18n';
+import { useFormat, useT } from '@/i18n';
 
 /** What an edit chose, one field a line. What it typed is shown apart, whole. */
 export function EditedFields({ changes }: { changes: TaskChanges }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const nameOf = useMemberName();
-  const projectNameOf = useProjectName();
-  const { status, assigneeId, due, priority, projectId, recurrenceRule, estimateMinutes } = changes;
-  const values: [TranslationKey, string | false | undefined][] = [
-    ['taskFields.status', status && t(`taskFields.statuses.${status}`)],
-    ['taskFields.assignee', assigneeId && nameOf(assigneeId)],
-    ['taskFields.due', due === null ? t('taskFields.noDue') : due && format.day(due.day)],
-    ['taskFields.priority', priority && t(`taskFields.priorities.${priority}`)],
-    ['taskFields.project', projectId && projectNameOf(projectId)],
-    ['taskFields.recurrence', recurrenceRule && t(`taskFields.recurrences.${recurrenceRule}`)],
-    [
-      'taskFields.estimate',
-      estimateMinutes === null
-        ? t('taskFields.noEstimate')
-        : estimateMinutes !== undefined && format.duration(estimateMinutes),
-    ],
-  ];
-  const lines = values.flatMap(([field, value]) =>
-    value ? t('capture.chip', { field: t(field), value }) : [],
+  const texts = useFieldTexts(changes);
+  // An edit may wait for days, so its deadline is a date and not "Friday".
+  const shown = { ...texts, due: changes.due ? format.day(changes.due.day) : texts.due };
+  const lines = TASK_FIELDS.filter((field) => shown[field]).map((field) =>
+    t('capture.chip', { field: t(`taskFields.${field}`), value: shown[field] }),
   );
   return lines.length > 0 && <Text>{lines.join('\n')}</Text>;
 }

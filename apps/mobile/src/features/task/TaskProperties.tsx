@@ -9,39 +9,26 @@ import IconUser from '@tabler/icons-react-native/IconUser';
 import { type ReactNode, useState } from 'react';
 
 import {
-  AssigneeSheet,
-  DueSheet,
-  EstimateSheet,
-  PrioritySheet,
-  ProjectSheet,
-  RecurrenceSheet,
-  StatusSheet,
+  type TaskField,
+  TaskFieldSheet,
   useDueLabel,
   useEditTask,
-  useMemberName,
-  useProjectName,
+  useFieldTexts,
 } from '@/components/task';
 import { Group, ListRow, Notice } from '@/components/ui';
-import { useFormat, useT } from '@/i18n';
-
-type Field = 'status' | 'assignee' | 'due' | 'priority' | 'project' | 'recurrence' | 'estimate';
+import { useT } from '@/i18n';
 
 export function TaskProperties({ task, canEdit }: { task: Task; canEdit: boolean }): ReactNode {
   const t = useT();
-  const format = useFormat();
   const edit = useEditTask();
-  const nameOf = useMemberName();
+  const texts = useFieldTexts(task);
   const due = useDueLabel()(task);
-  const project = useProjectName()(task.projectId);
-  const [editing, setEditing] = useState<Field | null>(null);
+  const [editing, setEditing] = useState<TaskField | null>(null);
 
-  const row = (field: Field): { label: string; onPress?: () => void } => ({
+  const row = (field: TaskField): { label: string; value: string; onPress?: () => void } => ({
     label: t(`taskFields.${field}`),
+    value: texts[field],
     onPress: canEdit ? () => setEditing(field) : undefined,
-  });
-  const sheet = (field: Field): { visible: boolean; onClose: () => void } => ({
-    visible: editing === field,
-    onClose: () => setEditing(null),
   });
 
   return (
@@ -54,12 +41,8 @@ export function TaskProperties({ task, canEdit }: { task: Task; canEdit: boolean
         />
       )}
       <Group>
-        <ListRow
-          {...row('status')}
-          icon={IconProgressCheck}
-          value={t(`taskFields.statuses.${task.status}`)}
-        />
-        <ListRow {...row('assignee')} icon={IconUser} value={nameOf(task.assigneeId)} />
+        <ListRow {...row('status')} icon={IconProgressCheck} />
+        <ListRow {...row('assignee')} icon={IconUser} />
         <ListRow
           {...row('due')}
           icon={IconCalendar}
@@ -69,59 +52,24 @@ export function TaskProperties({ task, canEdit }: { task: Task; canEdit: boolean
         <ListRow
           {...row('priority')}
           icon={IconFlag}
-          value={t(`taskFields.priorities.${task.priority}`)}
           valueColor={task.priority === 'urgent' ? 'danger' : undefined}
         />
-        <ListRow {...row('project')} icon={IconFolder} value={project} />
-        <ListRow
-          {...row('recurrence')}
-          icon={IconRepeat}
-          value={t(`taskFields.recurrences.${task.recurrenceRule}`)}
-        />
+        <ListRow {...row('project')} icon={IconFolder} />
+        <ListRow {...row('recurrence')} icon={IconRepeat} />
         <ListRow
           {...row('estimate')}
           icon={IconHourglass}
-          value={
-            task.estimateMinutes === null ? t('common.none') : format.duration(task.estimateMinutes)
-          }
+          value={task.estimateMinutes === null ? t('common.none') : texts.estimate}
         />
       </Group>
-      <StatusSheet
-        {...sheet('status')}
-        value={task.status}
-        onSelect={(status) => edit(task, { status })}
-      />
-      <AssigneeSheet
-        {...sheet('assignee')}
-        value={task.assigneeId}
-        candidates={task.assigneeCandidates}
-        onSelect={(assigneeId) => edit(task, { assigneeId })}
-      />
-      <DueSheet
-        {...sheet('due')}
-        value={task.due}
-        onSelect={(chosen) => edit(task, { due: chosen })}
-      />
-      <PrioritySheet
-        {...sheet('priority')}
-        value={task.priority}
-        onSelect={(priority) => edit(task, { priority })}
-      />
-      <ProjectSheet
-        {...sheet('project')}
-        value={task.projectId}
-        onSelect={(projectId) => edit(task, { projectId })}
-      />
-      <RecurrenceSheet
-        {...sheet('recurrence')}
-        value={task.recurrenceRule}
-        onSelect={(recurrenceRule) => edit(task, { recurrenceRule })}
-      />
-      <EstimateSheet
-        {...sheet('estimate')}
-        value={task.estimateMinutes}
-        onSelect={(estimateMinutes) => edit(task, { estimateMinutes })}
-      />
+      {editing && (
+        <TaskFieldSheet
+          field={editing}
+          values={task}
+          onChange={(changes) => edit(task, changes)}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </>
   );
 }
