@@ -22,7 +22,7 @@ export interface Choice<Value> {
   leading?: ReactNode;
 }
 
-interface Props<Value> extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
+interface Props<Value> extends Pick<SheetProps, 'title' | 'onClose'> {
   options: readonly Choice<Value>[];
   /** The ticked option. Without it the options are plain actions. */
   value?: Value | null;
@@ -32,11 +32,7 @@ interface Props<Value> extends Pick<SheetProps, 'visible' | 'title' | 'onClose'>
   searchable?: boolean;
 }
 
-export function ChoiceSheet<Value>({ visible = true, ...rest }: Props<Value>): ReactNode {
-  return visible && <OpenChoiceSheet {...rest} />;
-}
-
-function OpenChoiceSheet<Value>({
+export function ChoiceSheet<Value>({
   options,
   value,
   onSelect,

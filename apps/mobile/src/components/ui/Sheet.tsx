@@ -18,8 +18,6 @@ import { Text } from './Text';
 const TOAST_ROOM = 72;
 
 export interface SheetProps {
-  /** Leave it out to open the sheet by mounting it. */
-  visible?: boolean;
   title: string;
   onClose: () => void;
   /** The round tick in the header. */
@@ -31,8 +29,8 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+/** Open for as long as it is mounted. */
 export function Sheet({
-  visible = true,
   title,
   onClose,
   submit,
@@ -47,7 +45,6 @@ export function Sheet({
   const top = Math.max(insets.top, initialWindowMetrics?.insets.top ?? 0);
   const [hasRoomAbove, setHasRoomAbove] = useState(scroll);
   const [footerHeight, setFooterHeight] = useState(0);
-  if (!visible) return null;
   const foot = { paddingBottom: insets.bottom + spacing.lg };
   const body = [styles.body, !footer && foot];
   return (

@@ -64,14 +64,15 @@ export function NewCompanyForm(): ReactNode {
       </Group>
       <FailureNotice failure={failure} />
       <Button label={t('identity.createCompany')} busy={isBusy} onPress={submit} />
-      <ChoiceSheet
-        visible={isChoosingLanguage}
-        title={t('identity.defaultLanguage')}
-        options={LANGUAGE_OPTIONS}
-        value={defaultLanguage}
-        onSelect={setDefaultLanguage}
-        onClose={() => setIsChoosingLanguage(false)}
-      />
+      {isChoosingLanguage && (
+        <ChoiceSheet
+          title={t('identity.defaultLanguage')}
+          options={LANGUAGE_OPTIONS}
+          value={defaultLanguage}
+          onSelect={setDefaultLanguage}
+          onClose={() => setIsChoosingLanguage(false)}
+        />
+      )}
     </>
   );
 }

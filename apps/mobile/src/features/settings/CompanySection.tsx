@@ -71,14 +71,15 @@ export function CompanySection(): ReactNode {
           />
         )}
       </Group>
-      <ChoiceSheet
-        visible={isSwitching}
-        title={t('settings.switchCompany')}
-        options={companies.map(({ id, name }) => ({ value: id, label: name }))}
-        value={current.id}
-        onSelect={switchTo}
-        onClose={() => setIsSwitching(false)}
-      />
+      {isSwitching && (
+        <ChoiceSheet
+          title={t('settings.switchCompany')}
+          options={companies.map(({ id, name }) => ({ value: id, label: name }))}
+          value={current.id}
+          onSelect={switchTo}
+          onClose={() => setIsSwitching(false)}
+        />
+      )}
     </>
   );
 }

@@ -44,22 +44,27 @@ export function PreferenceSection({ user }: { user: User }): ReactNode {
           onPress={() => setSheet('notifications')}
         />
       </Group>
-      <ChoiceSheet
-        visible={sheet === 'language'}
-        title={t('settings.language')}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onSelect={chooseLanguage}
-        onClose={() => setSheet(null)}
-      />
-      <ChoiceSheet
-        visible={sheet === 'appearance'}
-        title={t('settings.appearance')}
-        options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
-        value={appearance}
-        onSelect={setAppearance}
-        onClose={() => setSheet(null)}
-      />
+      {sheet === 'language' && (
+        <ChoiceSheet
+          title={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onSelect={chooseLanguage}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'appearance' && (
+        <ChoiceSheet
+          title={t('settings.appearance')}
+          options={APPEARANCES.map((value) => ({
+            value,
+            label: t(`settings.appearances.${value}`),
+          }))}
+          value={appearance}
+          onSelect={setAppearance}
+          onClose={() => setSheet(null)}
+        />
+      )}
       {sheet === 'notifications' && (
         <NotificationSheet user={user} onClose={() => setSheet(null)} />
       )}

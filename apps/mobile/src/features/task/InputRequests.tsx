@@ -42,7 +42,7 @@ export function InputRequests({ task, canEdit }: { task: Task; canEdit: boolean 
           />
         )}
       </Group>
-      <RequestInputSheet visible={isAsking} task={task} onClose={() => setIsAsking(false)} />
+      {isAsking && <RequestInputSheet task={task} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

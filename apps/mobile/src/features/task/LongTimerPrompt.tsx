@@ -71,7 +71,7 @@ function EndSheet({ entry, onKeep, onClose }: EndSheetProps): ReactNode {
     dispatch(queueWrite({ type: 'timer.stop', entryId: entry.id, endedAt: toInstant(endMoment) }));
 
   return (
-    <Sheet visible title={t('longTimer.title')} onClose={onClose}>
+    <Sheet title={t('longTimer.title')} onClose={onClose}>
       <Text>{t('longTimer.message', { title, when: format.dateTime(entry.startedAt) })}</Text>
       <Group caption={t('longTimer.end')}>
         <DateField

@@ -52,19 +52,21 @@ export function FilterSheet({ filters, onChange, onClose }: Props): ReactNode {
         variant="secondary"
         onPress={() => onChange({})}
       />
-      <ProjectSheet
-        visible={choosing === 'project'}
-        value={filters.projectId ?? null}
-        onSelect={(projectId) => onChange({ ...filters, projectId })}
-        onClose={() => setChoosing(null)}
-      />
-      <AssigneeSheet
-        visible={choosing === 'person'}
-        title={t('timeline.filters.person')}
-        value={filters.userId ?? null}
-        onSelect={(userId) => onChange({ ...filters, userId })}
-        onClose={() => setChoosing(null)}
-      />
+      {choosing === 'project' && (
+        <ProjectSheet
+          value={filters.projectId ?? null}
+          onSelect={(projectId) => onChange({ ...filters, projectId })}
+          onClose={() => setChoosing(null)}
+        />
+      )}
+      {choosing === 'person' && (
+        <AssigneeSheet
+          title={t('timeline.filters.person')}
+          value={filters.userId ?? null}
+          onSelect={(userId) => onChange({ ...filters, userId })}
+          onClose={() => setChoosing(null)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -19,10 +19,6 @@ interface Props extends FieldSheetProps<string> {
   subtitleOf?: (member: Member) => string | undefined;
 }
 
-export function AssigneeSheet({ visible = true, ...rest }: Props): ReactNode {
-  return visible && <People {...rest} />;
-}
-
 /** What tells a member from another of the same name. Nothing for a name that is theirs alone. */
 function useDistinction(members: Member[]): (member: Member) => string[] {
   const t = useT();
@@ -44,7 +40,13 @@ function useDistinction(members: Member[]): (member: Member) => string[] {
   };
 }
 
-function People({ title, candidates = [], except, subtitleOf, ...sheet }: Props): ReactNode {
+export function AssigneeSheet({
+  title,
+  candidates = [],
+  except,
+  subtitleOf,
+  ...sheet
+}: Props): ReactNode {
   const t = useT();
   const me = useAppSelector(selectMe);
   const members = useAppSelector(selectMembers);

@@ -12,11 +12,7 @@ const FIRST_OFFERED_TIME = '17:00';
 
 type Props = FieldSheetProps<Due | null>;
 
-export function DueSheet({ visible = true, ...rest }: Props): ReactNode {
-  return visible && <DueForm {...rest} />;
-}
-
-function DueForm({ value = null, onSelect, onClose }: Props): ReactNode {
+export function DueSheet({ value = null, onSelect, onClose }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const today = useAppSelector(selectToday);

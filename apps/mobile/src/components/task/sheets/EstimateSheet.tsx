@@ -10,11 +10,7 @@ const USUAL_MINUTES = [15, 30, 60, 120, 240, WORKING_DAY_MINUTES];
 
 type Props = FieldSheetProps<number | null>;
 
-export function EstimateSheet({ visible = true, ...rest }: Props): ReactNode {
-  return visible && <EstimateForm {...rest} />;
-}
-
-function EstimateForm({ value = null, onSelect, onClose }: Props): ReactNode {
+export function EstimateSheet({ value = null, onSelect, onClose }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const [typed, setTyped] = useState(

@@ -17,16 +17,11 @@ import { haptics } from '@/native/haptics';
 import { AssigneeSheet } from './AssigneeSheet';
 
 interface Props {
-  visible?: boolean;
   task: Task;
   onClose: () => void;
 }
 
-export function RequestInputSheet({ visible = true, ...rest }: Props): ReactNode {
-  return visible && <RequestForm {...rest} />;
-}
-
-function RequestForm({ task, onClose }: Props): ReactNode {
+export function RequestInputSheet({ task, onClose }: Props): ReactNode {
   const t = useT();
   const toast = useToast();
   const dispatch = useAppDispatch();
@@ -89,14 +84,15 @@ function RequestForm({ task, onClose }: Props): ReactNode {
           />
         </>
       )}
-      <AssigneeSheet
-        visible={isChoosing}
-        title={t('taskFields.requestInputFrom')}
-        except={me.userId}
-        value={toUserId ?? null}
-        onSelect={setToUserId}
-        onClose={() => setIsChoosing(false)}
-      />
+      {isChoosing && (
+        <AssigneeSheet
+          title={t('taskFields.requestInputFrom')}
+          except={me.userId}
+          value={toUserId ?? null}
+          onSelect={setToUserId}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -130,17 +130,16 @@ export function WaysOut({ task, onApplied }: { task: Task; onApplied?: () => voi
           />
         )}
       </Group>
-      <EstimateSheet
-        visible={openSheet === 'estimate'}
-        value={task.estimateMinutes}
-        onSelect={(estimateMinutes) => apply({ estimateMinutes })}
-        onClose={() => setOpened(undefined)}
-      />
-      <RequestInputSheet
-        visible={openSheet === 'question'}
-        task={task}
-        onClose={() => setOpened(undefined)}
-      />
+      {openSheet === 'estimate' && (
+        <EstimateSheet
+          value={task.estimateMinutes}
+          onSelect={(estimateMinutes) => apply({ estimateMinutes })}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+      {openSheet === 'question' && (
+        <RequestInputSheet task={task} onClose={() => setOpened(undefined)} />
+      )}
     </>
   );
 }
