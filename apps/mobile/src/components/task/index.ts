@@ -1,3 +1,4 @@
+export * from './CommentComposer';
 export * from './Composer';
 export * from './openTask';
 export * from './PriorityMarks';

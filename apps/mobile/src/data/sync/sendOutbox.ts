@@ -11,7 +11,7 @@ import { userReceived } from '../session/sessionSlice';
 import { type AppThunk } from '../state';
 import { rebaseEdit } from './overtakenEdits';
 
-const PASSING_FAILURES: FailureCode[] = [
+const RETRYABLE_WRITE_FAILURES: FailureCode[] = [
   'offline',
   'rate_limited',
   'server_error',
@@ -69,7 +69,7 @@ export function sendOutbox(signal: AbortSignal): AppThunk<Promise<void>> {
       const outcome = await dispatch(callServer({ method, url, data, headers, signal })).then(
         (response) => recordSuccess(entry, response),
         (failure: Failure) => {
-          if (!failure.code || PASSING_FAILURES.includes(failure.code)) throw failure;
+          if (!failure.code || RETRYABLE_WRITE_FAILURES.includes(failure.code)) throw failure;
           // A purchase that arrived meanwhile has already sent whatever was set aside for it.
           const mayHavePaid =
             failure.code === 'subscription_required' && company !== getState().cache?.company;

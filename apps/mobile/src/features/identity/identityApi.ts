@@ -1,4 +1,4 @@
-import { type Company, type InvitePreview, type NewCompany } from '@baton/domain';
+import { type Company, HEADERS, type InvitePreview, type NewCompany } from '@baton/domain';
 
 import { api } from '@/data';
 
@@ -11,7 +11,7 @@ export const { useCreateCompanyMutation, useInvitePreviewQuery, useAcceptInviteM
           method: 'POST',
           url: '/companies',
           data,
-          headers: { 'idempotency-key': data.id },
+          headers: { [HEADERS.idempotencyKey]: data.id },
         }),
       }),
       invitePreview: build.query<InvitePreview, string>({

@@ -4,9 +4,17 @@ import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { type ReactNode } from 'react';
 
-import { Group, IconButton, ListRow, Loading, Sheet, useConfirm, useToast } from '@/components/ui';
+import {
+  Group,
+  IconButton,
+  ListRow,
+  Loading,
+  Sheet,
+  useConfirm,
+  useErrorToast,
+} from '@/components/ui';
 import { selectDeviceId, useAppSelector } from '@/data';
-import { errorKey, useFormat, useT } from '@/i18n';
+import { useFormat, useT } from '@/i18n';
 
 import {
   useCreateDeviceLinkMutation,
@@ -18,7 +26,7 @@ import { SecretCode } from './SecretCode';
 export function DeviceSection(): ReactNode {
   const t = useT();
   const format = useFormat();
-  const toast = useToast();
+  const toastError = useErrorToast();
   const confirm = useConfirm();
   const ownId = useAppSelector(selectDeviceId);
   const { data: devices, isLoading, isError, refetch } = useDevicesQuery(undefined);
@@ -27,7 +35,7 @@ export function DeviceSection(): ReactNode {
 
   async function add(): Promise<void> {
     const { error } = await createLink(undefined);
-    if (error) toast({ message: t(errorKey(error)), tone: 'danger' });
+    if (error) toastError(error);
   }
 
   function closeLink(): void {
@@ -44,7 +52,7 @@ export function DeviceSection(): ReactNode {
     });
     if (!isConfirmed) return;
     const { error } = await removeDevice(id);
-    if (error) toast({ message: t(errorKey(error)), tone: 'danger' });
+    if (error) toastError(error);
     await refetch();
   }
 

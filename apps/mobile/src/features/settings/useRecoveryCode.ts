@@ -1,6 +1,5 @@
-import { useToast } from '@/components/ui';
+import { useErrorToast } from '@/components/ui';
 import { refreshAccount, useAppDispatch } from '@/data';
-import { errorKey, useT } from '@/i18n';
 
 import { useCreateRecoveryCodeMutation } from './accountApi';
 
@@ -13,8 +12,7 @@ interface RecoveryCodeState {
 }
 
 export function useRecoveryCode(): RecoveryCodeState {
-  const t = useT();
-  const toast = useToast();
+  const toastError = useErrorToast();
   const dispatch = useAppDispatch();
   const [create, { data, isLoading, reset }] = useCreateRecoveryCodeMutation();
   return {
@@ -23,7 +21,7 @@ export function useRecoveryCode(): RecoveryCodeState {
     hide: reset,
     async make() {
       const { error } = await create(undefined);
-      if (error) toast({ message: t(errorKey(error)), tone: 'danger' });
+      if (error) toastError(error);
       // If this fails, the next sync learns that the account has a code.
       else await Promise.allSettled([dispatch(refreshAccount())]);
     },

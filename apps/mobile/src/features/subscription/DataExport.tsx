@@ -2,9 +2,9 @@ import { EXPORT_KINDS, type ExportKind, MINUTE_MS } from '@baton/domain';
 import IconDownload from '@tabler/icons-react-native/IconDownload';
 import { type ReactNode, useState } from 'react';
 
-import { Group, ListRow, useToast } from '@/components/ui';
+import { Group, ListRow, useErrorToast } from '@/components/ui';
 import { callServer, selectMe, selectToday, useAppDispatch, useAppSelector } from '@/data';
-import { errorKey, useT } from '@/i18n';
+import { useT } from '@/i18n';
 import { handOverFile } from '@/native/files';
 
 /** Decoding the answer may drop the byte order mark, by which a spreadsheet recognises UTF-8. */
@@ -12,7 +12,7 @@ const withByteOrderMark = (csv: string): string => csv.replace(/^\uFEFF?/, '\uFE
 
 export function DataExport(): ReactNode {
   const t = useT();
-  const toast = useToast();
+  const toastError = useErrorToast();
   const dispatch = useAppDispatch();
   const { companyId } = useAppSelector(selectMe);
   const today = useAppSelector(selectToday);
@@ -23,7 +23,7 @@ export function DataExport(): ReactNode {
     const url = `/companies/${companyId}/exports/${kind}`;
     await dispatch(callServer<string>({ url, timeout: MINUTE_MS }))
       .then(({ data }) => handOverFile(`${kind}-${today}.csv`, 'text/csv', withByteOrderMark(data)))
-      .catch((error: unknown) => toast({ message: t(errorKey(error)), tone: 'danger' }));
+      .catch(toastError);
     setExporting(false);
   }
 

@@ -1,16 +1,8 @@
-import { LIMITS } from '@baton/domain';
 import { type ReactNode } from 'react';
 
-import { Composer, useMemberName } from '@/components/task';
+import { CommentComposer, useMemberName } from '@/components/task';
 import { Group, Text } from '@/components/ui';
-import {
-  newId,
-  queueWrite,
-  selectComments,
-  selectNow,
-  useAppDispatch,
-  useAppSelector,
-} from '@/data';
+import { selectComments, selectNow, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
 import { LinkedText } from './LinkedText';
@@ -22,14 +14,10 @@ export function Comments({ taskId }: { taskId: string }): ReactNode {
   const t = useT();
   const format = useFormat();
   const nameOf = useMemberName();
-  const dispatch = useAppDispatch();
   const now = useAppSelector(selectNow);
   const comments = oldestOnTask(useAppSelector(selectComments), taskId);
   const { isUnavailable } = useEarlierComments(taskId);
 
-  const add = (body: string): void => {
-    dispatch(queueWrite({ type: 'comment.add', taskId, comment: { id: dispatch(newId()), body } }));
-  };
   return (
     <Group
       caption={t('task.comments.heading')}
@@ -47,13 +35,7 @@ export function Comments({ taskId }: { taskId: string }): ReactNode {
         </Passage>
       ))}
       <Passage>
-        <Composer
-          draftKey={`comment/${taskId}`}
-          label={t('task.comments.add')}
-          sendLabel={t('task.comments.send')}
-          maxLength={LIMITS.comment}
-          onSend={add}
-        />
+        <CommentComposer taskId={taskId} />
       </Passage>
     </Group>
   );

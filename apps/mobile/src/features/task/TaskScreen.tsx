@@ -3,13 +3,13 @@ import { type ReactNode } from 'react';
 
 import { Screen } from '@/components/layout';
 import { EmptyState, Loading } from '@/components/ui';
-import { failureCodeOf } from '@/data';
+import { type FailureCode, failureCodeOf } from '@/data';
 import { errorKey, useT } from '@/i18n';
 
 import { useTaskLookup } from './taskApi';
 import { TaskDetail } from './TaskDetail';
 
-const PASSING_FAILURES = ['offline', 'rate_limited', 'server_error'];
+const RETRYABLE_READ_FAILURES: FailureCode[] = ['offline', 'rate_limited', 'server_error'];
 
 export function TaskScreen(): ReactNode {
   const t = useT();
@@ -19,7 +19,7 @@ export function TaskScreen(): ReactNode {
   const content = (): ReactNode => {
     if (task) return <TaskDetail key={task.id} task={task} />;
     if (isLoading) return <Loading />;
-    if (error && PASSING_FAILURES.includes(failureCodeOf(error))) {
+    if (error && RETRYABLE_READ_FAILURES.includes(failureCodeOf(error))) {
       return (
         <EmptyState
           title={t('task.unavailable')}

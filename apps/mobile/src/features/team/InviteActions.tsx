@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { SubscriptionRequired } from '@/components/subscription';
-import { Group, ListRow, Notice, useToast } from '@/components/ui';
+import { Group, ListRow, Notice, useErrorToast } from '@/components/ui';
 import {
   selectCompany,
   selectIsExpired,
@@ -12,7 +12,7 @@ import {
   selectMembers,
   useAppSelector,
 } from '@/data';
-import { errorKey, useT } from '@/i18n';
+import { useT } from '@/i18n';
 
 import { EmailInviteSheet } from './EmailInviteSheet';
 import { useCreateInviteMutation } from './teamApi';
@@ -20,7 +20,7 @@ import { useSendInvite } from './useSendInvite';
 
 export function InviteActions(): ReactNode {
   const t = useT();
-  const toast = useToast();
+  const toastError = useErrorToast();
   const { share } = useSendInvite();
   const { id: companyId, seatLimit } = useAppSelector(selectCompany);
   const memberCount = useAppSelector(selectMembers).size;
@@ -32,7 +32,7 @@ export function InviteActions(): ReactNode {
   async function shareNewLink(): Promise<void> {
     const { data: invite, error } = await createInvite({ companyId });
     if (invite) await share(invite);
-    else toast({ message: t(errorKey(error)), tone: 'danger' });
+    else toastError(error);
   }
 
   if (isExpired) return <SubscriptionRequired />;

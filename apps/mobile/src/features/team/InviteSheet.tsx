@@ -1,8 +1,8 @@
 import { type Invite } from '@baton/domain';
 import { type ReactNode } from 'react';
 
-import { Button, Card, Sheet, Text, useConfirm, useToast } from '@/components/ui';
-import { errorKey, useT } from '@/i18n';
+import { Button, Card, Sheet, Text, useConfirm, useErrorToast, useToast } from '@/components/ui';
+import { useT } from '@/i18n';
 import { groupCode } from '@/lib/groupCode';
 
 import { useRevokeInviteMutation } from './teamApi';
@@ -17,6 +17,7 @@ export function InviteSheet({
 }): ReactNode {
   const t = useT();
   const toast = useToast();
+  const toastError = useErrorToast();
   const confirm = useConfirm();
   const { share } = useSendInvite();
   const [revokeInvite, { isLoading }] = useRevokeInviteMutation();
@@ -30,7 +31,7 @@ export function InviteSheet({
     });
     if (!isConfirmed) return;
     const { error } = await revokeInvite(invite.code);
-    if (error) return toast({ message: t(errorKey(error)), tone: 'danger' });
+    if (error) return toastError(error);
     onClose();
     toast({ message: t('team.revoked'), tone: 'success' });
   }
