@@ -171,6 +171,8 @@ interface TimeWords {
   minus?: Phrase;
   /** "5:30" is in the afternoon unless something says otherwise. */
   hasTwelveHours?: boolean;
+  /** Nobody writes the clock as "7h" or "7h30", so without "at" these are durations. */
+  hasNoClockH?: boolean;
 }
 
 interface ProjectWords {

@@ -185,6 +185,7 @@ export const en: Vocabulary = {
     at: 'at( about| around)?|around|@',
     by: 'by|before|until|till',
     oClock: "o'? ?clock|h|hrs",
+    hasNoClockH: true,
     morning: oneOf`${AM}|${partOfDay('morning')}`,
     afternoon: oneOf`${PM}|${partOfDay('afternoon')}`,
     evening: oneOf`${partOfDay('evening|night')}|at night|tonight`,

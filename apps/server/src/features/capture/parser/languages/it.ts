@@ -147,6 +147,7 @@ export const it: Vocabulary = {
     at: "(alle|(entro|verso|per) le|prima delle|fino alle)( ore)?|(all|entro l|verso l|per l)'|ore|h",
     by: 'entro|verso|prima di|a',
     oClock: 'in punto',
+    hasNoClockH: true,
     morning: oneOf`${AM}|(di |del |della |la |al |questa )?mattin[ao]( presto)?|in mattinata|domattina|stamattina`,
     afternoon: oneOf`${PM}|(di |del |nel |il |questo )?(primo |tardo )?pomeriggio`,
     evening: '(di |della |la |questa )?sera|in serata|di notte|stasera|stanotte',

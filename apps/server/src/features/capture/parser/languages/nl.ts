@@ -146,6 +146,7 @@ export const nl: Vocabulary = {
     at: 'om|rond|omstreeks',
     by: 'voor|tegen|tot|uiterlijk',
     oClock: 'uur|u',
+    hasNoClockH: true,
     morning: oneOf`'?s ?(ochtends|morgens)|in de (ochtend|voormiddag)|${day}(ochtend|morgen|vroeg)|(?<=(dag|morgen) )(ochtend|vroeg)`,
     afternoon: oneOf`${PM}|'?s ?middags|in de (na)?middag|${day}middag|(?<=(dag|morgen|elke|iedere) )(na)?middag`,
     evening: oneOf`'?s ?(avonds|nachts)|in de avond|${day}(avond|nacht)|(?<=(dag|morgen|elke|iedere) )avond`,

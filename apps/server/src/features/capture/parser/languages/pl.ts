@@ -155,6 +155,7 @@ export const pl: Vocabulary = {
     at: String.raw`(o|okolo|ok\.?|kolo)( godz(inie|iny|\.)?)?|((do|na|przed) )?godz(in[aey]|\.)?`,
     by: 'do|przed',
     oClock: 'h|(?<=\\d)-?(t|sz|gi|ci|m)?ej|(?<=a )godzina|(?<=ej )godzinie',
+    hasNoClockH: true,
     morning: '(z samego |z )?ran[oa]|przed poludniem',
     afternoon: `${PM}|po ?poludniu`,
     evening: 'wieczor(em|a|u)?|w nocy',

@@ -128,3 +128,25 @@ test.each<[Language, string, string]>([
     expect(summaryOf(text, language)).toMatchObject({ due: '2027-04-09', title });
   },
 );
+
+test.each<[Language, string, string, number | undefined]>([
+  ['en', 'Petr fix the card reader tomorrow, 7h', TOMORROW, 420],
+  ['en', 'Count the stock by Friday, 8h', FRIDAY, 480],
+  ['en', 'Count the stock Friday 12 hrs', FRIDAY, 720],
+  ['en', 'Count the stock tomorrow, 7h30', TOMORROW, 450],
+  ['en', 'Count the stock tomorrow for 8h', TOMORROW, 480],
+  ['pl', 'Policzyć towar jutro, 8h', TOMORROW, 480],
+  ['it', 'Contare la merce domani, 7h30', TOMORROW, 450],
+  ['nl', 'Voorraad tellen morgen, 7h30', TOMORROW, 450],
+  ['en', 'Count the stock tomorrow at 14h', `${TOMORROW} 14:00`, undefined],
+  ['en', 'Count the stock tomorrow 14:00h', `${TOMORROW} 14:00`, undefined],
+  ['nl', 'Voorraad tellen morgen 14u30', `${TOMORROW} 14:30`, undefined],
+  ['fr', 'Compter le stock demain à 7h', `${TOMORROW} 07:00`, undefined],
+  ['fr', 'Compter le stock demain 14h', `${TOMORROW} 14:00`, undefined],
+  ['pt', 'Contar o estoque amanhã às 7h', `${TOMORROW} 07:00`, undefined],
+])(
+  'a bare "h" is a time only where clocks are written so, %s: %s',
+  (language, text, due, minutes) => {
+    expect(summaryOf(text, language)).toMatchObject({ due, minutes });
+  },
+);

@@ -29,7 +29,8 @@ function isUnintroducedTime(scanner: Scanner, clock: Match, words: Vocabulary): 
   // "Tomorrow ten past two". In digits, "5 po 10" is a quantity and its price.
   if (early && !/^\d/.test(early) && scanner.touches(clock, TAKEN)) return true;
   if (part || !hour) return scanner.isAtEdge(clock);
-  // "14h" is a time, and "2h" an estimate.
+  if (words.time.hasNoClockH && (unit ?? mark)?.includes('h')) return false;
+  // Elsewhere "14h" is a time, and "2h" an estimate.
   const isLate = numberOf(hour, words.amount.numbers) >= FIRST_SPOKEN_HOUR;
   const isPlaced = scanner.touches(clock, TAKEN) || (unit?.length === 1 && scanner.isAtEdge(clock));
   return isLate && Boolean(mark ?? (unit && isPlaced));
