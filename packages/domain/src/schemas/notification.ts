@@ -19,8 +19,9 @@ export const NOTIFICATION_TYPES = [
 export const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
-/** What a "changed" or "subscription" notification is about. */
+/** What a notification is about, where its type does not say enough. */
 const NOTIFICATION_TOPICS = [
+  'inherited',
   'edited',
   'completed',
   'cancelled',

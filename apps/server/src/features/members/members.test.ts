@@ -199,3 +199,12 @@ test.each([
     expect(tasks.filter(isClosed)).toMatchObject(after === 'done' ? [{ assigneeId: petr.id }] : []);
   },
 );
+
+test("the owner is told that a leaver's task was inherited, not handed over", async () => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const { id: taskId } = await createTask(petr, companyId);
+  await petr.send('DELETE', `/companies/${companyId}/members/${petr.id}`);
+  expect((await readChanges(alena, companyId)).notifications).toMatchObject([
+    { type: 'assigned', topic: 'inherited', taskId },
+  ]);
+});

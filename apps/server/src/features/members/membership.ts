@@ -107,5 +107,5 @@ export async function removeMember(write: Write, member: Member): Promise<void> 
       .where('userId', '=', userId)
       .execute();
   }
-  for (const task of tasks) await notifyAboutTask(write, task, [ownerId], 'assigned');
+  for (const task of tasks) await notifyAboutTask(write, task, [ownerId], 'assigned', 'inherited');
 }

@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'Předplatné se změnilo',
   },
   topics: {
+    inherited: 'Přešel na vás, protože jeho řešitel odešel z firmy',
     edited: '%{name} upravuje úkol',
     completed: '%{name}: úkol dokončen',
     cancelled: '%{name}: úkol zrušen',

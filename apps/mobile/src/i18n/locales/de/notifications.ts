@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'Das Abo hat sich geändert',
   },
   topics: {
+    inherited: 'An Sie übergegangen, weil die zuständige Person die Firma verlassen hat',
     edited: '%{name} hat eine Aufgabe geändert',
     completed: '%{name} hat eine Aufgabe erledigt',
     cancelled: '%{name} hat eine Aufgabe abgebrochen',

@@ -17,6 +17,7 @@ export const notifications = {
     subscription: 'The subscription has changed',
   },
   topics: {
+    inherited: 'Passed to you because its assignee left the company',
     edited: '%{name} changed a task',
     completed: '%{name} completed a task',
     cancelled: '%{name} cancelled a task',

@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'La suscripción ha cambiado',
   },
   topics: {
+    inherited: 'Pasó a ti porque su responsable dejó la empresa',
     edited: '%{name} modificó una tarea',
     completed: '%{name} completó una tarea',
     cancelled: '%{name} canceló una tarea',

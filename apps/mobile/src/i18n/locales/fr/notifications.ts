@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'L’abonnement a changé',
   },
   topics: {
+    inherited: 'Vous revient, car la personne responsable a quitté l’entreprise',
     edited: '%{name} a modifié une tâche',
     completed: '%{name} a terminé une tâche',
     cancelled: '%{name} a annulé une tâche',

@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'L’abbonamento è cambiato',
   },
   topics: {
+    inherited: 'È passata a te perché chi la seguiva ha lasciato l’azienda',
     edited: '%{name} ha modificato un’attività',
     completed: '%{name} ha completato un’attività',
     cancelled: '%{name} ha annullato un’attività',

@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'Het abonnement is gewijzigd',
   },
   topics: {
+    inherited: 'Naar jou gegaan omdat de uitvoerder het bedrijf heeft verlaten',
     edited: '%{name} heeft een taak gewijzigd',
     completed: '%{name} heeft een taak afgerond',
     cancelled: '%{name} heeft een taak geannuleerd',

@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'Zmieniono subskrypcję',
   },
   topics: {
+    inherited: 'Przeszło na Ciebie, bo osoba odpowiedzialna odeszła z firmy',
     edited: '%{name} zmienia zadanie',
     completed: '%{name} kończy zadanie',
     cancelled: '%{name} anuluje zadanie',

@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'A subscrição foi alterada',
   },
   topics: {
+    inherited: 'Passou para si porque a pessoa responsável saiu da empresa',
     edited: '%{name} alterou uma tarefa',
     completed: '%{name} concluiu uma tarefa',
     cancelled: '%{name} cancelou uma tarefa',

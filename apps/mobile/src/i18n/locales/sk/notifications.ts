@@ -19,6 +19,7 @@ export const notifications: Catalogue['notifications'] = {
     subscription: 'Predplatné sa zmenilo',
   },
   topics: {
+    inherited: 'Prešla na vás, pretože jej riešiteľ odišiel z firmy',
     edited: '%{name} upravuje úlohu',
     completed: '%{name}: úloha dokončená',
     cancelled: '%{name}: úloha zrušená',
