@@ -13,6 +13,8 @@ import { type Page } from '@playwright/test';
 import { button, expect, expectAccessible, field, shownText, test } from './support';
 import { admin, confirmWith, order, REQUIRED, say, stateCard } from './support/billing';
 
+const DANGER = 'rgb(168, 57, 52)';
+
 async function historyOf({ alena, companyId }: Team) {
   const { history } = await alena.send<BillingStatus>(
     'GET',
@@ -31,16 +33,20 @@ test('an administrator buys, changes, cancels and resumes a plan', async ({ serv
   await expect(shownText(page, 'Local billing: no payment is taken.')).toBeVisible();
   await expect(stateCard(page)).toContainText('Trial · 14 days left');
   await expect(page.getByRole('radio', { name: /^5 seats/ })).toBeChecked();
+  await expect(button(page, 'Subscribe')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
 
   await button(page, 'Restore').click();
   await expect(shownText(page, 'There is no purchase to restore.')).toBeVisible();
+  await expect(page.getByTestId('toast')).toHaveCSS('background-color', DANGER);
   await confirmWith(page, 'Subscribe', 'Cancel');
   await expect(shownText(page, 'Purchase cancelled. Nothing has changed.')).toBeVisible();
   await expect(stateCard(page)).toContainText('Trial');
 
+  await expect(shownText(page, 'remaining days are not added')).toBeVisible();
   await confirmWith(page, 'Subscribe', 'Confirm');
   await expect(stateCard(page)).toContainText('Renews');
+  await expect(stateCard(page)).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: /^10 seats/ }).click();
   await confirmWith(page, 'Add seats now', 'Confirm');
   await expect(button(page, /Seats in use/)).toContainText('3 of 10');
@@ -50,6 +56,9 @@ test('an administrator buys, changes, cancels and resumes a plan', async ({ serv
 
   await confirmWith(page, 'Cancel subscription', 'Turn off renewal');
   await expect(stateCard(page)).toContainText('It will not renew.');
+  await expect(stateCard(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: /Booked/ })).toHaveCount(0);
+  await expect(page.getByRole('radio', { name: /^10 seats/ })).toBeChecked();
   await confirmWith(page, 'Resume subscription', 'Turn on renewal');
   await expect(stateCard(page)).toContainText('Renews');
   await expectAccessible(page);
@@ -57,6 +66,21 @@ test('an administrator buys, changes, cancels and resumes a plan', async ({ serv
   await page.context().setOffline(true);
   await expect(shownText(page, 'Buying and changing the plan need a connection.')).toBeVisible();
   await expect(button(page, 'Cancel subscription')).toBeDisabled();
+});
+
+test('more seats with another period are shown as two steps', async ({ server, openAs }) => {
+  const { alena, companyId } = await createTeam(server);
+  await order(alena, companyId, 5);
+  const page = await openAs(alena, '/subscription');
+  await page.getByRole('radio', { name: /^25 seats/ }).click();
+  await page.getByRole('radio', { name: /^Yearly/ }).click();
+  await button(page, 'Add seats now').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /From today25 seats, monthly€100 . monthFrom .+25 seats, yearly€1,000 . yearDue today€75/,
+  );
+  await button(page, 'Confirm').click();
+  await expect(stateCard(page)).toContainText('the plan changes to 25 seats, yearly');
+  await expect(stateCard(page)).toBeInViewport({ ratio: 1 });
 });
 
 test('an expired company still exports its tasks', async ({ server, openAs }) => {

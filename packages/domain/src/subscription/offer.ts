@@ -1,5 +1,5 @@
 import { type Instant, toInstant } from '../time/zones';
-import { livePlanOf } from './entitlement';
+import { hasAccess, livePlanOf } from './entitlement';
 import { type Subscription } from './fold';
 import { isSamePlan, periodEnd, type Plan, type PriceList, priceOf, upgradeOf } from './plans';
 
@@ -11,6 +11,10 @@ export interface Offer {
   startsAt: Instant | null;
   renewsAt: Instant;
   dueToday: number;
+  /** What runs until the renewal, when the seats start today and the billing period only then. */
+  interimPlan?: Plan;
+  /** The paid period replaces what is left of the trial. */
+  endsTrial?: boolean;
 }
 
 /** The unused share of the period's price difference, rounded to cents. */
@@ -30,7 +34,8 @@ export function offerFor(
   const today = { plan, startsAt: null };
   if (!current) {
     const renewsAt = periodEnd(plan.period, toInstant(now));
-    return { ...today, action: 'subscribe', renewsAt, dueToday: price(plan) };
+    const endsTrial = subscription.isTrial && hasAccess(subscription, now);
+    return { ...today, action: 'subscribe', renewsAt, dueToday: price(plan), endsTrial };
   }
 
   const renewal = subscription.periodEnd;
@@ -41,7 +46,8 @@ export function offerFor(
   const upgrade = upgradeOf(plan, current);
   if (upgrade) {
     const dueToday = prorated(price(upgrade) - price(current), subscription, now);
-    return { ...today, action: 'upgrade', renewsAt: renewal, dueToday };
+    const interimPlan = isSamePlan(upgrade, plan) ? undefined : upgrade;
+    return { ...today, action: 'upgrade', renewsAt: renewal, dueToday, interimPlan };
   }
   if (isSamePlan(plan, current))
     return { ...today, action: 'keep', renewsAt: renewal, dueToday: 0 };

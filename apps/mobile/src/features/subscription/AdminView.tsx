@@ -42,7 +42,15 @@ function PlanSections({ billing, status }: { billing: Billing; status: BillingSt
       )}
       {!autoRenews && !isUnpaid && renewal}
       {current && <CurrentPlan plan={current} status={status} />}
-      {mayOrder && !isUnpaid && <PlanChooser billing={billing} status={status} current={current} />}
+      {mayOrder && !isUnpaid && (
+        <PlanChooser
+          // A pick does not outlive the state that it was made in.
+          key={status.history[0]?.sequence}
+          billing={billing}
+          status={status}
+          current={current}
+        />
+      )}
       {autoRenews && renewal}
       <StoreFooter billing={billing} priceList={status.priceList} />
     </>

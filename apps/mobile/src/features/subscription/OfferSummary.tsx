@@ -1,4 +1,4 @@
-import { type Offer, type PriceList } from '@baton/domain';
+import { type Offer, type Plan, type PriceList } from '@baton/domain';
 import { type ReactNode } from 'react';
 
 import { Group, ListRow, Text } from '@/components/ui';
@@ -19,6 +19,11 @@ export function OfferSummary({ offer, priceList, caption, firstRow, button }: Pr
   const t = useT();
   const format = useFormat();
   const words = usePlanWords();
+  const { interimPlan } = offer;
+  const renewal = words.date(offer.renewsAt);
+  const stage = (label: string, plan: Plan): ReactNode => (
+    <ListRow label={label} subtitle={words.plan(plan)} value={words.price(plan, priceList)} />
+  );
   return (
     <>
       <Group
@@ -26,11 +31,19 @@ export function OfferSummary({ offer, priceList, caption, firstRow, button }: Pr
         footer={offer.action === 'upgrade' ? t('subscription.summary.prorated') : undefined}
       >
         {firstRow}
-        <ListRow
-          label={t('subscription.summary.starts')}
-          value={offer.startsAt ? words.date(offer.startsAt) : t('common.today')}
-        />
-        <ListRow label={t('subscription.summary.renews')} value={words.date(offer.renewsAt)} />
+        {interimPlan ? (
+          stage(t('subscription.summary.fromToday'), interimPlan)
+        ) : (
+          <ListRow
+            label={t('subscription.summary.starts')}
+            value={offer.startsAt ? words.date(offer.startsAt) : t('common.today')}
+          />
+        )}
+        {interimPlan ? (
+          stage(t('subscription.summary.fromDate', { date: renewal }), offer.plan)
+        ) : (
+          <ListRow label={t('subscription.summary.renews')} value={renewal} />
+        )}
         <ListRow
           label={t('subscription.summary.dueToday')}
           value={format.price(offer.dueToday, priceList.currency)}
@@ -39,6 +52,7 @@ export function OfferSummary({ offer, priceList, caption, firstRow, button }: Pr
       </Group>
       {button}
       <Text variant="detail" color="textMuted" centered>
+        {offer.endsTrial ? `${t('subscription.summary.endsTrial')}\n` : null}
         {words.terms(offer.plan, priceList, offer.startsAt ?? offer.renewsAt)}
       </Text>
     </>

@@ -16,7 +16,7 @@ import { spacing } from '@/theme';
 import { OfferSummary } from './OfferSummary';
 import { PackList } from './PackList';
 import { freeMonthsOf } from './packs';
-import { RevealContext } from './RevealingScroll';
+import { ScrollContext } from './RevealingScroll';
 import { SeatsRow } from './SeatsRow';
 import { type Billing } from './useBilling';
 import { useSeatCounts } from './useSeatCounts';
@@ -36,13 +36,14 @@ export function PlanChooser({
   const { used: memberCount, invited } = useSeatCounts();
   const now = useAppSelector(selectNow);
   const [picked, pick] = useState<Plan | null>(null);
-  const reveal = use(RevealContext);
+  const scroll = use(ScrollContext);
   const summary = useRef<View>(null);
   // A moved tick looks like a finished change, unless the button that makes it is in sight.
   useEffect(() => {
-    if (picked && summary.current) reveal?.(summary.current);
-  }, [picked, reveal]);
-  const agreed = current && (subscription.bookedPlan ?? current);
+    if (picked && summary.current) scroll?.reveal(summary.current);
+  }, [picked, scroll]);
+  const booked = subscription.autoRenews ? subscription.bookedPlan : null;
+  const agreed = current && (booked ?? current);
   const wanted: Plan = picked ?? agreed ?? { seats: 1, period: 'monthly' };
   // Somebody is waiting for a seat, so start from the pack that lets them in.
   const needsRoom = !picked && invited > 0 && memberCount >= (current?.seats ?? Infinity);
@@ -78,7 +79,7 @@ export function PlanChooser({
           priceList={priceList}
           memberCount={memberCount}
           current={current}
-          booked={subscription.bookedPlan}
+          booked={booked}
           chosen={chosen}
           onChoose={pick}
         />

@@ -39,7 +39,7 @@ export function RenewalButton({ billing, status, nextPlan }: Props): ReactNode {
   return (
     <Button
       label={t(`subscription.actions.${action}`)}
-      variant={autoRenews ? 'danger' : 'primary'}
+      variant={autoRenews ? 'secondary' : 'primary'}
       disabled={!billing.canAct}
       onPress={toggle}
     />

@@ -1,12 +1,17 @@
-import { createContext, type ReactNode, useCallback, useRef } from 'react';
+import { createContext, type ReactNode, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
 
 import { useBottomInset } from '@/components/layout';
 import { useReducedMotion } from '@/native/motion/reducedMotion';
 import { spacing } from '@/theme';
 
-/** Scrolls just far enough to show the whole of a view that lies below the screen's edge. */
-export const RevealContext = createContext<((view: View) => void) | null>(null);
+interface Scrolling {
+  /** Scrolls just far enough to show the whole of a view that lies below the screen's edge. */
+  reveal(view: View): void;
+  toTop(): void;
+}
+
+export const ScrollContext = createContext<Scrolling | null>(null);
 
 export function RevealingScroll({ children }: { children: ReactNode }): ReactNode {
   const scroll = useRef<ScrollView>(null);
@@ -14,12 +19,15 @@ export function RevealingScroll({ children }: { children: ReactNode }): ReactNod
   const paddingBottom = useBottomInset(false);
   const edge = useWindowDimensions().height - paddingBottom;
   const animated = !useReducedMotion();
-  const reveal = useCallback(
-    (view: View) =>
-      view.measureInWindow((_left, top, _width, height) => {
-        const hidden = top + height - edge;
-        if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden, animated });
-      }),
+  const scrolling = useMemo(
+    (): Scrolling => ({
+      reveal: (view) =>
+        view.measureInWindow((_left, top, _width, height) => {
+          const hidden = top + height - edge;
+          if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden, animated });
+        }),
+      toTop: () => scroll.current?.scrollTo({ y: 0, animated }),
+    }),
     [edge, animated],
   );
   return (
@@ -31,7 +39,7 @@ export function RevealingScroll({ children }: { children: ReactNode }): ReactNod
       }}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <RevealContext value={reveal}>{children}</RevealContext>
+      <ScrollContext value={scrolling}>{children}</ScrollContext>
     </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { type BillingStatus, MINUTE_MS, type Plan } from '@baton/domain';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 
 import { billingStatusOutdated, useBillingStatusQuery } from '@/components/subscription';
 import { useToast } from '@/components/ui';
@@ -14,6 +14,7 @@ import {
 import { errorKey, useT } from '@/i18n';
 import { type PurchaseOutcome, type RestoreOutcome } from '@/native/billing';
 
+import { ScrollContext } from './RevealingScroll';
 import { useBillingService } from './useBillingService';
 
 type Outcome = PurchaseOutcome | RestoreOutcome | 'renewal_on' | 'renewal_off';
@@ -24,6 +25,9 @@ const OUTCOME_TONES: Partial<Record<Outcome, 'success' | 'danger'>> = {
   restored: 'success',
   renewal_on: 'success',
   declined: 'danger',
+  already_owned: 'danger',
+  nothing_found: 'danger',
+  other_company: 'danger',
 };
 
 export interface Billing {
@@ -44,6 +48,7 @@ export function useBilling(): Billing {
   const t = useT();
   const toast = useToast();
   const dispatch = useAppDispatch();
+  const scroll = use(ScrollContext);
   const { service, storeSheet } = useBillingService();
   const company = useAppSelector(selectCompany);
   const isOnline = useAppSelector(selectIsOnline);
@@ -61,8 +66,12 @@ export function useBilling(): Billing {
     isRunning.current = true;
     setBusy(true);
     await action().then(
-      (outcome) =>
-        toast({ message: t(`subscription.outcome.${outcome}`), tone: OUTCOME_TONES[outcome] }),
+      (outcome) => {
+        const tone = OUTCOME_TONES[outcome];
+        toast({ message: t(`subscription.outcome.${outcome}`), tone });
+        // The new state is told at the top of the screen.
+        if (tone !== 'danger' && outcome !== 'cancelled') scroll?.toTop();
+      },
       (error: unknown) => {
         const isUnanswered = failureCodeOf(error) === 'offline';
         const reason = isUnanswered ? 'subscription.outcome.no_answer' : errorKey(error);

@@ -125,3 +125,24 @@ it.each([{ termsUrl: 'javascript:alert(1)' }, { packs: [priceList.packs[0], pric
     expect(priceListSchema.safeParse({ ...priceList, ...fault }).success).toBe(false);
   },
 );
+
+it('offers what it then sells when the seats and the period change together', () => {
+  const store = openStore();
+  store.buy({ seats: 5, period: 'monthly' });
+  expect(store.offer({ seats: 25, period: 'monthly' }).interimPlan).toBeUndefined();
+  const offer = store.offer({ seats: 25, period: 'yearly' });
+  store.buy(offer.plan);
+  expect(store.subscription()).toMatchObject({
+    plan: offer.interimPlan,
+    bookedPlan: offer.plan,
+    periodEnd: offer.renewsAt,
+  });
+});
+
+it('says that a purchase ends the trial only while the trial runs', () => {
+  const store = openStore();
+  const plan = { seats: 5, period: 'monthly' } as const;
+  expect(store.offer(plan).endsTrial).toBe(true);
+  store.wait(14);
+  expect(store.offer(plan).endsTrial).toBe(false);
+});

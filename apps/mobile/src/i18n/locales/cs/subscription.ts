@@ -84,8 +84,11 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Obnoví se',
     dueToday: 'Dnes zaplatíte',
     prorated: 'Dnes platíte jen rozdíl za zbytek tohoto období.',
+    fromToday: 'Ode dneška',
+    fromDate: 'Od %{date}',
+    endsTrial: 'Tarif začíná dnes a ukončí zkušební dobu. Její zbývající dny se nepřičítají.',
     terms:
-      'Další platba %{date}: %{price}. Obnovuje se automaticky až do zrušení a zaplacené období vždy zůstává.',
+      'Další platba %{date}: %{price}. Obnovuje se až do zrušení. Po zrušení platí do konce zaplaceného období.',
   },
   current: {
     caption: 'Váš tarif',
@@ -126,7 +129,7 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Nákup byl obnoven.',
     nothing_found: 'Není žádný nákup k obnovení.',
     other_company: 'Váš nákup patří jiné firmě a zůstává u ní.',
-    renewal_off: 'Obnovování je vypnuto. Zaplacené období zůstává.',
+    renewal_off: 'Obnovování je vypnuto. Tarif platí do konce zaplaceného období.',
     renewal_on: 'Obnovování je opět zapnuto.',
     no_answer: 'Obchod neodpověděl. Pokud vše proběhlo, uvidíte to zde a dvakrát platit nebudete.',
   },

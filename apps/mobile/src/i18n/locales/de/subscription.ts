@@ -74,8 +74,12 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Verlängerung',
     dueToday: 'Heute fällig',
     prorated: 'Heute zahlen Sie nur die Differenz für den Rest dieses Zeitraums.',
+    fromToday: 'Ab heute',
+    fromDate: 'Ab %{date}',
+    endsTrial:
+      'Der Tarif beginnt heute und beendet die Testphase. Ihre restlichen Tage werden nicht angerechnet.',
     terms:
-      'Nächste Zahlung am %{date}: %{price}. Das Abo verlängert sich automatisch bis zur Kündigung, bezahlte Zeit bleibt immer erhalten.',
+      'Nächste Zahlung am %{date}: %{price}. Das Abo verlängert sich bis zur Kündigung und läuft dann bis zum Ende des bezahlten Zeitraums.',
   },
   current: {
     caption: 'Ihr Tarif',
@@ -119,7 +123,7 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Ihr Kauf wurde wiederhergestellt.',
     nothing_found: 'Es gibt keinen Kauf zum Wiederherstellen.',
     other_company: 'Ihr Kauf gehört zu einer anderen Firma und bleibt dort.',
-    renewal_off: 'Die Verlängerung ist aus. Die bezahlte Zeit bleibt.',
+    renewal_off: 'Die Verlängerung ist aus. Das Abo läuft bis zum Ende des bezahlten Zeitraums.',
     renewal_on: 'Die Verlängerung ist wieder an.',
     no_answer:
       'Der Store hat nicht geantwortet. Falls es geklappt hat, erscheint es hier, und Sie zahlen nicht doppelt.',

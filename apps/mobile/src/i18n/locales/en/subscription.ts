@@ -66,7 +66,11 @@ export const subscription = {
     renews: 'Renews',
     dueToday: 'Due today',
     prorated: 'Today you pay only the difference for the rest of this period.',
-    terms: 'Next payment on %{date}: %{price}. It renews until you cancel. Paid time always stays.',
+    fromToday: 'From today',
+    fromDate: 'From %{date}',
+    endsTrial: 'The plan starts today and ends the trial. Its remaining days are not added.',
+    terms:
+      'Next payment on %{date}: %{price}. It renews until you cancel. If you cancel, it runs to the end of the period you paid for.',
   },
   current: {
     caption: 'Your plan',
@@ -108,7 +112,7 @@ export const subscription = {
     restored: 'Your purchase is restored.',
     nothing_found: 'There is no purchase to restore.',
     other_company: 'Your purchase belongs to another company, and it stays there.',
-    renewal_off: 'Renewal is off. The paid time stays.',
+    renewal_off: 'Renewal is off. The plan runs to the end of the paid period.',
     renewal_on: 'Renewal is on again.',
     no_answer:
       'The store did not answer. If it went through, it will show here, and you will not pay twice.',

@@ -89,8 +89,12 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Se renueva',
     dueToday: 'A pagar hoy',
     prorated: 'Hoy solo pagas la diferencia por el resto de este periodo.',
+    fromToday: 'Desde hoy',
+    fromDate: 'Desde el %{date}',
+    endsTrial:
+      'El plan empieza hoy y pone fin a la prueba. Los días de prueba restantes no se añaden.',
     terms:
-      'Próximo pago el %{date}: %{price}. Se renueva automáticamente hasta que canceles, y siempre conservas el tiempo pagado.',
+      'Próximo pago el %{date}: %{price}. Se renueva hasta que canceles. Si cancelas, sigue activo hasta el final del periodo pagado.',
   },
   current: {
     caption: 'Tu plan',
@@ -133,7 +137,7 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Tu compra se ha restaurado.',
     nothing_found: 'No hay compras que restaurar.',
     other_company: 'Tu compra pertenece a otra empresa y se queda allí.',
-    renewal_off: 'Renovación desactivada. Conservas el tiempo pagado.',
+    renewal_off: 'Renovación desactivada. El plan sigue activo hasta el final del periodo pagado.',
     renewal_on: 'Renovación reactivada.',
     no_answer: 'La tienda no ha respondido. Si se completó, aparecerá aquí y no pagarás dos veces.',
   },

@@ -86,8 +86,12 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Renouvellement',
     dueToday: 'À payer aujourd’hui',
     prorated: 'Aujourd’hui, vous ne payez que la différence pour le reste de la période.',
+    fromToday: 'Dès aujourd’hui',
+    fromDate: 'À partir du %{date}',
+    endsTrial:
+      'L’offre commence aujourd’hui et met fin à l’essai. Les jours d’essai restants ne sont pas ajoutés.',
     terms:
-      'Prochain paiement le %{date} : %{price}. Le renouvellement est automatique jusqu’à résiliation, et la période payée reste acquise.',
+      'Prochain paiement le %{date} : %{price}. L’offre se renouvelle jusqu’à résiliation, puis reste active jusqu’à la fin de la période payée.',
   },
   current: {
     caption: 'Votre offre',
@@ -130,7 +134,8 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Votre achat est restauré.',
     nothing_found: 'Aucun achat à restaurer.',
     other_company: 'Votre achat appartient à une autre entreprise, et il y reste.',
-    renewal_off: 'Le renouvellement est désactivé. La période payée reste acquise.',
+    renewal_off:
+      'Le renouvellement est désactivé. L’offre reste active jusqu’à la fin de la période payée.',
     renewal_on: 'Le renouvellement est réactivé.',
     no_answer:
       'La boutique n’a pas répondu. Si l’opération a abouti, elle apparaîtra ici et vous ne paierez pas deux fois.',

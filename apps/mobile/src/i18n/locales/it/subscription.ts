@@ -85,8 +85,12 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Rinnovo',
     dueToday: 'Da pagare oggi',
     prorated: 'Oggi paghi solo la differenza per il resto del periodo.',
+    fromToday: 'Da oggi',
+    fromDate: 'Dal giorno %{date}',
+    endsTrial:
+      'Il piano inizia oggi e termina la prova. I giorni di prova rimasti non vengono aggiunti.',
     terms:
-      'Prossimo pagamento in data %{date}: %{price}. Si rinnova automaticamente fino alla disdetta e il periodo pagato resta sempre valido.',
+      'Prossimo pagamento in data %{date}: %{price}. Si rinnova fino alla disdetta, poi resta attivo fino alla fine del periodo pagato.',
   },
   current: {
     caption: 'Il tuo piano',
@@ -130,7 +134,7 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Acquisto ripristinato.',
     nothing_found: 'Nessun acquisto da ripristinare.',
     other_company: 'Il tuo acquisto appartiene a un’altra azienda e resta lì.',
-    renewal_off: 'Rinnovo disattivato. Il periodo pagato resta valido.',
+    renewal_off: 'Rinnovo disattivato. Il piano resta attivo fino alla fine del periodo pagato.',
     renewal_on: 'Rinnovo riattivato.',
     no_answer:
       'Lo store non ha risposto. Se l’operazione è riuscita, comparirà qui e non pagherai due volte.',

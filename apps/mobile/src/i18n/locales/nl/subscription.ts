@@ -74,8 +74,12 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Verlenging',
     dueToday: 'Vandaag te betalen',
     prorated: 'Vandaag betaal je alleen het verschil voor de rest van deze periode.',
+    fromToday: 'Vanaf vandaag',
+    fromDate: 'Vanaf %{date}',
+    endsTrial:
+      'Het abonnement begint vandaag en beëindigt de proefperiode. De resterende proefdagen komen er niet bij.',
     terms:
-      'Volgende betaling op %{date}: %{price}. Wordt automatisch verlengd tot je opzegt, en de betaalde periode blijft altijd.',
+      'Volgende betaling op %{date}: %{price}. Wordt verlengd tot je opzegt, en loopt dan door tot het einde van de betaalde periode.',
   },
   current: {
     caption: 'Je abonnement',
@@ -120,7 +124,8 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Je aankoop is hersteld.',
     nothing_found: 'Er is geen aankoop om te herstellen.',
     other_company: 'Je aankoop hoort bij een ander bedrijf en blijft daar.',
-    renewal_off: 'Verlenging staat uit. De betaalde periode blijft.',
+    renewal_off:
+      'Verlenging staat uit. Het abonnement loopt door tot het einde van de betaalde periode.',
     renewal_on: 'Verlenging staat weer aan.',
     no_answer:
       'De store gaf geen antwoord. Als het is gelukt, zie je het hier en betaal je niet dubbel.',

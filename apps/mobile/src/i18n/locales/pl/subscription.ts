@@ -95,8 +95,11 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Odnowienie',
     dueToday: 'Do zapłaty dziś',
     prorated: 'Dziś płacisz tylko różnicę za resztę tego okresu.',
+    fromToday: 'Od dziś',
+    fromDate: 'Od %{date}',
+    endsTrial: 'Plan zaczyna się dziś i kończy okres próbny. Jego pozostałe dni nie są doliczane.',
     terms:
-      'Następna płatność %{date}: %{price}. Odnawia się automatycznie do anulowania, a opłacony okres zawsze pozostaje.',
+      'Następna płatność %{date}: %{price}. Odnawia się do anulowania. Po anulowaniu działa do końca opłaconego okresu.',
   },
   current: {
     caption: 'Twój plan',
@@ -139,7 +142,7 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Przywrócono zakup.',
     nothing_found: 'Brak zakupu do przywrócenia.',
     other_company: 'Twój zakup należy do innej firmy i tam pozostanie.',
-    renewal_off: 'Odnawianie wyłączone. Opłacony okres pozostaje.',
+    renewal_off: 'Odnawianie wyłączone. Plan działa do końca opłaconego okresu.',
     renewal_on: 'Odnawianie jest znów włączone.',
     no_answer:
       'Sklep nie odpowiedział. Jeśli operacja się udała, pojawi się tutaj i nie zapłacisz dwa razy.',

@@ -85,8 +85,12 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Renovação',
     dueToday: 'A pagar hoje',
     prorated: 'Hoje paga apenas a diferença pelo resto deste período.',
+    fromToday: 'A partir de hoje',
+    fromDate: 'A partir de %{date}',
+    endsTrial:
+      'O plano começa hoje e termina a avaliação. Os dias de avaliação restantes não são acrescentados.',
     terms:
-      'Próximo pagamento a %{date}: %{price}. Renova-se automaticamente até cancelar, e o tempo pago mantém-se sempre.',
+      'Próximo pagamento a %{date}: %{price}. Renova-se até cancelar. Se cancelar, continua ativo até ao fim do período pago.',
   },
   current: {
     caption: 'O seu plano',
@@ -130,7 +134,7 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'A sua compra foi restaurada.',
     nothing_found: 'Não há compras para restaurar.',
     other_company: 'A sua compra pertence a outra empresa e permanece lá.',
-    renewal_off: 'Renovação desativada. O tempo pago mantém-se.',
+    renewal_off: 'Renovação desativada. O plano continua ativo até ao fim do período pago.',
     renewal_on: 'Renovação reativada.',
     no_answer:
       'A loja não respondeu. Se a operação foi concluída, aparece aqui e não paga duas vezes.',

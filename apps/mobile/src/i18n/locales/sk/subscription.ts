@@ -85,8 +85,11 @@ export const subscription: Catalogue['subscription'] = {
     renews: 'Obnoví sa',
     dueToday: 'Dnes zaplatíte',
     prorated: 'Dnes platíte len rozdiel za zvyšok tohto obdobia.',
+    fromToday: 'Oddnes',
+    fromDate: 'Od %{date}',
+    endsTrial: 'Plán sa začína dnes a ukončí skúšobné obdobie. Jeho zvyšné dni sa nepripočítajú.',
     terms:
-      'Ďalšia platba %{date}: %{price}. Obnovuje sa automaticky až do zrušenia a zaplatené obdobie vždy zostáva.',
+      'Ďalšia platba %{date}: %{price}. Obnovuje sa až do zrušenia. Po zrušení platí do konca zaplateného obdobia.',
   },
   current: {
     caption: 'Váš plán',
@@ -127,7 +130,7 @@ export const subscription: Catalogue['subscription'] = {
     restored: 'Nákup bol obnovený.',
     nothing_found: 'Nie je žiadny nákup na obnovenie.',
     other_company: 'Váš nákup patrí inej firme a zostáva jej.',
-    renewal_off: 'Obnovovanie je vypnuté. Zaplatené obdobie zostáva.',
+    renewal_off: 'Obnovovanie je vypnuté. Plán platí do konca zaplateného obdobia.',
     renewal_on: 'Obnovovanie je opäť zapnuté.',
     no_answer: 'Obchod neodpovedal. Ak všetko prebehlo, uvidíte to tu a dvakrát platiť nebudete.',
   },
