@@ -27,6 +27,26 @@ test('an offline edit over a colleague’s keeps both and says so', async ({ ser
     .toMatchObject({ notes: 'Two copies', status: 'done' });
 });
 
+test('a colleague’s notes that an edit replaces can be copied', async ({ server, openAs }) => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const { id } = await createTask(alena, companyId, { assigneeId: petr.id });
+  const page = await openAs(petr, `/task/${id}`);
+  await field(page, 'Notes').fill('Shelves 1-4 counted');
+  await alena.send('PATCH', `/tasks/${id}`, { title: 'Stocktake', notes: 'Skip hall B' });
+  await expect(field(page, 'Title')).toHaveValue('Stocktake');
+  await button(page, 'Save').click();
+
+  await button(page, 'Review').click();
+  await expect(shownText(page, 'Skip hall B')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Copy text').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Skip hall B');
+  await button(page, 'Discard').click();
+  await page.getByTestId('confirm').getByRole('button', { name: 'Discard' }).click();
+  await expect(shownText(page, 'was updated elsewhere')).toHaveCount(0);
+  await expect(field(page, 'Notes')).toHaveValue('Shelves 1-4 counted');
+});
+
 test('a refused write shows its text and reason until it is discarded', async ({
   server,
   openAs,

@@ -60,6 +60,9 @@ test('a subscription lives from the trial to its second expiry', async ({ server
     const refusal = member.waitForResponse((response) => response.status() === 402);
     await member.context().setOffline(false);
     await refusal;
+    await button(member, 'Review').click();
+    await expect(shownText(member, 'sent by itself once the company subscribes')).toBeVisible();
+    await button(member, 'Back').click();
     await button(boss, 'See plans').click();
     await confirmWith(boss, 'Subscribe', 'Confirm');
     await expect(stateCard(boss)).toContainText('Renews 28 Feb');

@@ -24,5 +24,6 @@ export {
 export { enterCompany } from './session/sessionSlice';
 export { type AppState, type AppThunk } from './state';
 export { type AppDispatch, type AppStore, createAppStore } from './store';
+export { discardReplacedText, keepReplacedText, selectReplacedTexts } from './sync/replacedTexts';
 export { startSync } from './sync/startSync';
 export { watch } from './sync/watch';

@@ -2,9 +2,10 @@ import { toInstant } from '@baton/domain';
 
 import { newId } from '../ids';
 import { keepingUnchanged } from '../keepingUnchanged';
+import { selectTasks } from '../selectors';
 import { type AppState, type AppThunk } from '../state';
 import { outboxRead } from './outboxSlice';
-import { type OutboxEntry, setAsideAmong, type Write } from './writes';
+import { type OutboxEntry, setAsideAmong, TEXT_FIELDS, type Write } from './writes';
 
 // The disk is the truth and each entry has its own key, so two tabs never overwrite each other.
 export function outboxKey(userId: string | undefined, entryId = ''): string {
@@ -44,6 +45,13 @@ export function readOutbox(): AppThunk {
   };
 }
 
+function textsUnder(write: Write, state: AppState): OutboxEntry['typedOver'] {
+  if (write.type !== 'task.edit') return undefined;
+  const fields = TEXT_FIELDS.filter((field) => write.changes[field] !== undefined);
+  const shown = fields.length > 0 ? selectTasks(state).get(write.taskId) : undefined;
+  return shown && Object.fromEntries(fields.map((field) => [field, shown[field]]));
+}
+
 /** Puts writes on disk, and only then shows and sends them. */
 export function queueWrite(...writes: Write[]): AppThunk {
   return (dispatch, getState, { outboxStorage, now }) => {
@@ -60,6 +68,7 @@ export function queueWrite(...writes: Write[]): AppThunk {
         madeAt: toInstant(now()),
         write,
         baseUpdatedAt: edited?.updatedAt,
+        typedOver: textsUnder(write, state),
       };
     });
     try {

@@ -41,6 +41,9 @@ export type Write =
   | { type: 'notification.read'; ids: string[] }
   | { type: 'profile.edit'; changes: ProfileChanges };
 
+export const TEXT_FIELDS = ['title', 'notes'] as const;
+export type TextField = (typeof TEXT_FIELDS)[number];
+
 /** A write as it lies on disk. Later releases must still be able to send it. */
 export interface OutboxEntry {
   /** Also the write's idempotency key. */
@@ -50,6 +53,8 @@ export interface OutboxEntry {
   madeAt: Instant;
   write: Write;
   baseUpdatedAt?: Instant;
+  /** The title or notes that an edit was typed over, to tell a colleague's newer text from them. */
+  typedOver?: Pick<TaskChanges, TextField>;
   /** Set once the server has stored it. It stays until the cache holds that revision. */
   storedInRevision?: number;
   refusal?: FailureCode;

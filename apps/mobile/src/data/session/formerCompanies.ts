@@ -5,6 +5,7 @@ import { draftKey, remember } from '../device/device';
 import { removeEntries } from '../outbox/outbox';
 import { type OutboxEntry } from '../outbox/writes';
 import { type AppState, type AppThunk } from '../state';
+import { replacedTextsName } from '../sync/replacedTexts';
 import { formerCompanyForgotten } from './sessionSlice';
 
 /** A company that the person was removed from, with what this device still holds for it. */
@@ -60,7 +61,7 @@ export function forgetFormerCompany({ id, entries }: FormerCompany): AppThunk {
   return (dispatch, getState) => {
     const userId = getState().session.current?.user.id;
     dispatch(removeEntries(entries));
-    for (const name of [sentenceDraftName(id), taskDraftName(id)]) {
+    for (const name of [sentenceDraftName(id), taskDraftName(id), replacedTextsName(id)]) {
       dispatch(remember(draftKey(userId, name), undefined));
     }
     dispatch(formerCompanyForgotten(id));

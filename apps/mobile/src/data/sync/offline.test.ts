@@ -205,6 +205,39 @@ test('a newer version that arrives under an unsent edit raises the banner, once'
   expect(alena.select(data.selectUpdatedElsewhereTitle)).toBeNull();
 });
 
+test("a colleague's text that an offline edit replaces is kept until discarded", async () => {
+  const id = await delegated('Contract', { notes: 'Call' });
+  petr.network.cut();
+  petr.edit(id, { priority: 'high' });
+  petr.edit(id, { notes: 'Shelves 1-2' });
+  petr.edit(id, { title: 'Stocktake', notes: 'Shelves 1-4' });
+  alena.edit(id, { notes: 'Skip hall B' });
+  await alena.settled();
+  petr.reconnect();
+  await petr.settled();
+  await petr.restart();
+
+  await until(() => expect(alena.task(id)?.notes).toBe('Shelves 1-4'));
+  const kept = petr.select(data.selectReplacedTexts);
+  expect(kept).toMatchObject([{ field: 'notes', text: 'Skip hall B' }]);
+  petr.dispatch(data.discardReplacedText(kept[0]));
+  expect(petr.select(data.selectReplacedTexts)).toEqual([]);
+});
+
+test('text that nobody else changed is not kept as replaced', async () => {
+  const id = await delegated('Contract', { notes: 'Call' });
+  petr.network.cut();
+  petr.edit(id, { notes: 'One' });
+  petr.edit(id, { notes: 'Two' });
+  alena.edit(id, { priority: 'urgent' });
+  await alena.settled();
+  petr.reconnect();
+  await petr.settled();
+
+  expect(petr.select(data.selectUpdatedElsewhereTitle)).toBe('Contract');
+  expect(petr.select(data.selectReplacedTexts)).toEqual([]);
+});
+
 test('a change leaves other tasks, and lists that it is not in, the very same', async () => {
   const [first, second] = [await delegated('First'), await delegated('Second')];
   const mine = petr.select(data.selectMyTasks);

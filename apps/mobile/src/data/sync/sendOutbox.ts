@@ -9,7 +9,7 @@ import { type OutboxEntry, taskIdOf, type Write } from '../outbox/writes';
 import { selectCompanyId } from '../selectors';
 import { userReceived } from '../session/sessionSlice';
 import { type AppThunk } from '../state';
-import { rebaseEdit } from './overtakenEdits';
+import { rebaseEdits } from './overtakenEdits';
 
 const RETRYABLE_WRITE_FAILURES: FailureCode[] = [
   'offline',
@@ -48,7 +48,7 @@ function recordRefusal(entry: OutboxEntry, { code, task }: Failure): AppThunk {
   return (dispatch) => {
     const { type } = entry.write;
     if (code === 'task_changed' && task) {
-      dispatch(rebaseEdit(entry.id, task));
+      dispatch(rebaseEdits(task));
     } else if (BOOKKEEPING.includes(type) || (code === 'not_found' && REMOVALS.includes(type))) {
       dispatch(removeEntries([entry]));
     } else {

@@ -2,7 +2,7 @@ import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Notice, Text, useConfirm, useToast } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import {
   forgetFormerCompany,
   type FormerCompany,
@@ -11,10 +11,10 @@ import {
   useAppSelector,
 } from '@/data';
 import { useT } from '@/i18n';
-import { writeClipboard } from '@/native/share';
 import { spacing } from '@/theme';
 
 import { typedTextOf } from './describeWrite';
+import { KeptText } from './KeptText';
 
 function unsentTextOf({ entries, sentence }: FormerCompany): string {
   const unsent = entries.filter(({ storedInRevision }) => storedInRevision === undefined);
@@ -47,37 +47,15 @@ export function RemovalNotice({ company, review }: Props): ReactNode {
 
 function UnsentText({ company }: Props): ReactNode {
   const t = useT();
-  const toast = useToast();
-  const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const text = unsentTextOf(company);
   if (!text) return null;
-
-  async function copy(): Promise<void> {
-    const isCopied = (await writeClipboard(text)) === 'copied';
-    toast(
-      isCopied
-        ? { message: t('settings.copied'), tone: 'success' }
-        : { message: t('settings.copyFailed'), tone: 'danger' },
-    );
-  }
-
-  async function discard(): Promise<void> {
-    const question = { title: t('sync.discardTextTitle'), confirmLabel: t('common.discard') };
-    if (await confirm({ ...question, destructive: true })) dispatch(forgetFormerCompany(company));
-  }
-
   return (
-    <Card>
-      <Text variant="detail" color="textMuted">
-        {t('sync.leftBehind')}
-      </Text>
-      <Text selectable>{text}</Text>
-      <View style={styles.actions}>
-        <Button compact variant="secondary" label={t('sync.copyText')} onPress={copy} />
-        <Button compact variant="danger" label={t('common.discard')} onPress={discard} />
-      </View>
-    </Card>
+    <KeptText
+      caption={t('sync.leftBehind')}
+      text={text}
+      onDiscard={() => dispatch(forgetFormerCompany(company))}
+    />
   );
 }
 
@@ -93,5 +71,4 @@ export function FormerCompanies(): ReactNode {
 
 const styles = StyleSheet.create({
   company: { gap: spacing.sm, paddingTop: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

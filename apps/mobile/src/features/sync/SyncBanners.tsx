@@ -13,6 +13,7 @@ import {
   selectIsOnline,
   selectIsRefusedAsExpired,
   selectNow,
+  selectReplacedTexts,
   selectUpdatedElsewhereTitle,
   selectWaitingEntries,
   updatedElsewhere,
@@ -23,6 +24,7 @@ import { useT } from '@/i18n';
 import { sizes, spacing, useTheme } from '@/theme';
 
 import { RemovalNotice } from './FormerCompanies';
+import { ReplacedTextNotice } from './ReplacedTextNotice';
 import { selectEntriesToReview } from './selectors';
 
 const USUAL_WAIT_MS = 15_000;
@@ -51,10 +53,16 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
   const formerCompanies = useAppSelector(selectFormerCompanies);
   const removals = isReviewing ? [] : formerCompanies;
   const title = useAppSelector(selectUpdatedElsewhereTitle);
+  const [replaced] = useAppSelector(selectReplacedTexts);
   const review = { label: t('sync.review'), onPress: () => router.push('/unsent') };
   const refused = t('sync.refused', { count: refusedCount });
   const hasBanner =
-    !isOnline || count > 0 || refusedCount > 0 || removals.length > 0 || title !== null;
+    !isOnline ||
+    count > 0 ||
+    refusedCount > 0 ||
+    removals.length > 0 ||
+    title !== null ||
+    replaced !== undefined;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
@@ -82,7 +90,8 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
           {removals.map((company) => (
             <RemovalNotice key={company.id} company={company} review={review} />
           ))}
-          {title !== null && (
+          {replaced && <ReplacedTextNotice title={replaced.taskTitle} />}
+          {title !== null && title !== replaced?.taskTitle && (
             <Notice
               tone="warning"
               message={t('sync.updatedElsewhere', { title })}

@@ -78,6 +78,11 @@ function EntryCard({ entry, reason }: { entry: OutboxEntry; reason: string }): R
       <Text variant="detail" color={entry.refusal ? 'danger' : 'textMuted'}>
         {reason}
       </Text>
+      {entry.refusal === 'subscription_required' && (
+        <Text variant="detail" color="textMuted">
+          {t('sync.sentAfterPurchase')}
+        </Text>
+      )}
       {entry.refusal && (
         <View style={styles.actions}>
           <Button

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import {
+  keepReplacedText,
   queueWrite,
   selectDraft,
   selectTasks,
@@ -68,7 +69,9 @@ export function useTextEdit(task: Task, field: 'title' | 'notes'): TextEdit {
       store.dispatch(queueWrite({ type: 'task.edit', taskId: task.id, changes }));
       // Parsing a captured sentence also changes the text, but is nobody's edit.
       if (current[field] !== before && current.updatedBy)
-        store.dispatch(updatedElsewhere(current.title));
+        store.dispatch(
+          current[field] ? keepReplacedText(current, field) : updatedElsewhere(current.title),
+        );
     }
     setDraft('');
     setOriginal('');

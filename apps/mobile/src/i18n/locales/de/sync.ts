@@ -15,11 +15,16 @@ export const sync: Catalogue['sync'] = {
     other: '%{count} Änderungen wurden abgelehnt.',
   },
   updatedElsewhere: '„%{title}“ wurde anderswo geändert. Ihre Änderung wurde darüber gespeichert.',
+  replacedTitle: 'Ersetzter Text',
+  replacedHint:
+    'Das wurde anderswo geschrieben, bevor Ihre Änderung es ersetzt hat. Kopieren Sie, was noch gebraucht wird, zurück in die Aufgabe.',
   review: 'Prüfen',
   title: 'Ungesendete Änderungen',
   allSent: 'Alles gesendet',
   waiting: 'Wartet auf den Server.',
   blocked: 'Wartet auf die Änderung darüber.',
+  sentAfterPurchase:
+    'Bleibt gespeichert und wird von selbst gesendet, sobald die Firma ein Abo hat.',
   discardTitle: 'Diese Änderung verwerfen?',
   discardMessage: 'Ihr Text und alle davon abhängigen Änderungen gehen endgültig verloren.',
   newTask: 'Neue Aufgabe',

@@ -19,11 +19,16 @@ export const sync: Catalogue['sync'] = {
   },
   updatedElsewhere:
     '« %{title} » a été modifiée ailleurs. Votre modification a été enregistrée par-dessus.',
+  replacedTitle: 'Texte remplacé',
+  replacedHint:
+    'Ce texte a été écrit ailleurs avant que votre modification ne le remplace. Recopiez dans la tâche ce qui reste utile.',
   review: 'Voir',
   title: 'Non envoyé',
   allSent: 'Tout est envoyé',
   waiting: 'En attente du serveur.',
   blocked: 'En attente de la modification ci-dessus.',
+  sentAfterPurchase:
+    'L’envoi se fera tout seul dès que l’entreprise sera abonnée. Rien n’est perdu.',
   discardTitle: 'Abandonner cette modification ?',
   discardMessage: 'Son texte et les modifications qui en dépendent seront perdus définitivement.',
   newTask: 'Nouvelle tâche',

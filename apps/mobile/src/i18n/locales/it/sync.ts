@@ -19,11 +19,15 @@ export const sync: Catalogue['sync'] = {
   },
   updatedElsewhere:
     '«%{title}» è stata aggiornata altrove. La tua modifica è stata applicata sopra.',
+  replacedTitle: 'Testo sostituito',
+  replacedHint:
+    'Questo è stato scritto altrove prima che la tua modifica lo sostituisse. Ricopia nell’attività ciò che serve ancora.',
   review: 'Controlla',
   title: 'Modifiche non inviate',
   allSent: 'Tutto inviato',
   waiting: 'In attesa del server.',
   blocked: 'In attesa della modifica precedente.',
+  sentAfterPurchase: 'Resta salvato e verrà inviato da solo appena l’azienda si abbona.',
   discardTitle: 'Scartare questa modifica?',
   discardMessage: 'Il testo e le modifiche che ne dipendono andranno persi per sempre.',
   newTask: 'Nuova attività',

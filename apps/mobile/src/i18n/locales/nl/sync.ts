@@ -15,11 +15,16 @@ export const sync: Catalogue['sync'] = {
     other: '%{count} wijzigingen zijn geweigerd.',
   },
   updatedElsewhere: '“%{title}” is elders bijgewerkt. Je wijziging is daarna toegepast.',
+  replacedTitle: 'Vervangen tekst',
+  replacedHint:
+    'Dit is elders geschreven voordat jouw wijziging het verving. Kopieer wat nog nodig is terug naar de taak.',
   review: 'Bekijken',
   title: 'Niet verstuurd',
   allSent: 'Alles is verstuurd',
   waiting: 'Wacht op de server.',
   blocked: 'Wacht op de wijziging hierboven.',
+  sentAfterPurchase:
+    'Blijft bewaard en wordt vanzelf verstuurd zodra het bedrijf een abonnement heeft.',
   discardTitle: 'Deze wijziging weggooien?',
   discardMessage: 'De tekst en alle wijzigingen die ervan afhangen, gaan definitief verloren.',
   newTask: 'Nieuwe taak',

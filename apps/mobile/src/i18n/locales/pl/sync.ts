@@ -22,11 +22,15 @@ export const sync: Catalogue['sync'] = {
   },
   updatedElsewhere:
     'Zadanie „%{title}” zmieniono gdzie indziej. Twoją zmianę zapisano na nowej wersji.',
+  replacedTitle: 'Zastąpiony tekst',
+  replacedHint:
+    'To napisano gdzie indziej, zanim zastąpiła to Twoja zmiana. Skopiuj do zadania to, co jest nadal potrzebne.',
   review: 'Przejrzyj',
   title: 'Niewysłane zmiany',
   allSent: 'Wszystko wysłane',
   waiting: 'Czeka na serwer.',
   blocked: 'Czeka na zmianę powyżej.',
+  sentAfterPurchase: 'Pozostaje zapisane i wyśle się samo, gdy firma wykupi subskrypcję.',
   discardTitle: 'Odrzucić tę zmianę?',
   discardMessage: 'Jej treść i zależne od niej zmiany przepadną na zawsze.',
   newTask: 'Nowe zadanie',

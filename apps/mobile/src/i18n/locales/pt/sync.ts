@@ -19,11 +19,15 @@ export const sync: Catalogue['sync'] = {
   },
   updatedElsewhere:
     '«%{title}» foi atualizada noutro local. A sua alteração foi guardada por cima.',
+  replacedTitle: 'Texto substituído',
+  replacedHint:
+    'Isto foi escrito noutro local antes de a sua alteração o substituir. Copie para a tarefa o que ainda for necessário.',
   review: 'Rever',
   title: 'Alterações por enviar',
   allSent: 'Tudo enviado',
   waiting: 'A aguardar o servidor.',
   blocked: 'A aguardar a alteração anterior.',
+  sentAfterPurchase: 'Fica guardado e será enviado automaticamente assim que a empresa subscrever.',
   discardTitle: 'Descartar esta alteração?',
   discardMessage: 'O texto e as alterações que dela dependem perdem-se para sempre.',
   newTask: 'Nova tarefa',
