@@ -1,4 +1,4 @@
-import { type InputRequest } from '../schemas/activity';
+import { type InputRequest, type TimeEntry } from '../schemas/activity';
 import { type ChangeSet } from '../schemas/changes';
 import { type Task, type TaskChanges } from '../schemas/task';
 import { type Author } from './author';
@@ -6,10 +6,13 @@ import { editedTask } from './editing';
 import { settleAnswers } from './inputRequests';
 import { successorOf } from './recurrence';
 import { isClosed } from './status';
+import { stoppedByClosing } from './timers';
 
 /** What a change of status can touch besides the task. Other edits never read it. */
 export interface TaskSurroundings {
   requests: InputRequest[];
+  /** Everyone's running timers on the task. */
+  timers: TimeEntry[];
   successor: Task | undefined;
   /** Whether the successor has a comment, question, file or time entry. */
   successorHasActivity: boolean;
@@ -19,7 +22,7 @@ export interface TaskSurroundings {
 export function editEffects(
   task: Task,
   changes: TaskChanges,
-  { requests, successor, successorHasActivity }: TaskSurroundings,
+  { requests, timers, successor, successorHasActivity }: TaskSurroundings,
   author: Author,
 ): ChangeSet & { tasks: [Task, ...Task[]] } {
   const edited = editedTask(task, changes, author);
@@ -35,6 +38,7 @@ export function editEffects(
   return {
     tasks: next ? [edited, next] : [edited],
     inputRequests: settleAnswers(requests, author),
+    timeEntries: isClosed(edited) ? timers.map((timer) => stoppedByClosing(timer, author)) : [],
     deleted: isSuccessorStray ? [{ kind: 'tasks', id: successor.id }] : [],
   };
 }

@@ -17,7 +17,7 @@ function setStatus(
   return editEffects(
     task,
     { status },
-    { requests: [], successor, successorHasActivity },
+    { requests: [], timers: [], successor, successorHasActivity },
     anAuthor(),
   );
 }

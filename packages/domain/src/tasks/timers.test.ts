@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { stoppedEntry, type TimeEntry, timerStartEffects } from '../index';
-import { aTask } from '../testing/builders';
+import {
+  editEffects,
+  stoppedEntry,
+  type TaskStatus,
+  type TimeEntry,
+  timerStartEffects,
+} from '../index';
+import { anAuthor, aTask } from '../testing/builders';
 
 const at = (time: string): string => `2027-01-06T${time}:00.000Z`;
 const start = (time: string, others: TimeEntry[] = []): [TimeEntry, ...TimeEntry[]] =>
@@ -25,5 +31,35 @@ describe('a timer', () => {
       endedAt: at('09:00'),
       minutes: 0,
     });
+  });
+});
+
+describe('closing a task', () => {
+  const author = { ...anAuthor(), madeAt: at('10:00'), storedAt: at('11:00') };
+  const setStatus = (status: TaskStatus, timers: TimeEntry[]) => {
+    const around = { requests: [], timers, successor: undefined, successorHasActivity: false };
+    return editEffects(aTask(), { status }, around, author);
+  };
+
+  it.each(['done', 'cancelled'] as const)('as %s stops its timers at the tap', (status) => {
+    expect(setStatus(status, start('09:15')).timeEntries).toMatchObject([
+      { endedAt: at('10:00'), minutes: 45 },
+    ]);
+  });
+
+  it('is the only change of status that stops them', () => {
+    expect(setStatus('waiting', start('09:15')).timeEntries).toEqual([]);
+  });
+
+  it('keeps the time of someone who started before the news arrived', () => {
+    expect(setStatus('done', start('10:40')).timeEntries).toMatchObject([{ minutes: 20 }]);
+  });
+
+  it('also stops an earlier start that arrives after it', () => {
+    const [done] = setStatus('done', []).tasks;
+    const startOn = (time: string) =>
+      timerStartEffects(done, { id: time, startedAt: at(time) }, 'petr', []);
+    expect(startOn('09:15')).toMatchObject([{ endedAt: at('10:00'), minutes: 45 }]);
+    expect(startOn('12:00')).toMatchObject([{ endedAt: null }]);
   });
 });

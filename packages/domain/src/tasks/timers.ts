@@ -1,6 +1,8 @@
 import { type TimeEntry, type TimerStart } from '../schemas/activity';
 import { type Task } from '../schemas/task';
 import { type Instant, MINUTE_MS } from '../time/zones';
+import { type Author } from './author';
+import { isClosed } from './status';
 
 /** A timer that has run this long was probably forgotten. */
 export const LONG_TIMER_HOURS = 12;
@@ -34,10 +36,23 @@ export function timerStartEffects(
   const overlapped = others.filter(
     (other) => other.startedAt <= startedAt && (!other.endedAt || other.endedAt > startedAt),
   );
-  return [fitted(entry, others), ...overlapped.map((other) => endedAt(other, startedAt))];
+  // A start made offline can arrive after the task was closed.
+  const isOvertaken = isClosed(task) && startedAt < task.statusChangedAt;
+  const placed = fitted(entry, others);
+  const started = isOvertaken ? stoppedEntry(placed, task.statusChangedAt) : placed;
+  return [started, ...overlapped.map((other) => endedAt(other, startedAt))];
 }
 
 /** Of two stops the earlier counts, so the order they arrive in makes no difference. */
 export function stoppedEntry(entry: TimeEntry, end: Instant): TimeEntry {
   return entry.endedAt && entry.endedAt <= end ? entry : endedAt(entry, end);
+}
+
+export function isRunning({ endedAt }: TimeEntry): boolean {
+  return !endedAt;
+}
+
+/** A timer ends at the tap that closes its task. One started since then ends when the news comes. */
+export function stoppedByClosing(entry: TimeEntry, { madeAt, storedAt }: Author): TimeEntry {
+  return endedAt(entry, entry.startedAt <= madeAt ? madeAt : storedAt);
 }

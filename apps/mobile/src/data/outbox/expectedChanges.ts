@@ -10,6 +10,7 @@ import {
   editEffects,
   fitTitle,
   type InputRequest,
+  isRunning,
   type NewTask,
   retractEffects,
   stoppedEntry,
@@ -41,6 +42,7 @@ function surroundingsOf(task: Task, tables: Tables): TaskSurroundings {
   ];
   return {
     requests: requestsOn(task, tables),
+    timers: tables.timeEntries.where(isRunning).filter(({ taskId }) => taskId === task.id),
     successor,
     successorHasActivity:
       !!successor &&

@@ -3,6 +3,7 @@ import {
   editEffects,
   effectiveChanges,
   isClosed,
+  isRunning,
   mayEditTask,
   MINUTE_MS,
   replacedValues,
@@ -29,7 +30,8 @@ async function surroundingsOf(
   task: Task,
   changes: TaskChanges,
 ): Promise<TaskSurroundings> {
-  if (!changes.status) return { requests: [], successor: undefined, successorHasActivity: false };
+  if (!changes.status)
+    return { requests: [], timers: [], successor: undefined, successorHasActivity: false };
   const successor = await findRecord(db, 'tasks', successorIdOf(task.id));
   const activity = successor
     ? await Promise.all(
@@ -38,6 +40,7 @@ async function surroundingsOf(
     : [];
   return {
     requests: await listRecords(db, 'inputRequests', { taskId: task.id }),
+    timers: (await listRecords(db, 'timeEntries', { taskId: task.id })).filter(isRunning),
     successor,
     successorHasActivity: activity.some((records) => records.length > 0),
   };

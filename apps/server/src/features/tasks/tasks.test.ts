@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, MINUTE_MS, toInstant } from '@baton/domain';
+import { DAY_MS, HEADERS, MINUTE_MS, toInstant } from '@baton/domain';
 import { expect, test } from 'vitest';
 
 import { createCompany, createTask, createTeam, readChanges } from '../../testing';
@@ -104,4 +104,33 @@ test('starting a timer stops the one running in another company', async () => {
   }
   expect((await readChanges(petr, companyId)).timeEntries).toMatchObject([{ minutes: 45 }]);
   expect((await readChanges(petr, beta.id)).timeEntries).toMatchObject([{ endedAt: null }]);
+});
+
+test("closing a task stops everyone's timers on it at the tap, and no other timer", async () => {
+  const { companyId, alena, petr, eva } = await createTeam(server);
+  const [closing, other] = [await createTask(petr, companyId), await createTask(petr, companyId)];
+  for (const [person, task] of [
+    [petr, closing],
+    [eva, closing],
+    [alena, other],
+  ] as const) {
+    const startedAt = toInstant(NOW - 50 * MINUTE_MS);
+    await person.send('POST', `/tasks/${task.id}/time-entries`, { id: randomUUID(), startedAt });
+  }
+  const tappedAt = toInstant(NOW - 20 * MINUTE_MS);
+  await petr.request(
+    'PATCH',
+    `/tasks/${closing.id}`,
+    { status: 'done' },
+    { [HEADERS.madeAt]: tappedAt },
+  );
+  const { timeEntries } = await readChanges(alena, companyId);
+  const stopped = { endedAt: tappedAt, minutes: 30 };
+  expect(timeEntries.filter(({ taskId }) => taskId === closing.id)).toMatchObject([
+    stopped,
+    stopped,
+  ]);
+  expect(timeEntries.filter(({ taskId }) => taskId === other.id)).toMatchObject([
+    { endedAt: null },
+  ]);
 });
