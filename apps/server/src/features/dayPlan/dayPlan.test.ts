@@ -37,6 +37,24 @@ test('deadlines come first, then priority, each with its reason', async () => {
   ]);
 });
 
+test('the draft leaves out what Today puts under Waiting for, and nothing else', async () => {
+  const { companyId, petr, eva } = await createTeam(server);
+  const asked = await createTask(petr, companyId);
+  const askedAndDue = await createTask(petr, companyId, { due: dueOn(date) });
+  const urgentOnHold = await createTask(petr, companyId, { priority: 'urgent', status: 'waiting' });
+  const undecided = await createTask(petr, companyId, { status: 'needs_decision' });
+  for (const { id } of [asked, askedAndDue]) {
+    const request = { id: randomUUID(), toUserId: eva.id, question: 'Which?' };
+    await petr.send('POST', `/tasks/${id}/input-requests`, request);
+  }
+  const { items } = await draft(petr, companyId);
+  expect(items.map(({ taskId }) => taskId)).toEqual([
+    askedAndDue.id,
+    urgentOnHold.id,
+    undecided.id,
+  ]);
+});
+
 test('work that cannot be on time does not make other work late', async () => {
   const { companyId, petr } = await createTeam(server);
   const lost = await createTask(petr, companyId, {

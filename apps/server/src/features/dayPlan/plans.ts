@@ -1,9 +1,13 @@
 import {
+  CLOSED_STATUSES,
   type ConfirmedPlan,
   type DayPlan,
   dayPlanIdOf,
+  groupToday,
   LIMITS,
   type PlanRequest,
+  type Task,
+  type TodayViewer,
 } from '@baton/domain';
 
 import { requireMember } from '../../db/access';
@@ -30,6 +34,27 @@ async function recentlyFinished(db: Database, companyId: string): Promise<Finish
   return rows.map(({ title, minutes }) => ({ title, minutes: Number(minutes) }));
 }
 
+/** The person's own open tasks, less those that Today puts under Waiting for. */
+async function tasksToPlan(db: Database, companyId: string, viewer: TodayViewer): Promise<Task[]> {
+  const own = db
+    .selectFrom('tasks')
+    .where('companyId', '=', companyId)
+    .where('assigneeId', '=', viewer.userId)
+    .where('status', 'not in', CLOSED_STATUSES);
+  const tasks = await own.selectAll().execute();
+  const requests = await db
+    .selectFrom('inputRequests')
+    .selectAll()
+    .where('taskId', 'in', own.select('id'))
+    .execute();
+  const { startNow, canWait, needsDecision } = groupToday(
+    tasks.map((row) => toRecord('tasks', row)),
+    requests.map((row) => toRecord('inputRequests', row)),
+    viewer,
+  );
+  return [...startNow, ...canWait, ...needsDecision].map(({ task }) => task);
+}
+
 function buildPlan(fields: Omit<DayPlan, 'id'>): DayPlan {
   return { id: dayPlanIdOf(fields.companyId, fields.userId, fields.date), ...fields };
 }
@@ -41,16 +66,9 @@ export async function draftPlan(
   userId: string,
   now: number,
 ): Promise<DayPlan> {
-  const { companyId, date } = request;
+  const { companyId, date, timeZone } = request;
   await requireMember(db, companyId, userId);
-  const rows = await db
-    .selectFrom('tasks')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .where('assigneeId', '=', userId)
-    .where('status', 'in', ['open', 'in_progress'])
-    .execute();
-  const tasks = rows.map((row) => toRecord('tasks', row));
+  const tasks = await tasksToPlan(db, companyId, { userId, now, timeZone });
   const estimate = createEstimator(await recentlyFinished(db, companyId));
   const items = orderWork(tasks, estimate, { ...request, now }).slice(0, LIMITS.planItems);
   return buildPlan({ companyId, userId, date, items, status: 'draft' });
