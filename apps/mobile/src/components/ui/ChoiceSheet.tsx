@@ -22,7 +22,7 @@ export interface Choice<Value> {
   leading?: ReactNode;
 }
 
-interface Props<Value> extends Pick<SheetProps, 'title' | 'onClose'> {
+interface Props<Value> extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose'> {
   options: readonly Choice<Value>[];
   /** The ticked option. Without it the options are plain actions. */
   value?: Value | null;
@@ -37,8 +37,7 @@ export function ChoiceSheet<Value>({
   value,
   onSelect,
   searchable,
-  title,
-  onClose,
+  ...sheet
 }: Props<Value>): ReactNode {
   const t = useT();
   const [query, setQuery] = useState('');
@@ -49,7 +48,7 @@ export function ChoiceSheet<Value>({
       selected={value === undefined ? undefined : option === value}
       onPress={() => {
         haptics.select();
-        onClose();
+        sheet.onClose();
         onSelect(option);
       }}
     />
@@ -57,7 +56,7 @@ export function ChoiceSheet<Value>({
 
   if (!searchable || options.length < SEARCH_FROM) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet {...sheet}>
         <Group>{options.map(rowFor)}</Group>
       </Sheet>
     );
@@ -65,7 +64,7 @@ export function ChoiceSheet<Value>({
   const wanted = foldText(query.trim());
   const matches = options.filter((option) => foldText(option.label).includes(wanted));
   return (
-    <Sheet title={title} onClose={onClose} scroll={false}>
+    <Sheet {...sheet} scroll={false}>
       <TextField
         label={t('common.search')}
         hideLabel

@@ -19,6 +19,8 @@ const TOAST_ROOM = 72;
 
 export interface SheetProps {
   title: string;
+  /** What the sheet acts on. */
+  subtitle?: string;
   onClose: () => void;
   /** The round tick in the header. */
   submit?: Action & { disabled?: boolean };
@@ -32,6 +34,7 @@ export interface SheetProps {
 /** Open for as long as it is mounted. */
 export function Sheet({
   title,
+  subtitle,
   onClose,
   submit,
   scroll = true,
@@ -69,9 +72,16 @@ export function Sheet({
         >
           <View style={styles.header}>
             <IconButton icon={IconX} label={t('common.close')} variant="card" onPress={onClose} />
-            <Text role="heading" variant="heading" centered numberOfLines={2} style={styles.tall}>
-              {title}
-            </Text>
+            <View style={styles.tall}>
+              <Text role="heading" variant="heading" centered numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="detail" color="textMuted" centered numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
             {submit ? (
               <IconButton icon={IconCheck} variant="accent" {...submit} />
             ) : (
@@ -102,7 +112,7 @@ export function Sheet({
               : { bottom: footer ? footerHeight : insets.bottom },
           ]}
         >
-          <FeedbackOutlet />
+          <FeedbackOutlet skipsEarlierToast />
         </View>
       </KeyboardAvoidingView>
     </Overlay>

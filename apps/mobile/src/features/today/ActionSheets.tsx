@@ -39,6 +39,7 @@ interface Props {
 
 /** Lives outside the list, so that a row moving or scrolling away does not close its sheet. */
 export function ActionSheets({ sheet, onAct, onClose }: Props): ReactNode {
+  const t = useT();
   const edit = useEditTask();
   const task = useAppSelector((state) => selectTasks(state).get(sheet.taskId));
   const request = useAppSelector((state) => selectInputRequests(state).get(sheet.requestId ?? ''));
@@ -49,11 +50,18 @@ export function ActionSheets({ sheet, onAct, onClose }: Props): ReactNode {
       return <Menu entry={{ task, request }} onAct={onAct} onClose={onClose} />;
     case 'postpone':
       return (
-        <DueSheet value={task.due} onSelect={(due) => edit(task, { due })} onClose={onClose} />
+        <DueSheet
+          title={t('today.actions.postpone')}
+          subtitle={task.title}
+          value={task.due}
+          onSelect={(due) => edit(task, { due })}
+          onClose={onClose}
+        />
       );
     case 'delegate':
       return (
         <Colleagues
+          subtitle={task.title}
           except={task.assigneeId}
           onSelect={(assigneeId) => edit(task, { assigneeId })}
           onClose={onClose}
@@ -82,6 +90,7 @@ function Menu({ entry, onAct, onClose }: Omit<Props, 'sheet'> & { entry: TodayEn
 }
 
 interface ColleaguesProps {
+  subtitle: string;
   except: string;
   onSelect: (userId: string) => void;
   onClose: () => void;

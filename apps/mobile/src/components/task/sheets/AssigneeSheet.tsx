@@ -12,6 +12,7 @@ const TITLE_LENGTH = 40;
 
 interface Props extends FieldSheetProps<string> {
   title?: string;
+  subtitle?: string;
   /** User ids to list first, in this order. */
   candidates?: readonly string[];
   /** A user id to leave out. */

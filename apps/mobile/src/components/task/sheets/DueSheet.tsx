@@ -10,9 +10,12 @@ import { type FieldSheetProps } from './types';
 
 const FIRST_OFFERED_TIME = '17:00';
 
-type Props = FieldSheetProps<Due | null>;
+interface Props extends FieldSheetProps<Due | null> {
+  title?: string;
+  subtitle?: string;
+}
 
-export function DueSheet({ value = null, onSelect, onClose }: Props): ReactNode {
+export function DueSheet({ title, subtitle, value = null, onSelect, onClose }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const today = useAppSelector(selectToday);
@@ -28,7 +31,8 @@ export function DueSheet({ value = null, onSelect, onClose }: Props): ReactNode 
   const shortcuts = useDayShortcuts();
   return (
     <Sheet
-      title={t('taskFields.due')}
+      title={title ?? t('taskFields.due')}
+      subtitle={subtitle}
       onClose={onClose}
       submit={{ label: t('common.save'), onPress: () => choose(day) }}
     >

@@ -56,7 +56,7 @@ export function RequestInputSheet({ task, onClose }: Props): ReactNode {
     });
   };
   return (
-    <Sheet title={t('taskFields.requestInput')} onClose={onClose}>
+    <Sheet title={t('taskFields.requestInput')} subtitle={task.title} onClose={onClose}>
       {members.size < 2 ? (
         <Notice message={t('taskFields.nobodyToAsk')} />
       ) : (
