@@ -61,6 +61,7 @@ export function AgendaList({
           contentContainerStyle={[styles.cards, { backgroundColor: colors.card }]}
           ListHeaderComponent={<View style={[styles.header, page]}>{header}</View>}
           ListFooterComponent={<View style={[page, { paddingBottom: bottomInset }]}>{footer}</View>}
+          coveredAtBottom={bottomInset}
           automaticallyAdjustKeyboardInsets
           refreshControl={<PullToRefresh onRefresh={() => dispatch(refresh())} />}
           onScroll={onScroll}
