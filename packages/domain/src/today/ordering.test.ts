@@ -6,6 +6,7 @@ import {
   DAY_MS,
   type DayPlan,
   finishedSinceYesterday,
+  inChaseOrder,
   inDeadlineOrder,
   inStartOrder,
   type Task,
@@ -93,6 +94,24 @@ it('groups Waiting for by the person waited on, late first', () => {
     entry('late', { assigneeId: 'petr', due: dueOn('2027-01-04') }),
   ];
   expect(outline(byAwaitedPerson(entries))).toEqual(['petr: late asked', 'eva: soon']);
+});
+
+it('ranks awaited work late, answered, urgent, then by deadline', () => {
+  const own = aTask({ id: 'answered' });
+  const entries = [
+    entry('someday'),
+    entry('soon', { due: dueOn('2027-01-07') }),
+    entry('urgent', { priority: 'urgent' }),
+    { task: own, request: aRequest(own, { status: 'answered' }) },
+    entry('late', { due: dueOn('2027-01-04') }),
+  ];
+  expect(inChaseOrder(entries, NOW).map(({ task }) => task.id)).toEqual([
+    'late',
+    'answered',
+    'urgent',
+    'soon',
+    'someday',
+  ]);
 });
 
 it('lists my own and delegated work finished since yesterday began, the latest first', () => {

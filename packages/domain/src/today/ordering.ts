@@ -81,6 +81,18 @@ export function byAwaitedPerson(entries: TodayEntry[]): [string, TodayEntry[]][]
   return [...people];
 }
 
+/** Awaited work by how much it presses: late, answered, urgent, then by deadline. */
+export function inChaseOrder(entries: TodayEntry[], now: number): TodayEntry[] {
+  const pressureOf = ({ task, request }: TodayEntry): number => {
+    if (isPastDue(task, now)) return 3;
+    return request?.status === 'answered' ? 2 : Number(task.priority === 'urgent');
+  };
+  return entries
+    .map((entry) => ({ entry, pressure: pressureOf(entry) }))
+    .sort((a, b) => b.pressure - a.pressure || byDeadline(a.entry, b.entry))
+    .map(({ entry }) => entry);
+}
+
 /** The viewer's own and delegated tasks done since yesterday began, the latest first. */
 export function finishedSinceYesterday(
   tasks: Iterable<Task>,

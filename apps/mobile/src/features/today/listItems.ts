@@ -8,6 +8,8 @@ type Heading =
 export interface Run {
   heading?: Heading;
   entries: TodayEntry[];
+  /** Those that show while the section is folded, if not simply its first. */
+  pressing?: TodayEntry[];
   /** For entries that are not in order yet. It is called only if some of them show. */
   sort?: (entries: TodayEntry[]) => TodayEntry[];
 }
@@ -24,7 +26,7 @@ export const FIRST_FOLDS: Folds = {
   finished: 'closed',
 };
 
-const SHORT_LENGTHS: Record<SectionName, number> = {
+export const SHORT_LENGTHS: Record<SectionName, number> = {
   startNow: 6,
   canWait: 3,
   waitingFor: 5,
@@ -50,8 +52,9 @@ function bodyOf(section: SectionName, runs: Run[], count: number, fold: Fold): L
   const shown = isLong && fold === 'short' ? SHORT_LENGTHS[section] : count;
   const items: ListItem[] = [];
   let room = shown;
-  for (const { heading, entries, sort } of runs) {
-    if (room <= 0) break;
+  for (const { heading, entries: all, pressing = all, sort } of runs) {
+    const entries = shown < count ? pressing : all;
+    if (room <= 0 || entries.length === 0) continue;
     if (heading) {
       const key = heading.kind === 'horizon' ? heading.horizon : heading.personId;
       items.push({ ...heading, key, section });

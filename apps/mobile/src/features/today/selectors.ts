@@ -3,6 +3,7 @@ import {
   byHorizon,
   finishedSinceYesterday,
   groupToday,
+  inChaseOrder,
   inDeadlineOrder,
   inStartOrder,
   isPastDue,
@@ -32,6 +33,7 @@ import {
   listItemsOf,
   type Run,
   type Sections,
+  SHORT_LENGTHS,
 } from './listItems';
 
 // The default memoiser would keep a result for every minute of the clock.
@@ -106,11 +108,19 @@ const selectCanWaitRuns = createSelector(
   LATEST_ONLY,
 );
 
-const selectWaitingRuns = createSelector([groupSelector('waitingFor')], (all): Run[] =>
-  byAwaitedPerson(all).map(([personId, entries]) => ({
-    heading: { kind: 'person', personId, count: entries.length },
-    entries,
-  })),
+const selectWaitingRuns = createSelector(
+  [groupSelector('waitingFor'), selectNow],
+  (unordered, now): Run[] => {
+    // Both sorts below are quick on a list that is already in this order.
+    const all = inDeadlineOrder(unordered);
+    const pressing = new Set(inChaseOrder(all, now).slice(0, SHORT_LENGTHS.waitingFor));
+    return byAwaitedPerson(all).map(([personId, entries]) => ({
+      heading: { kind: 'person', personId, count: entries.length },
+      entries,
+      pressing: entries.filter((entry) => pressing.has(entry)),
+    }));
+  },
+  LATEST_ONLY,
 );
 
 const selectDecisionRuns = createSelector([groupSelector('needsDecision')], (entries): Run[] => [
