@@ -1,6 +1,7 @@
 import { createTask, createTeam } from '@baton/server/testing';
 
-import { button, expect, shownText, test } from './support';
+import { button, expect, expectAccessible, shownText, test } from './support';
+import { ask } from './support/today';
 
 test('Regenerate offers another order, and offline it waits for a connection', async ({
   server,
@@ -22,4 +23,31 @@ test('Regenerate offers another order, and offline it waits for a connection', a
   await expect(shownText(page, 'Planning needs a connection')).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByTestId('plan-item-1')).toBeVisible();
+});
+
+test('a confirmed plan keeps its tasks, and Today shows its progress', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena, petr } = await createTeam(server);
+  const add = (title: string) => createTask(alena, companyId, { title });
+  const [, lease, stand] = [await add('Payroll'), await add('Lease'), await add('Stand')];
+  const page = await openAs(alena);
+  await button(page, 'Plan my day').click();
+  await button(page, 'Confirm').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Plan: 0/3 done')).toBeVisible();
+
+  await button(page, 'Complete Payroll').click();
+  const question = await ask(alena, lease.id, petr.id, 'How long?');
+  await petr.send('POST', `/input-requests/${question}/answer`, { answer: 'Three years' });
+  await alena.send('PATCH', `/tasks/${stand.id}`, { status: 'cancelled' });
+  await button(page, 'Plan: 1/2 done').click();
+  await expect(page.getByTestId(/^plan-item-/)).toHaveText([
+    /Payroll.*Done/,
+    /Lease.*Waiting/,
+    /Stand.*Cancelled/,
+  ]);
+  await expect(shownText(page, '1 of 2 done')).toBeVisible();
+  await expectAccessible(page);
 });

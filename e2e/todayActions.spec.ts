@@ -124,13 +124,35 @@ test('Remind notifies the person, and returns four hours later', async ({ server
   await page.clock.install();
   await page.reload();
 
-  await button(page, 'Remind').click();
+  await act(page, 'Customs', 'Remind');
   await expectAlerts(petr, companyId, ['assigned', 'reminder']);
   await page.clock.fastForward('03:55:00');
   await expect(row(page, 'Customs')).toContainText('reminded 3 hours ago');
   await expect(button(page, 'Remind')).toHaveCount(0);
   await page.clock.fastForward('00:10:00');
   await expect(button(page, 'Remind')).toBeVisible();
+});
+
+test('a sheet names its action and its task, and an earlier toast waits behind it', async ({
+  server,
+  openAs,
+}) => {
+  const { companyId, alena } = await createTeam(server);
+  for (const title of ['Payroll', 'Lease']) await createTask(alena, companyId, { title });
+  const page = await openAs(alena);
+  for (const name of ['Postpone', 'Delegate', 'Request input']) {
+    await act(page, 'Payroll', name);
+    await expect(page.getByRole('dialog', { name })).toContainText(`${name}Payroll`);
+    await button(page, 'Close').click();
+  }
+
+  await button(page, 'Complete Lease').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await button(page, 'Actions for Payroll').click();
+  await expect(page.getByTestId('toast')).toHaveCount(0, { timeout: 2000 });
+  await button(page, 'Close').click();
+  await button(page, 'Undo').click();
+  await expectCounts(page, [0, 2, 0, 0]);
 });
 
 test('a question is undone with its text kept, asked again and withdrawn', async ({

@@ -44,7 +44,7 @@ test('a sentence saved offline says so in its row, and its toast covers no contr
   expect(toast.y).toBeGreaterThan(strip.y + strip.height);
   expect(toast.y + toast.height).toBeLessThan(sentence.y);
   await expect(row(page, 'Call the bank')).toContainText(
-    'Saved as typed (unparsed) · General · Not sent yet',
+    'Saved as typed (unparsed) · Not sent yet',
   );
 });
 

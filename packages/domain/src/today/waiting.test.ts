@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { isWorthChasing, standingOf, type Task, toInstant } from '../index';
+import { HOUR_MS, isWorthChasing, standingOf, type Task, toInstant } from '../index';
 import { aRequest, aTask, dueOn, NOW, PRAGUE } from '../testing/builders';
 
 const MONDAY = '2027-01-04T09:00:00.000Z';
@@ -21,12 +21,24 @@ it.each<[Partial<Task>, string, boolean]>([
     request: undefined,
   };
   expect(standingOf(entry)).toEqual({ standing, since: MONDAY });
-  expect(isWorthChasing(entry, ALENA)).toBe(isChased);
+  expect(isWorthChasing(entry, ALENA, false)).toBe(isChased);
 });
 
 it('a question waits from when it was asked, whatever the status', () => {
   const task = aTask({ status: 'in_progress' });
   const entry = { task, request: aRequest(task, { createdAt: MONDAY }) };
   expect(standingOf(entry)).toEqual({ standing: 'asked', since: MONDAY });
-  expect(isWorthChasing(entry, ALENA)).toBe(true);
+  expect(isWorthChasing(entry, ALENA, false)).toBe(true);
+});
+
+it('work that was just handed over is chased only if it is late', () => {
+  const isChased = (hoursAgo: number, fields: Partial<Task>, isAtRisk = false): boolean => {
+    const updatedAt = toInstant(NOW - hoursAgo * HOUR_MS);
+    const task = aTask({ assigneeId: 'petr', updatedAt, ...fields });
+    return isWorthChasing({ task, request: undefined }, ALENA, isAtRisk);
+  };
+  expect(isChased(1, { seenAt: null, priority: 'urgent' }, true)).toBe(false);
+  expect(isChased(0, { due: dueOn('2027-01-05') })).toBe(true);
+  expect(isChased(2, { seenAt: null })).toBe(true);
+  expect(isChased(2, { seenAt: MONDAY }, true)).toBe(true);
 });

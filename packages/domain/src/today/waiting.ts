@@ -1,6 +1,6 @@
 import { type TaskStatus } from '../schemas/task';
-import { isDueByEndOfToday } from '../time/deadlines';
-import { type Instant } from '../time/zones';
+import { isDueByEndOfToday, isPastDue } from '../time/deadlines';
+import { HOUR_MS, type Instant } from '../time/zones';
 import { type TodayEntry, type TodayViewer } from './groups';
 
 type Standing = 'notOpened' | 'seen' | 'started' | 'onHold' | 'undecided' | 'asked';
@@ -20,10 +20,20 @@ export function standingOf({ task, request }: TodayEntry): { standing: Standing;
   return { standing: task.seenAt ? 'seen' : 'notOpened', since: task.updatedAt };
 }
 
-/** Work that is pressing, or that has had no response at all. */
-export function isWorthChasing(entry: TodayEntry, { now, timeZone }: TodayViewer): boolean {
-  const { standing } = standingOf(entry);
+/** Until then, the person has not had a fair chance to respond. */
+const PATIENCE_MS = 2 * HOUR_MS;
+
+/** Late work; and after a while, work that is pressing or has had no response at all. */
+export function isWorthChasing(
+  entry: TodayEntry,
+  { now, timeZone }: TodayViewer,
+  isAtRisk: boolean,
+): boolean {
+  if (isPastDue(entry.task, now)) return true;
+  const { standing, since } = standingOf(entry);
+  if (now - Date.parse(since) < PATIENCE_MS) return false;
   return (
+    isAtRisk ||
     standing === 'notOpened' ||
     standing === 'asked' ||
     entry.task.priority === 'urgent' ||

@@ -23,6 +23,8 @@ interface Props {
   /** Makes the row one option of several, ticked when true. */
   selected?: boolean;
   destructive?: boolean;
+  /** Crosses the label out, for something that is over. */
+  struck?: boolean;
   disabled?: boolean;
   testID?: string;
 }
@@ -39,6 +41,7 @@ export function ListRow(props: Props): ReactNode {
     onPress,
     selected,
     destructive,
+    struck,
     disabled,
     testID,
   } = props;
@@ -47,7 +50,11 @@ export function ListRow(props: Props): ReactNode {
     <>
       {icon ? <Glyph icon={icon} color={destructive ? 'danger' : 'textMuted'} /> : leading}
       <View style={styles.texts}>
-        <Text variant="label" color={destructive ? 'danger' : 'text'}>
+        <Text
+          variant="label"
+          color={destructive ? 'danger' : struck ? 'textMuted' : 'text'}
+          style={struck && styles.struck}
+        >
           {label}
         </Text>
         {subtitle ? (
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
   value: { maxWidth: '55%', textAlign: 'right' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
 });

@@ -1,14 +1,15 @@
-import { dayPlanIdOf, type DayPlanItem } from '@baton/domain';
+import { type DayPlanItem } from '@baton/domain';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { Screen } from '@/components/layout';
-import { Button, EmptyState, Loading, Notice } from '@/components/ui';
+import { selectPlanProgress, selectTodaysPlan } from '@/components/task';
+import { Button, EmptyState, Loading, Meter, Notice, Text } from '@/components/ui';
 import {
   failureCodeOf,
   queueWrite,
-  selectDayPlans,
   selectIsOnline,
   selectMe,
   selectTimeZone,
@@ -24,9 +25,9 @@ import { PlanList } from './PlanList';
 export function DayPlanScreen(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
-  const { companyId, userId } = useAppSelector(selectMe);
+  const { companyId } = useAppSelector(selectMe);
   const date = useAppSelector(selectToday);
-  const saved = useAppSelector(selectDayPlans).get(dayPlanIdOf(companyId, userId, date));
+  const saved = useAppSelector(selectTodaysPlan);
   const [isReplanning, setIsReplanning] = useState(false);
 
   function confirm(ordered: DayPlanItem[]): void {
@@ -39,6 +40,7 @@ export function DayPlanScreen(): ReactNode {
     <Screen title={t('dayPlan.title')} back mode="list">
       {saved && !isReplanning ? (
         <PlanList items={saved.items}>
+          <Progress />
           <Notice tone="success" icon={IconCheck} message={t('dayPlan.confirmed')} />
           <Button
             variant="secondary"
@@ -50,6 +52,21 @@ export function DayPlanScreen(): ReactNode {
         <Draft key={date} companyId={companyId} date={date} onConfirm={confirm} />
       )}
     </Screen>
+  );
+}
+
+function Progress(): ReactNode {
+  const t = useT();
+  const progress = useAppSelector(selectPlanProgress, shallowEqual);
+  if (!progress) return null;
+  const label = t('dayPlan.progress', progress);
+  return (
+    <>
+      <Text variant="detail" color="textMuted" centered>
+        {label}
+      </Text>
+      <Meter label={label} value={progress.done} max={progress.total} color="success" />
+    </>
   );
 }
 

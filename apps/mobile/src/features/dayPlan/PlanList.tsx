@@ -1,18 +1,20 @@
 import { type DayPlanItem, isClosed, WORKING_DAY_MINUTES } from '@baton/domain';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupedList, useBottomInset } from '@/components/layout';
 import { openTask } from '@/components/task';
-import { IconButton, ListRow, Text } from '@/components/ui';
+import { Glyph, IconButton, ListRow, Text } from '@/components/ui';
 import { selectTasks, selectToday, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 interface Props {
   items: DayPlanItem[];
+  /** Only a draft has it. A confirmed plan keeps its order, and its closed tasks too. */
   onReorder?: (items: DayPlanItem[]) => void;
   /** The actions, which stay in view under the list. */
   children: ReactNode;
@@ -32,7 +34,7 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
   const rows = planned
     .flatMap((item) => {
       const task = tasks.get(item.taskId);
-      return task && !isClosed(task) ? { id: task.id, title: task.title, item } : [];
+      return task && !(onReorder && isClosed(task)) ? { id: task.id, task, item } : [];
     })
     .map((row, index) => ({ ...row, index }));
   const items = rows.map(({ item }) => item);
@@ -45,11 +47,15 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
     onReorder?.(moved);
   }
 
-  function renderRow({ id, title, item, index }: (typeof rows)[number]): ReactNode {
+  function renderRow({ id, task, item, index }: (typeof rows)[number]): ReactNode {
+    const { title, status } = task;
+    const isUnderWay = status === 'open' || status === 'in_progress';
     const duration = format.duration(item.estimateMinutes);
     const details = [
       item.estimateSource === 'task' ? duration : t('dayPlan.guessed', { duration }),
-      item.reason && t(`dayPlan.reasons.${item.reason}`),
+      isUnderWay
+        ? item.reason && t(`dayPlan.reasons.${item.reason}`)
+        : t(`taskFields.statuses.${status}`),
     ];
     const arrows = onReorder && (
       <>
@@ -77,11 +83,18 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
         <ListRow
           testID={`plan-item-${index + 1}`}
           leading={
-            <Text color="textMuted" tabular>
-              {index + 1}
-            </Text>
+            <View style={styles.place}>
+              {status === 'done' ? (
+                <Glyph icon={IconCircleCheck} color="success" />
+              ) : (
+                <Text color="textMuted" tabular>
+                  {index + 1}
+                </Text>
+              )}
+            </View>
           }
           label={title}
+          struck={isClosed(task)}
           subtitle={details.filter(Boolean).join(' · ')}
           onPress={() => openTask(id)}
           trailing={arrows}
@@ -106,6 +119,7 @@ export function PlanList({ items: planned, onReorder, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.lg + spacing.xs },
+  place: { minWidth: sizes.icon, alignItems: 'center' },
   limit: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,10 +1,10 @@
-import { type Instant, type Task, toInstant } from '@baton/domain';
+import { type Task, toInstant } from '@baton/domain';
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
 import IconPlayerStop from '@tabler/icons-react-native/IconPlayerStop';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode } from 'react';
 
-import { useMemberName } from '@/components/task';
-import { Chip, Group, ListRow } from '@/components/ui';
+import { RunningTimer, useMemberName } from '@/components/task';
+import { Group, ListRow } from '@/components/ui';
 import {
   newId,
   queueWrite,
@@ -15,8 +15,6 @@ import {
   useAppSelector,
 } from '@/data';
 import { useFormat, useT } from '@/i18n';
-
-const TICK_MS = 1000;
 
 export function TimeTracking({ task }: { task: Task }): ReactNode {
   const t = useT();
@@ -46,7 +44,7 @@ export function TimeTracking({ task }: { task: Task }): ReactNode {
           icon={IconPlayerStop}
           label={t('task.timer.stop')}
           onPress={() => stop(running.id)}
-          trailing={<Elapsed since={running.startedAt} />}
+          trailing={<RunningTimer startedAt={running.startedAt} />}
         />
       ) : (
         <ListRow
@@ -69,14 +67,4 @@ export function TimeTracking({ task }: { task: Task }): ReactNode {
       )}
     </Group>
   );
-}
-
-function Elapsed({ since }: { since: Instant }): ReactNode {
-  const format = useFormat();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const ticking = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(ticking);
-  }, []);
-  return <Chip selected label={format.stopwatch(now - Date.parse(since))} />;
 }

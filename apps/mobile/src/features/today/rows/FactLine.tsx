@@ -17,22 +17,22 @@ function unbroken(text: string): string {
 }
 
 export function FactLine({ facts }: { facts: Fact[] }): ReactNode {
+  const shown = facts.flatMap((fact) => fact || []);
+  if (shown.length === 0) return null;
   return (
     <Text variant="detail" color="textMuted" numberOfLines={MOST_LINES}>
-      {facts
-        .flatMap((fact) => fact || [])
-        .map((fact, index) => (
-          <Fragment key={index}>
-            {index > 0 && '\u00A0· '}
-            {typeof fact === 'string' ? (
-              unbroken(fact)
-            ) : (
-              <Text variant="detail" color={fact.color}>
-                {unbroken(fact.text)}
-              </Text>
-            )}
-          </Fragment>
-        ))}
+      {shown.map((fact, index) => (
+        <Fragment key={index}>
+          {index > 0 && '\u00A0· '}
+          {typeof fact === 'string' ? (
+            unbroken(fact)
+          ) : (
+            <Text variant="detail" color={fact.color}>
+              {unbroken(fact.text)}
+            </Text>
+          )}
+        </Fragment>
+      ))}
     </Text>
   );
 }

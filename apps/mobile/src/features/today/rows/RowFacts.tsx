@@ -1,8 +1,8 @@
 import { cutAtWord, type InputRequest, type Task } from '@baton/domain';
 import { type ReactNode } from 'react';
 
-import { useDueLabel, useProjectName } from '@/components/task';
-import { selectRiskOf, useAppSelector } from '@/data';
+import { useDueLabel } from '@/components/task';
+import { selectProjects, selectRiskOf, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 
 import { usePaintedSelector } from '../PaintedState';
@@ -30,7 +30,8 @@ export function RowFacts({ task, question, isUnsent }: Props): ReactNode {
   const nameOf = useShortName();
   const due = useDueLabel()(task);
   const { userId, now } = useAppSelector(selectViewer);
-  const project = shortened(useProjectName()(task.projectId));
+  const home = useAppSelector(selectProjects).get(task.projectId);
+  const project = home && !home.isGeneral && shortened(home.name);
   const risk = usePaintedSelector((state) => selectRiskOf(state, task)?.level);
   const unsent = isUnsent && t('common.notSentYet');
 

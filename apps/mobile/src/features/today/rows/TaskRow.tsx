@@ -4,7 +4,7 @@ import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { openTask, PriorityMarks, useMemberName } from '@/components/task';
+import { openTask, PriorityMarks, RunningTimer, useMemberName } from '@/components/task';
 import { Avatar, Glyph, Tappable, Text } from '@/components/ui';
 import { selectRunningEntry, selectUnsentTaskIds, useAppSelector } from '@/data';
 import { useT } from '@/i18n';
@@ -18,7 +18,6 @@ import { DecisionControls } from './DecisionControls';
 import { DoneRing } from './DoneRing';
 import { LEADING_SIZE, ROW_INDENT } from './metrics';
 import { RowFacts } from './RowFacts';
-import { RunningTimer } from './RunningTimer';
 import { SwipeActions } from './SwipeActions';
 import { WaitingLine } from './WaitingLine';
 

@@ -75,7 +75,7 @@ export function WaitingLine({ entry, isUnsent, mayRemind, onAct }: Props): React
       ]}
     >
       {mayRemind &&
-        (isAtRisk || isWorthChasing(entry, viewer)) &&
+        isWorthChasing(entry, viewer, isAtRisk) &&
         (isCramped ? <IconButton icon={IconBellRinging} {...remind} /> : <Chip {...remind} />)}
     </Line>
   );

@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Plán potvrzen. Úkoly zůstávají ve svých sekcích a ty v sekci Začít hned se řídí tímto pořadím.',
   summary: '%{date} · celkem %{duration}',
+  progress: 'Hotovo: %{done}/%{total}',
   moveUp: 'Posunout „%{title}“ nahoru',
   moveDown: 'Posunout „%{title}“ dolů',
   dayIsFull: 'Tady je den plný',

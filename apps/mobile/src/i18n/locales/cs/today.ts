@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Tým',
   settings: 'Nastavení',
   planMyDay: 'Naplánovat den',
-  toStart: 'Začít hned: %{duration}',
+  planProgress: 'Plán: %{done}/%{total} hotovo',
+  work: '%{duration} práce',
+  workAtLeast: 'Nejméně %{duration} práce',
   tasksToStart: {
     one: 'Začít hned: %{count} úkol',
     few: 'Začít hned: %{count} úkoly',

@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Plan bestätigt. Die Aufgaben bleiben in ihren Gruppen, und die in „Jetzt starten“ folgen dieser Reihenfolge.',
   summary: '%{date} · insgesamt %{duration}',
+  progress: '%{done} von %{total} erledigt',
   moveUp: '„%{title}“ nach oben',
   moveDown: '„%{title}“ nach unten',
   dayIsFull: 'Hier ist der Tag voll',

@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Team',
   settings: 'Einstellungen',
   planMyDay: 'Tag planen',
-  toStart: '%{duration} jetzt anstehend',
+  planProgress: 'Plan: %{done}/%{total} erledigt',
+  work: '%{duration} Arbeit',
+  workAtLeast: 'Mind. %{duration} Arbeit',
   tasksToStart: {
     one: '%{count} Aufgabe steht jetzt an',
     other: '%{count} Aufgaben stehen jetzt an',

@@ -11,6 +11,7 @@ export const dayPlan = {
   confirmed:
     'Plan confirmed. Tasks stay in their groups, and those in Start now follow this order.',
   summary: '%{date} · %{duration} in total',
+  progress: '%{done} of %{total} done',
   moveUp: 'Move “%{title}” up',
   moveDown: 'Move “%{title}” down',
   dayIsFull: 'The day is full here',

@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Plan confirmado. Las tareas se quedan en su grupo, y las de «Empezar ahora» siguen este orden.',
   summary: '%{date} · %{duration} en total',
+  progress: 'Hechas: %{done} de %{total}',
   moveUp: 'Subir «%{title}»',
   moveDown: 'Bajar «%{title}»',
   dayIsFull: 'Aquí se completa el día',

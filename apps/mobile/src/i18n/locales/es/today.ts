@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Equipo',
   settings: 'Ajustes',
   planMyDay: 'Planificar mi día',
-  toStart: '%{duration} para empezar ahora',
+  planProgress: 'Plan: %{done} de %{total}',
+  work: '%{duration} de trabajo',
+  workAtLeast: 'Al menos %{duration} de trabajo',
   tasksToStart: {
     one: '%{count} tarea para empezar ahora',
     many: '%{count} tareas para empezar ahora',

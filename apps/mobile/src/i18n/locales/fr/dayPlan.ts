@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Plan confirmé. Les tâches restent dans leur groupe, et celles de « À faire » suivent cet ordre.',
   summary: '%{date} · %{duration} au total',
+  progress: 'Terminées : %{done} sur %{total}',
   moveUp: 'Monter « %{title} »',
   moveDown: 'Descendre « %{title} »',
   dayIsFull: 'La journée est pleine ici',

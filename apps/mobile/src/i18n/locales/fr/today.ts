@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Équipe',
   settings: 'Réglages',
   planMyDay: 'Planifier',
-  toStart: '%{duration} à faire maintenant',
+  planProgress: 'Plan : %{done} sur %{total}',
+  work: '%{duration} de travail',
+  workAtLeast: 'Au moins %{duration} de travail',
   tasksToStart: {
     one: '%{count} tâche à faire maintenant',
     many: '%{count} tâches à faire maintenant',

@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Piano confermato. Le attività restano nel loro gruppo e quelle in «Inizia ora» seguono questo ordine.',
   summary: '%{date} · %{duration} in totale',
+  progress: 'Completate: %{done} su %{total}',
   moveUp: 'Sposta su «%{title}»',
   moveDown: 'Sposta giù «%{title}»',
   dayIsFull: 'Qui la giornata è piena',

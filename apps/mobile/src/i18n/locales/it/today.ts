@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Team',
   settings: 'Impostazioni',
   planMyDay: 'Pianifica la giornata',
-  toStart: '%{duration} da iniziare ora',
+  planProgress: 'Piano: %{done} su %{total}',
+  work: '%{duration} di lavoro',
+  workAtLeast: 'Almeno %{duration} di lavoro',
   tasksToStart: {
     one: '%{count} attività da iniziare ora',
     many: '%{count} attività da iniziare ora',

@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Planning bevestigd. Taken blijven in hun groep, en die in Nu starten volgen deze volgorde.',
   summary: '%{date} · %{duration} in totaal',
+  progress: '%{done} van %{total} klaar',
   moveUp: '“%{title}” omhoog',
   moveDown: '“%{title}” omlaag',
   dayIsFull: 'Hier is de dag vol',

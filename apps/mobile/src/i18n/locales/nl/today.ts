@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Team',
   settings: 'Instellingen',
   planMyDay: 'Plan mijn dag',
-  toStart: '%{duration} om nu te starten',
+  planProgress: 'Planning: %{done}/%{total} klaar',
+  work: '%{duration} werk',
+  workAtLeast: 'Minstens %{duration} werk',
   tasksToStart: {
     one: '%{count} taak om nu te starten',
     other: '%{count} taken om nu te starten',

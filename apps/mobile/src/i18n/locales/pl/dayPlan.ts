@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Plan potwierdzony. Zadania zostają w swoich sekcjach, a te w „Zacznij teraz” mają tę kolejność.',
   summary: '%{date} · łącznie %{duration}',
+  progress: 'Zrobione: %{done} z %{total}',
   moveUp: 'Przenieś „%{title}” wyżej',
   moveDown: 'Przenieś „%{title}” niżej',
   dayIsFull: 'Tu kończy się dzień pracy',

@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Zespół',
   settings: 'Ustawienia',
   planMyDay: 'Zaplanuj dzień',
-  toStart: '%{duration} pracy na teraz',
+  planProgress: 'Plan: %{done} z %{total}',
+  work: '%{duration} pracy',
+  workAtLeast: 'Co najmniej %{duration} pracy',
   tasksToStart: {
     one: '%{count} zadanie na teraz',
     few: '%{count} zadania na teraz',

@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Plano confirmado. As tarefas ficam no seu grupo, e as de «Começar já» seguem esta ordem.',
   summary: '%{date} · %{duration} no total',
+  progress: 'Concluídas: %{done} de %{total}',
   moveUp: 'Subir «%{title}»',
   moveDown: 'Descer «%{title}»',
   dayIsFull: 'O dia fica cheio aqui',

@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Equipa',
   settings: 'Definições',
   planMyDay: 'Planear o dia',
-  toStart: '%{duration} para começar já',
+  planProgress: 'Plano: %{done} de %{total}',
+  work: '%{duration} de trabalho',
+  workAtLeast: 'Pelo menos %{duration} de trabalho',
   tasksToStart: {
     one: '%{count} tarefa para começar já',
     many: '%{count} tarefas para começar já',

@@ -13,6 +13,7 @@ export const dayPlan: Catalogue['dayPlan'] = {
   confirmed:
     'Plán potvrdený. Úlohy zostávajú vo svojich sekciách a tie v sekcii Začať hneď sa riadia týmto poradím.',
   summary: '%{date} · spolu %{duration}',
+  progress: 'Hotovo: %{done}/%{total}',
   moveUp: 'Posunúť „%{title}“ nahor',
   moveDown: 'Posunúť „%{title}“ nadol',
   dayIsFull: 'Tu je deň plný',

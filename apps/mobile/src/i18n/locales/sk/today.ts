@@ -4,7 +4,9 @@ export const today: Catalogue['today'] = {
   team: 'Tím',
   settings: 'Nastavenia',
   planMyDay: 'Naplánovať deň',
-  toStart: 'Začať hneď: %{duration}',
+  planProgress: 'Plán: %{done}/%{total} hotovo',
+  work: '%{duration} práce',
+  workAtLeast: 'Najmenej %{duration} práce',
   tasksToStart: {
     one: 'Začať hneď: %{count} úloha',
     few: 'Začať hneď: %{count} úlohy',
