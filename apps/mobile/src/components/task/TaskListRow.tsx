@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Tappable, Text } from '@/components/ui';
-import { useT } from '@/i18n';
+import { useFormat, useT } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { openTask } from './openTask';
@@ -11,15 +11,26 @@ import { PriorityMarks } from './PriorityMarks';
 import { useDueLabel } from './useDueLabel';
 import { useMemberName } from './useMemberName';
 
+interface Props {
+  task: Task;
+  /** In a list of one person's tasks, the estimate stands in for the assignee. */
+  isOnePersons?: boolean;
+}
+
 /** A row for a Group or a GroupedList, which opens the task. */
-export function TaskListRow({ task }: { task: Task }): ReactNode {
+export function TaskListRow({ task, isOnePersons }: Props): ReactNode {
   const t = useT();
+  const format = useFormat();
   const assignee = useMemberName()(task.assigneeId);
   const due = useDueLabel()(task);
   const closed = isClosed(task);
+  const estimate =
+    task.estimateMinutes === null
+      ? t('taskFields.noEstimate')
+      : format.duration(task.estimateMinutes);
   return (
     <Tappable onPress={() => openTask(task.id)} style={styles.row}>
-      <Avatar name={assignee} id={task.assigneeId} />
+      {!isOnePersons && <Avatar name={assignee} id={task.assigneeId} />}
       <View style={styles.texts}>
         <Text
           variant="label"
@@ -37,7 +48,7 @@ export function TaskListRow({ task }: { task: Task }): ReactNode {
               color={due.isLate ? 'danger' : 'textMuted'}
             >{`${due.text} · `}</Text>
           )}
-          {assignee}
+          {isOnePersons ? estimate : assignee}
           {task.status !== 'open' && ` · ${t(`taskFields.statuses.${task.status}`)}`}
         </Text>
       </View>

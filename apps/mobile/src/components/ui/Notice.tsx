@@ -1,4 +1,5 @@
 import { type Icon } from '@tabler/icons-react-native';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import IconX from '@tabler/icons-react-native/IconX';
 import { type ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { type Action } from './action';
 import { Button } from './Button';
 import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -20,6 +22,8 @@ interface Props {
   icon?: Icon;
   action?: Action;
   onDismiss?: () => void;
+  /** Makes the whole notice a button, so it goes with neither of the above. */
+  onPress?: () => void;
   testID?: string;
 }
 
@@ -29,12 +33,13 @@ export function Notice({
   icon = IconInfoCircle,
   action,
   onDismiss,
+  onPress,
   testID,
 }: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   useAnnouncement(tone === 'danger' ? message : null);
-  return (
+  const notice = (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
@@ -49,7 +54,19 @@ export function Notice({
         {action && <Button {...action} variant="plain" compact />}
       </View>
       {onDismiss && <IconButton icon={IconX} label={t('common.close')} onPress={onDismiss} />}
+      {onPress && (
+        <View style={styles.chevron}>
+          <Glyph icon={IconChevronRight} color={tone} />
+        </View>
+      )}
     </View>
+  );
+  return onPress ? (
+    <Tappable aria-label={message} onPress={onPress}>
+      {notice}
+    </Tappable>
+  ) : (
+    notice
   );
 }
 
@@ -69,5 +86,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
+  chevron: { paddingRight: spacing.sm },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, padding: spacing.sm },
 });
