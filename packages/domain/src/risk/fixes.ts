@@ -1,5 +1,5 @@
 import { type Task, type TaskChanges } from '../schemas/task';
-import { isWorkingDay, nextWorkingDay, plusDays } from '../time/days';
+import { nextWorkingDay, plusDays, workingDayFrom } from '../time/days';
 import { dueAtOf, dueMovedTo, dueSeenFrom } from '../time/deadlines';
 import { dayAt } from '../time/zones';
 import { assessWorkload, FORECAST_DAYS, isAtRisk, isFlagged, type Risk } from './assess';
@@ -53,21 +53,32 @@ export function spareMinutesOf(risk: Risk | undefined): number {
   return risk ? risk.capacityMinutes - risk.loadMinutes : 0;
 }
 
-/** Hand-overs that do more good than harm: the harmless first, then the roomiest. */
-export function handOverFixes(task: Task, workloads: Workloads): Fix[] {
-  const giver = workloads.get(task.assigneeId);
-  if (!giver) return [];
+/** What giving the task to each colleague would do, for better or worse. */
+export function previewHandOvers(task: Task, giver: Workload, workloads: Workloads): Fix[] {
   const before = giver.risks.get(task.id);
-  const relief = effectOn(giver, othersOf(giver, task), task, before);
-  // A late task is late for whoever takes it, so only what it frees up can count.
-  if (before?.level === 'overdue' && relief.cleared.length === 0) return [];
+  const relief = reliefOf(giver, task);
   return [...workloads.values()]
     .filter((taker) => taker !== giver)
     .map((taker): Fix => {
       const { cleared, worsened, risk } = effectOn(taker, [...taker.tasks, task], task, before);
       const changes = { assigneeId: taker.member.userId };
-      return { changes, cleared: [...relief.cleared, ...cleared], worsened, risk };
-    })
+      return { changes, cleared: [...relief, ...cleared], worsened, risk };
+    });
+}
+
+/** Ids of the other tasks whose risk is cleared once the person is rid of this one. */
+function reliefOf(giver: Workload, task: Task): string[] {
+  return effectOn(giver, othersOf(giver, task), task, undefined).cleared;
+}
+
+/** Hand-overs that do more good than harm: the harmless first, then the roomiest. */
+export function handOverFixes(task: Task, workloads: Workloads): Fix[] {
+  const giver = workloads.get(task.assigneeId);
+  if (!giver) return [];
+  // A late task is late for whoever takes it, so only what it frees up can count.
+  if (giver.risks.get(task.id)?.level === 'overdue' && reliefOf(giver, task).length === 0)
+    return [];
+  return previewHandOvers(task, giver, workloads)
     .filter(({ cleared, worsened }) => cleared.length > worsened.length)
     .sort(
       (a, b) =>
@@ -83,8 +94,7 @@ export function firstFittingMove(task: Task, assignee: Workload, viewerZone: str
   if (!due) return null;
   const today = dayAt(assignee.now, viewerZone);
   const lastDay = plusDays(today, SEARCHED_DAYS);
-  let day = due.day < today ? today : plusDays(due.day, 1);
-  if (!isWorkingDay(day)) day = nextWorkingDay(day);
+  let day = workingDayFrom(due.day < today ? today : plusDays(due.day, 1));
   for (; day <= lastDay; day = nextWorkingDay(day)) {
     const fix = previewEdit(task, { due: dueMovedTo(task, day, viewerZone) }, assignee);
     const fits = fix.risk?.level === 'fine' && spareMinutesOf(fix.risk) >= 0;

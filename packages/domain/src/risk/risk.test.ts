@@ -136,6 +136,16 @@ describe('the risk engine', () => {
     const workload = assessCompany(tasks, [aMember('petr')], NOW).get('petr')!;
     expect(weekLoadOf(workload)).toMatchObject({ loadMinutes: 5 * 60, capacityMinutes: 24 * 60 });
   });
+
+  it.each(['2027-01-09', '2027-01-10'])('looks at the coming week on %s, a weekend', (day) => {
+    const tasks = [hoursDue(2, '2027-01-08'), hoursDue(3, '2027-01-15'), hoursDue(9, '2027-01-18')];
+    const workloads = assessCompany(tasks, [aMember('petr')], Date.parse(`${day}T10:00:00Z`));
+    expect(weekLoadOf(workloads.get('petr')!)).toMatchObject({
+      lastDay: '2027-01-17',
+      loadMinutes: 5 * 60,
+      capacityMinutes: 40 * 60,
+    });
+  });
 });
 
 describe('fixes', () => {

@@ -1,7 +1,7 @@
 import { type Member } from '../schemas/company';
 import { type Task } from '../schemas/task';
 import { isClosed } from '../tasks/status';
-import { mondayOf, plusDays } from '../time/days';
+import { type Day, mondayOf, plusDays, workingDayFrom } from '../time/days';
 import { dueSeenFrom } from '../time/deadlines';
 import { capacityMinutesOf } from '../time/workingTime';
 import { assessWorkload, clockAt, type Risk, type Risks } from './assess';
@@ -62,7 +62,8 @@ export function riskIn(workloads: Workloads, task: Task): Risk | undefined {
 }
 
 export interface WeekLoad {
-  /** Open tasks due by Sunday, overdue ones included. */
+  lastDay: Day;
+  /** Open tasks due by that day, overdue ones included. */
   tasks: Task[];
   loadMinutes: number;
   capacityMinutes: number;
@@ -72,15 +73,16 @@ export function estimatedMinutesOf(tasks: readonly Task[]): number {
   return tasks.reduce((sum, task) => sum + (task.estimateMinutes ?? 0), 0);
 }
 
-/** What is due in the rest of the person's week, against the working time left in it. */
+/** What is due in the rest of the person's week, or on a weekend the next, against its working time. */
 export function weekLoadOf({ member, tasks, now }: Workload): WeekLoad {
   const { today } = clockAt(now, member.timeZone);
-  const sunday = plusDays(mondayOf(today), 6);
+  const sunday = plusDays(mondayOf(workingDayFrom(today)), 6);
   const due = tasks.filter((task) => {
     const seen = dueSeenFrom(task, member.timeZone);
     return seen !== null && seen.day <= sunday;
   });
   return {
+    lastDay: sunday,
     tasks: due,
     loadMinutes: estimatedMinutesOf(due),
     capacityMinutes: capacityMinutesOf(today, sunday),

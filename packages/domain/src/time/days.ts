@@ -57,3 +57,8 @@ export function nextWorkingDay(day: Day): Day {
   const next = plusDays(day, 1);
   return isWorkingDay(next) ? next : nextWorkingDay(next);
 }
+
+/** The day itself, or on a weekend the Monday after it. */
+export function workingDayFrom(day: Day): Day {
+  return isWorkingDay(day) ? day : nextWorkingDay(day);
+}
