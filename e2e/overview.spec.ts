@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Task } from '@baton/domain';
+import { dayToDate, type Task } from '@baton/domain';
 import { createTask, joinCompany, signIn } from '@baton/server/testing';
 
 import { button, expect, expectAccessible, shownText, test } from './support';
@@ -13,6 +13,11 @@ import {
   WEDNESDAY,
 } from './support/wednesday';
 
+const TOMORROW = dayToDate(dueIn(1).day).toLocaleDateString('en-GB', {
+  day: 'numeric',
+  month: 'short',
+});
+
 test('every count opens exactly the tasks that it counts', async ({ server, openAs }) => {
   const team = await teamOnWednesday(server);
   await overloadPetr(team);
@@ -24,7 +29,7 @@ test('every count opens exactly the tasks that it counts', async ({ server, open
   await expect(page.getByRole('list', { name: 'People' }).getByRole('listitem')).toHaveText([
     /Petr/,
     /Eva/,
-    /Alena.*Nothing due this week/,
+    /Alena.*Nothing due by/,
   ]);
   await expectAccessible(page);
   const lists = {
@@ -32,7 +37,7 @@ test('every count opens exactly the tasks that it counts', async ({ server, open
     '2 Overdue': [/Customs/, /Newsletter/],
     'Petr, Overdue: 1': [/Customs/],
     'Eva, Open: 1': [/Newsletter/],
-    '19 h of work for the 24 h left this week': [/Customs/, /Card reader/, /Stocktake/],
+    [`19 h due by ${TOMORROW}, 16 h available`]: [/Customs/, /Card reader/, /Stocktake/],
     'General, At risk: 4': [/Customs/, /Newsletter/, /Card reader/, /Stocktake/],
   };
   for (const [count, titles] of Object.entries(lists)) {
@@ -59,11 +64,25 @@ test('hours follow the timers, and open the entries behind them', async ({ serve
   await expect(button(page, /Newsletter.*1 h 30 min/)).toBeVisible();
   await button(page, 'Back').click();
 
-  await button(page, /^Petr Now/).click();
+  await button(page, 'Petr').click();
   await expect(page.getByTestId('member-hours')).toHaveText('1.5 h');
   await expectAccessible(page);
   await button(page, 'Wednesday, 1.5 h').click();
   await expect(button(page, /Newsletter.*1 h 30 min/)).toBeVisible();
+});
+
+test("an overloaded member's page has a full red meter, and each task's estimate", async ({
+  server,
+  openAs,
+}) => {
+  const team = await teamOnWednesday(server);
+  await overloadPetr(team);
+  const page = await showOnWednesday(await openAs(team.alena), `/member/${team.petr.id}`);
+  const meter = page.getByRole('progressbar', { name: 'Workload' });
+
+  await expect(meter).toHaveAttribute('aria-valuenow', '100');
+  await expect(meter.locator('div')).toHaveCSS('background-color', 'rgb(168, 57, 52)');
+  await expect(button(page, /Stocktake/)).toHaveText('StocktakeTomorrow · 10 h');
 });
 
 test('a blind spot is filled in with one tap', async ({ server, openAs }) => {

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { HOUR_MS } from '@baton/domain';
+import { DAY_MS, HOUR_MS } from '@baton/domain';
 import { createTask } from '@baton/server/testing';
 import { type Locator, type Page } from '@playwright/test';
 
 import { button, choose, expect, expectAccessible, shownText, test } from './support';
-import { addTask, overloadPetr, showOnWednesday, teamOnWednesday } from './support/wednesday';
+import {
+  addTask,
+  dueIn,
+  overloadPetr,
+  showOnWednesday,
+  teamOnWednesday,
+} from './support/wednesday';
 
 const RED = 'rgb(168, 57, 52)';
 const AMBER = 'rgb(246, 229, 216)';
@@ -75,7 +81,8 @@ test('a screen reader hears people, worst first, each with a list of tasks', asy
             - button "Stocktake, At risk, Tomorrow"
         - img /^Work due. .+ 2 h, .+ 17 h$/
       - listitem:
-        - button /^Eva Now. Newsletter$/
+        - button "Eva"
+        - text: "Now: Newsletter"
       - listitem:
         - button "Alena"
   `);
@@ -90,14 +97,17 @@ test('a crowded row folds, counts its undated tasks, and pages by button and by 
 }) => {
   const team = await teamOnWednesday(server);
   await overloadPetr(team);
-  await addTask(team, 'Order paper', 1, 2);
+  for (const title of ['Order ink', 'Order paper']) await addTask(team, title, 1, 2);
+  await addTask(team, 'Order boxes', 1, 2, { priority: 'high' });
+  for (const { id } of [team.alena, team.eva])
+    await addTask(team, 'Plan', 1, 2, { assigneeId: id });
   await createTask(team.petr, team.companyId, { title: 'Tidy the archive' });
   const page = await showOnWednesday(await openAs(team.alena), '/timeline');
   const stocktake = button(page, /^Stocktake/);
 
   await expect(stocktake).toBeVisible();
   await expect(button(page, /^Order paper/)).toHaveCount(0);
-  await button(page, '+1 more').click();
+  await button(page, '+2 more').click();
   await expect(button(page, /^Order paper/)).toBeVisible();
 
   await button(page, 'Later').click();
@@ -111,6 +121,26 @@ test('a crowded row folds, counts its undated tasks, and pages by button and by 
 
   await button(page, '1 without a date').click();
   await expect(button(page, /Tidy the archive/)).toBeVisible();
+});
+
+test('on a Sunday the week ahead is shown, with its dates and the hours due', async ({
+  server,
+  openAs,
+}) => {
+  const team = await teamOnWednesday(server);
+  await addTask(team, 'Payroll', 3, 5);
+  const page = await showOnWednesday(await openAs(team.alena), '/timeline');
+  await expect(button(page, /^Payroll/)).toBeVisible();
+  await page.clock.fastForward(4 * DAY_MS);
+  const [saturday, friday] = [3, 9].map((days) => Number(dueIn(days).day.slice(-2)));
+
+  await expect(
+    shownText(page, new RegExp(`^${saturday}\\s\\w+ – ${friday}\\s\\w+$`)),
+  ).toBeVisible();
+  await expect(button(page, 'Payroll, On track, Tomorrow')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Work due/ })).toHaveText('3 h');
+  await range(page, '2 weeks').click();
+  await expect(page.getByRole('img', { name: /^Work due/ })).toHaveText('3h');
 });
 
 test('filters narrow the rows, the counts and the lists behind them', async ({

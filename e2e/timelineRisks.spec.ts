@@ -58,6 +58,62 @@ test("the task's own screen gives the same reason", async ({ server, openAs }) =
   await expect(shownText(page, REASON)).toBeVisible();
 });
 
+test("a task's risk notice leads to its ways out", async ({ server, openAs }) => {
+  const team = await teamOnWednesday(server);
+  const stocktake = await overloadPetr(team);
+  const page = await showOnWednesday(await openAs(team.alena), `/task/${stocktake.id}`);
+
+  await button(page, REASON).click();
+  await button(page, /Give to Eva/).click();
+  await expect(page).toHaveURL('/timeline');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, /^Stocktake, On track/)).toBeVisible();
+});
+
+test('an overdue task can go to any colleague or date, and offers no estimate', async ({
+  server,
+  openAs,
+}) => {
+  const team = await teamOnWednesday(server);
+  const late = await addTask(team, 'Customs papers', 2, -2);
+  await addTask(team, 'Price list', 8, 0, { assigneeId: team.eva.id });
+  const page = await showOnWednesday(await openAs(team.alena), '/timeline');
+
+  await button(page, /^Customs papers/).click();
+  await expect(button(page, /^Mark as done/)).toBeVisible();
+  await expect(button(page, /estimate/)).toHaveCount(0);
+  await button(page, 'Choose a colleague').click();
+  await page.getByRole('radio', { name: /Eva.*creates 1 new risk/ }).click();
+  await button(page, /^Customs papers/).click();
+  await button(page, 'Choose another date').click();
+  await page.getByRole('dialog', { name: 'Due date' }).getByText('Tomorrow').click();
+  await expect
+    .poll(() => stored(team.alena, late))
+    .toMatchObject({ assigneeId: team.eva.id, due: dueIn(1) });
+});
+
+test('Review keeps its place while a task is open', async ({ server, openAs }) => {
+  const team = await teamOnWednesday(server);
+  await overloadPetr(team);
+  const page = await showOnWednesday(await openAs(team.alena), '/timeline');
+  const second = page.getByRole('dialog', { name: 'At risk · 2 of 3' });
+
+  await button(page, 'Review').click();
+  await button(page, 'Next').click();
+  for (const goBack of [() => button(page, 'Back').click(), () => page.goBack()]) {
+    await button(page, 'Open task').click();
+    await expect(second).toHaveCount(0);
+    await goBack();
+    await expect(second).toBeVisible();
+  }
+
+  await button(page, 'Open task').click();
+  await button(page, REASON).click();
+  await expect(page.getByRole('dialog', { name: 'At risk', exact: true })).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(second).toBeVisible();
+});
+
 test('the assignee can be asked from the sheet', async ({ server, openAs }) => {
   const team = await teamOnWednesday(server);
   const { petr, companyId } = team;

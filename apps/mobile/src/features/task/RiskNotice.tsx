@@ -1,5 +1,6 @@
 import { isAtRisk, type Risk, type Task } from '@baton/domain';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { useRiskSentence } from '@/components/task';
@@ -12,6 +13,7 @@ export function RiskNotice({ task, risk }: { task: Task; risk: Risk }): ReactNod
       icon={IconAlertTriangle}
       tone={isAtRisk(risk) ? 'danger' : 'warning'}
       message={message}
+      onPress={() => router.dismissTo({ pathname: '/timeline', params: { risk: task.id } })}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { compareKeys, type Task, type Workload } from '@baton/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { type ReactNode } from 'react';
+import { type StyleProp, type TextStyle } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { selectTasks, selectTimeEntries, selectWorkloads, useAppSelector } from '@/data';
@@ -23,8 +24,13 @@ function startedLast(person: Workload | undefined): Task | undefined {
     .sort((a, b) => compareKeys(b.statusChangedAt, a.statusChangedAt))[0];
 }
 
+interface Props {
+  userId: string;
+  style?: StyleProp<TextStyle>;
+}
+
 /** The task under a person's running timer, else the one they started last. */
-export function CurrentTask({ userId }: { userId: string }): ReactNode {
+export function CurrentTask({ userId, style }: Props): ReactNode {
   const t = useT();
   const title = useAppSelector((state) => {
     const timed = selectTasks(state).get(selectTimedTaskIds(state).get(userId) ?? '');
@@ -32,7 +38,7 @@ export function CurrentTask({ userId }: { userId: string }): ReactNode {
   });
   if (!title) return null;
   return (
-    <Text variant="caption" color="textMuted" numberOfLines={1}>
+    <Text variant="caption" color="textMuted" numberOfLines={1} style={style}>
       {t('timeline.workingOn', { title })}
     </Text>
   );

@@ -1,4 +1,4 @@
-import { mondayOf, plusDays } from '@baton/domain';
+import { plusDays } from '@baton/domain';
 import IconFilter from '@tabler/icons-react-native/IconFilter';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,11 +11,12 @@ import { spacing } from '@/theme';
 
 import { ActiveFilters } from './ActiveFilters';
 import { Chart } from './chart/Chart';
-import { type Bar } from './chart/layout';
+import { type Bar, firstDayAround } from './chart/layout';
 import { BackToToday, RangePicker } from './chart/RangePicker';
 import { flaggedAmong } from './counts';
 import { FilterSheet } from './FilterSheet';
 import { type Filters, peopleIn } from './people';
+import { LinkedRisk } from './review/LinkedRisk';
 import { ReviewSheet } from './review/ReviewSheet';
 import { RiskBanner } from './review/RiskBanner';
 import { RiskSheet } from './review/RiskSheet';
@@ -36,7 +37,11 @@ export function TimelineScreen(): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const people = peopleIn(workloads, filters);
-  const range = { firstDay: plusDays(mondayOf(today), weeksAway * 7), dayCount: weeks * 7, today };
+  const range = {
+    firstDay: plusDays(firstDayAround(today), weeksAway * 7),
+    dayCount: weeks * 7,
+    today,
+  };
 
   const step = (direction: 1 | -1): void => setWeeksAway((away) => away + direction * weeks);
   const closeSheet = (): void => setSheet(null);
@@ -82,6 +87,7 @@ export function TimelineScreen(): ReactNode {
       )}
       {sheet?.name === 'risk' && <RiskSheet taskId={sheet.taskId} onClose={closeSheet} />}
       {sheet?.name === 'review' && <ReviewSheet taskIds={sheet.taskIds} onClose={closeSheet} />}
+      <LinkedRisk />
     </TimelineFrame>
   );
 }

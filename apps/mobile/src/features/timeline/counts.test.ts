@@ -38,14 +38,16 @@ const scopes = fc.record({
   projectId: fc.constantFrom(undefined, ...PROJECTS),
 });
 
-function isCounted(kind: CountKind, task: Task, workloads: Workloads): boolean {
+// A meter's list belongs to one person, and is tested with the meter.
+const kinds = fc.constantFrom(...COUNT_KINDS.filter((kind) => kind !== 'load'));
+
+function isCounted(kind: Exclude<CountKind, 'load'>, task: Task, workloads: Workloads): boolean {
   const level = riskIn(workloads, task)?.level;
   return {
     open: true,
     overdue: level === 'overdue',
     atRisk: level === 'overdue' || level === 'overloaded',
     tight: level === 'tight',
-    dueThisWeek: task.due !== null && task.due.day <= '2027-01-10',
     noEstimate: task.estimateMinutes === null,
     noDeadline: task.due === null,
   }[kind];
@@ -53,7 +55,7 @@ function isCounted(kind: CountKind, task: Task, workloads: Workloads): boolean {
 
 it('counts exactly the tasks that it lists, for the company, a person or a project', () => {
   fc.assert(
-    fc.property(fc.array(tasks), fc.constantFrom(...COUNT_KINDS), scopes, (all, kind, scope) => {
+    fc.property(fc.array(tasks), kinds, scopes, (all, kind, scope) => {
       const { userId, projectId } = scope;
       const workloads = companyOf(all);
       const expected = all

@@ -5,12 +5,13 @@ import {
   type Risk,
   type RiskLevel,
   type Task,
-  weekLoadOf,
   type Workload,
 } from '@baton/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { compareListedTasks } from '@/components/task/taskOrder';
+
+import { meteredLoadOf } from './meteredLoad';
 
 function withRisk(test: (risk: Risk | undefined) => boolean): (person: Workload) => Task[] {
   return ({ tasks, risks }) => tasks.filter(({ id }) => test(risks.get(id)));
@@ -21,7 +22,7 @@ const COUNTED = {
   overdue: withRisk((risk) => risk?.level === 'overdue'),
   atRisk: withRisk(isAtRisk),
   tight: withRisk((risk) => risk?.level === 'tight'),
-  dueThisWeek: (person) => weekLoadOf(person).tasks,
+  load: (person) => meteredLoadOf(person).tasks,
   noEstimate: ({ tasks }) => tasks.filter((task) => task.estimateMinutes === null),
   noDeadline: ({ tasks }) => tasks.filter((task) => task.due === null),
 } satisfies Record<string, (person: Workload) => readonly Task[]>;

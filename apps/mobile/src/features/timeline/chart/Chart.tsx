@@ -37,7 +37,7 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
   const nameWidth = isWide ? NAME_COLUMN : 0;
   const dayWidth = (width - 2 * spacing.md - nameWidth) / range.dayCount;
   const grid: Grid = { ...range, dayWidth, timeZone };
-  const isAlone = people.length === 1;
+  const busyPeople = people.filter(({ tasks }) => tasks.length > 0).length;
   return (
     <SwipeToStep onStep={onStep}>
       <View style={[styles.card, { marginBottom, backgroundColor: colors.card }]}>
@@ -61,7 +61,7 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
                 filters={filters}
                 grid={grid}
                 nameWidth={nameWidth}
-                isAlone={isAlone}
+                busyPeople={busyPeople}
                 onPressBar={onPressBar}
               />
             )}
@@ -78,7 +78,6 @@ export function Chart({ people, filters, range, onStep, onPressBar }: Props): Re
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    marginTop: spacing.xs,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,

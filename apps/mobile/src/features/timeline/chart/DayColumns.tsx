@@ -1,3 +1,4 @@
+import { daysBetween, mondayOf } from '@baton/domain';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
@@ -5,18 +6,18 @@ import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 import { useFormat } from '@/i18n';
 import { radii, spacing, typography, useTheme } from '@/theme';
 
-import { columnOf, daysOf, daysPerCaption, type Grid, showsToday } from './layout';
+import { columnOf, daysOf, daysPerCaption, type Grid, SATURDAY, showsToday } from './layout';
 
 const LARGE_NUMBER_FITS_FROM = 22;
 const WEEKDAY_FITS_FROM = 34;
 const MONTH_FITS_FROM = 56;
 const LARGEST_TEXT = 1.2;
-const SATURDAY = 5;
 
 /** Tints the weekends and today, from the top of its parent to the bottom. */
 export function DayShading({ grid }: { grid: Grid }): ReactNode {
   const { colors } = useTheme();
-  const { dayCount, dayWidth, today } = grid;
+  const { firstDay, dayCount, dayWidth, today } = grid;
+  const firstSaturday = SATURDAY - daysBetween(mondayOf(firstDay), firstDay);
   const columns = (first: number, count: number): { left: number; width: number } => ({
     left: first * dayWidth,
     width: count * dayWidth,
@@ -29,7 +30,7 @@ export function DayShading({ grid }: { grid: Grid }): ReactNode {
           style={[
             styles.shade,
             styles.weekend,
-            columns(week * 7 + SATURDAY, 2),
+            columns(week * 7 + firstSaturday, 2),
             { backgroundColor: colors.fill },
           ]}
         />
@@ -48,7 +49,7 @@ export function DayShading({ grid }: { grid: Grid }): ReactNode {
 }
 
 /**
- * Each day's name and number, or each Monday's date where the columns are too narrow. It is one
+ * Each day's name and number, or each week's first date where the columns are too narrow. It is one
  * drawing, because a view and two texts for each day slow every change of range.
  */
 export function DayHeader({ grid }: { grid: Grid }): ReactNode {

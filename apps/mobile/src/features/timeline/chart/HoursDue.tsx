@@ -11,7 +11,7 @@ import { useHoursText } from '../useHoursText';
 import { daysOf, daysPerCaption, type Grid, minutesDueIn } from './layout';
 
 export const HOURS_DUE_HEIGHT = typography.caption.lineHeight + spacing.xs;
-const UNIT_FITS_FROM = 36;
+const FRACTION_FITS_FROM = 36;
 const WORKING_DAYS_A_WEEK = 5;
 
 // Every row names the same days, and formatting a date is slow.
@@ -51,7 +51,9 @@ export function HoursDue({ tasks, grid }: { tasks: readonly Task[]; grid: Grid }
             fontFamily={minutes > workingMinutes ? fonts.semibold : fonts.regular}
             fill={minutes > workingMinutes ? colors.text : colors.textMuted}
           >
-            {width >= UNIT_FITS_FROM ? hours : String(Math.ceil(minutes / 60))}
+            {width >= FRACTION_FITS_FROM
+              ? hours
+              : t('timeline.hoursShort', { hours: Math.ceil(minutes / 60) })}
           </SvgText>
         ))}
       </Svg>

@@ -10,13 +10,11 @@ import { sizes, spacing, useTheme } from '@/theme';
 import { tasksCounted } from '../counts';
 import { openCounted } from '../links';
 import { type Filters } from '../people';
-import { NAME_INDENT, PersonLink } from '../PersonLink';
+import { NAME_INDENT, PersonLine } from '../PersonLine';
 import { RiskCounts } from '../RiskCounts';
 import { HOURS_DUE_HEIGHT, HoursDue } from './HoursDue';
-import { type Bar, type Grid, lanesOf, lanesShownFolded } from './layout';
+import { type Bar, type Grid, LANES_TO_SHARE, lanesOf, lanesShownFolded } from './layout';
 import { TaskBar } from './TaskBar';
-
-const LANES_WHEN_ALONE = 12;
 
 interface Props {
   person: Workload;
@@ -24,8 +22,8 @@ interface Props {
   grid: Grid;
   /** Zero puts the name above the lanes. */
   nameWidth: number;
-  /** The only row has the chart to itself, and folds later. */
-  isAlone: boolean;
+  /** How many of the chart's rows have tasks. */
+  busyPeople: number;
   onPressBar: (bar: Bar) => void;
 }
 
@@ -34,36 +32,41 @@ export function MemberLanes({
   filters,
   grid,
   nameWidth,
-  isAlone,
+  busyPeople,
   onPressBar,
 }: Props): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const { member } = person;
   const [isUnfolded, setIsUnfolded] = useRecyclingState(false, [member.userId]);
-  const { lanes, unplaced } = lanesOf(person, grid, isUnfolded ? Infinity : LANES_WHEN_ALONE);
-  const foldAt = isAlone ? LANES_WHEN_ALONE : lanesShownFolded(lanes);
+  const { lanes, unplaced } = lanesOf(person, grid, isUnfolded ? Infinity : LANES_TO_SHARE + 1);
+  const foldAt = lanesShownFolded(lanes, busyPeople);
   const shown = isUnfolded ? lanes : lanes.slice(0, foldAt);
   const folded = lanes.slice(foldAt).flat().length + unplaced;
   const undated = tasksCounted(person, 'noDeadline').length;
   const worst = tasksCounted(person, 'atRisk').length > 0 ? 'atRisk' : 'tight';
   const scope = { userId: member.userId, projectId: filters.projectId };
   const isBeside = nameWidth > 0;
+  const counts = (
+    <RiskCounts
+      people={[person]}
+      kinds={filters.atRiskOnly ? [worst] : [worst, 'open']}
+      scope={scope}
+    />
+  );
   return (
     <View
       role="listitem"
       style={[styles.row, isBeside && styles.beside, { borderColor: colors.separator }]}
     >
-      <View style={isBeside ? [styles.nameColumn, { width: nameWidth }] : styles.nameLine}>
-        <PersonLink member={member} />
-        <View style={isBeside && styles.underName}>
-          <RiskCounts
-            people={[person]}
-            kinds={filters.atRiskOnly ? [worst] : [worst, 'open']}
-            scope={scope}
-          />
+      {isBeside ? (
+        <View style={[styles.nameColumn, { width: nameWidth }]}>
+          <PersonLine member={member} />
+          <View style={styles.underName}>{counts}</View>
         </View>
-      </View>
+      ) : (
+        <PersonLine member={member}>{counts}</PersonLine>
+      )}
       <View style={isBeside && styles.lanes}>
         {shown.length > 0 && (
           <>
@@ -112,12 +115,11 @@ function RowLink({ label, ...rest }: TappableProps & { label: string }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  row: { borderBottomWidth: StyleSheet.hairlineWidth },
   beside: { flexDirection: 'row', alignItems: 'flex-start' },
-  nameLine: { flexDirection: 'row', gap: spacing.sm },
   nameColumn: { paddingRight: spacing.lg },
   underName: { paddingLeft: NAME_INDENT },
-  lanes: { flex: 1 },
+  lanes: { flex: 1, paddingTop: spacing.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   // The hours take no taps, so the links' targets reach up over them and the row stays low.
   underHours: { marginTop: -HOURS_DUE_HEIGHT },

@@ -1,7 +1,7 @@
-import { plusDays } from '@baton/domain';
+import { type Day, plusDays } from '@baton/domain';
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { type ComponentProps, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/layout';
@@ -13,15 +13,27 @@ import { useFrameWidth } from '../useFrameWidth';
 import { type Range, showsToday } from './layout';
 
 const WEEK_COUNTS = [1, 2, 4];
-/** Three chips with longer labels than "4 Wochen" do not fit beside the arrows on a phone. */
-const LONGEST_PHONE_LABEL = 8;
+/** Three chips with longer labels than "4 weeks" leave a phone no room for the dates. */
+const LONGEST_PHONE_LABEL = 7;
+const FULL_LABELS_FIT_FROM = 356;
 
-function RangeText({ range, ...rest }: { range: Range } & ComponentProps<typeof Text>): ReactNode {
+/** Where it needs two lines, it breaks between the dates. */
+function RangeText({ range: { firstDay, dayCount } }: { range: Range }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { firstDay, dayCount } = range;
-  const [from, to] = [format.day(firstDay), format.day(plusDays(firstDay, dayCount - 1))];
-  return <Text {...rest}>{t('timeline.range', { from, to })}</Text>;
+  const { isWide } = useFrameWidth();
+  const unbroken = (day: Day): string => format.day(day).replaceAll(' ', '\u00a0');
+  const [from, to] = [unbroken(firstDay), unbroken(plusDays(firstDay, dayCount - 1))];
+  return (
+    <Text
+      variant={isWide ? 'chip' : 'caption'}
+      centered
+      maxFontSizeMultiplier={1.15}
+      style={styles.dates}
+    >
+      {t('timeline.range', { from, to })}
+    </Text>
+  );
 }
 
 interface Props {
@@ -32,9 +44,9 @@ interface Props {
 
 export function RangePicker({ range, onWeeks, onStep }: Props): ReactNode {
   const t = useT();
-  const { isNarrow, isWide } = useFrameWidth();
+  const { width, isWide } = useFrameWidth();
   const isLongWinded = t('timeline.weeks', { count: 4 }).length > LONGEST_PHONE_LABEL;
-  const isShort = isNarrow || (isLongWinded && !isWide);
+  const isShort = width < FULL_LABELS_FIT_FROM || (isLongWinded && !isWide);
   return (
     <View style={styles.picker}>
       <View style={styles.weeks}>
@@ -54,7 +66,7 @@ export function RangePicker({ range, onWeeks, onStep }: Props): ReactNode {
           label={t('timeline.previous')}
           onPress={() => onStep(-1)}
         />
-        {isWide && <RangeText range={range} variant="chip" />}
+        <RangeText range={range} />
         <IconButton icon={IconChevronRight} label={t('timeline.next')} onPress={() => onStep(1)} />
       </View>
     </View>
@@ -87,7 +99,6 @@ export function BackToToday({ range, onPress }: { range: Range; onPress: () => v
   if (showsToday(range)) return null;
   return (
     <Tappable onPress={onPress} style={[styles.back, { bottom, backgroundColor: colors.accent }]}>
-      <RangeText range={range} variant="caption" color="onAccent" />
       <Text variant="chip" color="onAccent">
         {t('timeline.backToToday')}
       </Text>
@@ -96,9 +107,11 @@ export function BackToToday({ range, onPress }: { range: Range; onPress: () => v
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  picker: { flexDirection: 'row', justifyContent: 'space-between' },
   weeks: { flexDirection: 'row', gap: spacing.xs },
-  steps: { flexDirection: 'row', alignItems: 'center' },
+  // The arrows' targets are wider than they look, and reach into the gutter and under the dates.
+  steps: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  dates: { flexShrink: 1, marginHorizontal: -spacing.md, pointerEvents: 'none' },
   back: {
     ...floatingShadow,
     position: 'absolute',

@@ -3,7 +3,14 @@ import { aMember, aTask, dueOn, NOW, PRAGUE } from '@baton/domain/testing';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { barOf, type Grid, lanesOf, lanesShownFolded, minutesDueIn } from './layout';
+import {
+  barOf,
+  firstDayAround,
+  type Grid,
+  lanesOf,
+  lanesShownFolded,
+  minutesDueIn,
+} from './layout';
 
 // One point per day, so a bar's edges read as columns.
 const WEEK: Grid = {
@@ -54,8 +61,29 @@ it('marks the ends at which a bar runs beyond the range', () => {
 it('keeps the risks in sight when a row is folded', () => {
   const days = ['2027-01-08', '2027-01-05', '2027-01-07', '2027-01-05', '2027-01-05'];
   const { lanes } = lanesOf(alenaWith(days.map(dueBy)), { ...WEEK, dayWidth: 40 });
-  const shown = lanes.slice(0, lanesShownFolded(lanes)).flat();
+  const shown = lanes.slice(0, lanesShownFolded(lanes, 12)).flat();
   expect(shown.map(({ level }) => level)).toEqual(['overdue', 'overdue', 'overdue']);
+});
+
+it.each([
+  { bars: 7, people: 12, shown: 2 },
+  { bars: 3, people: 12, shown: 3 },
+  { bars: 9, people: 2, shown: 6 },
+  { bars: 7, people: 2, shown: 7 },
+])('shows $shown of $bars bars among $people busy people', ({ bars, people, shown }) => {
+  const tasks = Array.from({ length: bars }, () => dueBy('2027-01-08'));
+  const { lanes } = lanesOf(alenaWith(tasks), { ...WEEK, dayWidth: 40 });
+  expect(lanesShownFolded(lanes, people)).toBe(shown);
+});
+
+it('starts on Monday, and on a weekend on its Saturday', () => {
+  const days = ['2027-01-04', '2027-01-08', '2027-01-09', '2027-01-10'];
+  expect(days.map(firstDayAround)).toEqual([
+    '2027-01-04',
+    '2027-01-04',
+    '2027-01-09',
+    '2027-01-09',
+  ]);
 });
 
 it('adds up the estimates due on each day of the range', () => {

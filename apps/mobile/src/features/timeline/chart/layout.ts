@@ -3,6 +3,8 @@ import {
   dayAt,
   dayNumberOf,
   dueSeenFrom,
+  isWorkingDay,
+  mondayOf,
   plusDays,
   type RiskLevel,
   type Task,
@@ -17,11 +19,15 @@ const LETTER_WIDTH = 7.5;
 const LABEL_EXTRAS = 64;
 const NARROWEST_LABEL = 130;
 const WIDEST_TITLE = 320;
+/** Days after Monday. */
+export const SATURDAY = 5;
 const DAY_CAPTION_FITS_FROM = 18;
 const FEWEST_LANES_SHOWN = 2;
 const MOST_LANES_SHOWN = 4;
+/** A few people share this many lanes before any of them folds. */
+export const LANES_TO_SHARE = 12;
 
-/** Whole weeks from a Monday. */
+/** Whole weeks from a Monday, or from a Saturday. */
 export interface Range {
   firstDay: Day;
   dayCount: number;
@@ -46,6 +52,11 @@ export interface Bar extends Span {
   label: 'inside' | 'before' | 'after';
   /** The bar with its label: what takes a tap, and what no other bar in the lane may touch. */
   slot: Span;
+}
+
+/** Monday, or on a weekend its Saturday, so that even one week holds today and the work ahead. */
+export function firstDayAround(today: Day): Day {
+  return plusDays(mondayOf(today), isWorkingDay(today) ? 0 : SATURDAY);
 }
 
 export function columnOf(day: Day, { firstDay }: Range): number {
@@ -137,10 +148,15 @@ export function lanesOf(
   return { lanes, unplaced };
 }
 
-/** A folded row grows with its risks, so that a calm colleague takes little of the screen. */
-export function lanesShownFolded(lanes: Bar[][]): number {
+/**
+ * A folded row grows with its risks, so that a calm colleague takes little of the screen, and with
+ * the room that few `busyPeople` leave. One bar is never hidden, as its link would be nearly as tall.
+ */
+export function lanesShownFolded(lanes: Bar[][], busyPeople: number): number {
   const withRisks = lanes.filter((bars) => bars.some(({ level }) => level !== 'fine')).length;
-  return Math.max(FEWEST_LANES_SHOWN, Math.min(MOST_LANES_SHOWN, withRisks));
+  const share = Math.floor(LANES_TO_SHARE / busyPeople);
+  const shown = Math.max(FEWEST_LANES_SHOWN, Math.min(MOST_LANES_SHOWN, withRisks), share);
+  return lanes.slice(shown).flat().length === 1 ? shown + 1 : shown;
 }
 
 /** The estimates that fall due in each run of `daysEach` days. */

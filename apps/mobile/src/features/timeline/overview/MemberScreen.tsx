@@ -14,8 +14,8 @@ import { type JudgedTask, worstFirst } from '../counts';
 import { CurrentTask } from '../CurrentTask';
 import { LEVEL_LOOKS } from '../levelLooks';
 import { HoursChart } from './HoursChart';
+import { LoadMeter } from './LoadMeter';
 import { Totals } from './Totals';
-import { WeekMeter } from './WeekMeter';
 
 /** A task with its place among those of the same risk level. */
 type Row = JudgedTask & { index: number; count: number };
@@ -53,7 +53,7 @@ export function MemberScreen(): ReactNode {
               </Text>
             )}
             <GroupCell index={index} count={count}>
-              <TaskListRow task={task} />
+              <TaskListRow task={task} isOnePersons />
             </GroupCell>
           </>
         )}
@@ -78,9 +78,9 @@ function Summary({ person }: { person: Workload }): ReactNode {
         <HoursChart userId={userId} />
         <View style={styles.rest}>
           <Text role="heading" variant="section" color="textMuted">
-            {t('timeline.restOfWeek')}
+            {t('timeline.counts.load')}
           </Text>
-          <WeekMeter person={person} />
+          <LoadMeter person={person} />
           <CurrentTask userId={userId} />
         </View>
       </Card>

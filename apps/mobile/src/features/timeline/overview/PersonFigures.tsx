@@ -6,12 +6,12 @@ import { spacing } from '@/theme';
 
 import { tasksCounted } from '../counts';
 import { openCounted, openHours } from '../links';
-import { NAME_INDENT, PersonLink } from '../PersonLink';
+import { NAME_INDENT, PersonLine } from '../PersonLine';
 import { RiskCounts } from '../RiskCounts';
 import { useFrameWidth } from '../useFrameWidth';
 import { Figure } from './figures';
+import { LoadMeter } from './LoadMeter';
 import { totalMinutesOf, useLoggedWeek } from './useLoggedWeek';
-import { WeekMeter } from './WeekMeter';
 
 export const PERSON_COLUMNS = ['open', 'overdue', 'hours'] as const;
 
@@ -21,8 +21,7 @@ export function PersonFigures({ person }: { person: Workload }): ReactNode {
   const { entries } = useLoggedWeek(userId);
   return (
     <View role="listitem" style={styles.row}>
-      <View style={styles.line}>
-        <PersonLink member={person.member} />
+      <PersonLine member={person.member}>
         {(['open', 'overdue'] as const).map((kind) => (
           <Figure
             key={kind}
@@ -38,10 +37,10 @@ export function PersonFigures({ person }: { person: Workload }): ReactNode {
           value={totalMinutesOf(entries) / 60}
           onPress={() => openHours(userId)}
         />
-      </View>
+      </PersonLine>
       <View style={[styles.load, !isNarrow && styles.underName]}>
         <View style={styles.meter}>
-          <WeekMeter person={person} />
+          <LoadMeter person={person} />
         </View>
         <RiskCounts people={[person]} kinds={['atRisk']} scope={{ userId }} />
       </View>
@@ -54,5 +53,4 @@ const styles = StyleSheet.create({
   underName: { paddingLeft: NAME_INDENT },
   load: { flexDirection: 'row', gap: spacing.md },
   meter: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,4 +1,5 @@
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Button, IconButton, Meter, Sheet } from '@/components/ui';
 import { useT } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 
+import { useLinkedTaskId } from './LinkedRisk';
 import { ReviewOutcome } from './ReviewOutcome';
 import { RiskDetails } from './RiskSheet';
 import { useFlaggedTask } from './useFlaggedTask';
@@ -21,6 +23,8 @@ interface Props {
 export function ReviewSheet({ taskIds, onClose }: Props): ReactNode {
   const t = useT();
   const [passed, setPassed] = useState(0);
+  const isFocused = useIsFocused();
+  const linkedTaskId = useLinkedTaskId();
   const scroller = useRef<ScrollView>(null);
   const left = taskIds
     .map(useFlaggedTask())
@@ -31,6 +35,8 @@ export function ReviewSheet({ taskIds, onClose }: Props): ReactNode {
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [position]);
+  // It steps aside for an opened task, and keeps its place for the return.
+  if (!isFocused || linkedTaskId) return null;
 
   const title = current
     ? t('timeline.review.step', {
@@ -53,10 +59,7 @@ export function ReviewSheet({ taskIds, onClose }: Props): ReactNode {
           label={t('timeline.review.openTask')}
           variant="secondary"
           style={styles.button}
-          onPress={() => {
-            onClose();
-            openTask(current.task.id);
-          }}
+          onPress={() => openTask(current.task.id)}
         />
       )}
       <Button

@@ -46,12 +46,12 @@ export function RiskBanner({ people, scope, onReview }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: sizes.row,
+    minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
-    paddingRight: spacing.xs,
+    paddingVertical: 0,
+    paddingRight: 0,
   },
   calm: { paddingRight: spacing.lg },
   message: { flexGrow: 1, flexShrink: 1 },

@@ -1,11 +1,8 @@
 import {
   firstFittingMove,
   fittingEstimate,
-  type Fix,
   handOverFixes,
-  isFlagged,
   previewEdit,
-  spareMinutesOf,
   type Task,
   type TaskChanges,
 } from '@baton/domain';
@@ -14,28 +11,34 @@ import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconMessageQuestion from '@tabler/icons-react-native/IconMessageQuestion';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
+import IconUser from '@tabler/icons-react-native/IconUser';
 import { type ReactNode, useState } from 'react';
 
-import { EstimateSheet, RequestInputSheet, useEditTask, useMemberName } from '@/components/task';
+import { RequestInputSheet, TaskFieldSheet, useEditTask, useMemberName } from '@/components/task';
 import { Avatar, Glyph, Group, IconButton } from '@/components/ui';
 import { selectMe, selectTimeZone, selectWorkloads, useAppSelector } from '@/data';
 import { useFormat, useT } from '@/i18n';
 import { sizes } from '@/theme';
 
+import { ColleagueSheet } from './ColleagueSheet';
 import { FixRow } from './FixRow';
+import { useRoomAfter } from './useRoomAfter';
 
 const MOST_HAND_OVERS = 2;
+
+type Picker = 'colleague' | 'due' | 'estimate' | 'question';
 
 export function WaysOut({ task, onApplied }: { task: Task; onApplied?: () => void }): ReactNode {
   const t = useT();
   const format = useFormat();
   const nameOf = useMemberName();
   const editTask = useEditTask();
+  const roomAfter = useRoomAfter();
   const me = useAppSelector(selectMe);
   const timeZone = useAppSelector(selectTimeZone);
   const workloads = useAppSelector(selectWorkloads);
   // Tied to its task, so that it closes if a review moves on beneath it.
-  const [opened, setOpened] = useState<{ sheet: 'estimate' | 'question'; taskId: string }>();
+  const [opened, setOpened] = useState<{ sheet: Picker; taskId: string }>();
   const assignee = workloads.get(task.assigneeId);
   if (!assignee) return null;
 
@@ -46,17 +49,16 @@ export function WaysOut({ task, onApplied }: { task: Task; onApplied?: () => voi
   const completion = isLate && previewEdit(task, { status: 'done' }, assignee);
 
   const openSheet = opened?.taskId === task.id && opened.sheet;
-  const editEstimate = (): void => setOpened({ sheet: 'estimate', taskId: task.id });
+  const open = (sheet: Picker): void => setOpened({ sheet, taskId: task.id });
+  const close = (): void => setOpened(undefined);
   const apply = (changes: TaskChanges): void => {
     editTask(task, changes);
     onApplied?.();
   };
-  const roomAfter = ({ risk }: Fix): string | undefined => {
-    if (isFlagged(risk))
-      return t(isLate ? 'timeline.fixes.staysLate' : 'timeline.fixes.staysFlagged');
-    const spare = spareMinutesOf(risk);
-    return spare > 0 ? t('timeline.fixes.spare', { time: format.duration(spare) }) : undefined;
-  };
+  const pencil = (sheet: Picker, label: string): ReactNode => (
+    <IconButton icon={IconPencil} label={label} onPress={() => open(sheet)} />
+  );
+  const calendar = <Glyph icon={IconCalendar} color="textMuted" />;
   const clock = <Glyph icon={IconClock} color="textMuted" />;
 
   return (
@@ -72,19 +74,30 @@ export function WaysOut({ task, onApplied }: { task: Task; onApplied?: () => voi
               label={t('timeline.fixes.give', { name })}
               fix={fix}
               remark={roomAfter(fix)}
+              trailing={
+                place === handOvers.length - 1 &&
+                pencil('colleague', t('timeline.fixes.chooseColleague'))
+              }
               onPress={() => apply(fix.changes)}
             />
           );
         })}
-        {move?.changes.due && (
+        {move?.changes.due ? (
           <FixRow
-            leading={<Glyph icon={IconCalendar} color="textMuted" />}
+            leading={calendar}
             label={t('timeline.fixes.move', {
               day: format.day(move.changes.due.day, 'withWeekday'),
             })}
             fix={move}
             remark={t('timeline.fixes.firstFit')}
+            trailing={pencil('due', t('timeline.fixes.chooseDate'))}
             onPress={() => apply(move.changes)}
+          />
+        ) : (
+          <FixRow
+            leading={calendar}
+            label={t('timeline.fixes.chooseDate')}
+            onPress={() => open('due')}
           />
         )}
         {completion && (
@@ -100,25 +113,28 @@ export function WaysOut({ task, onApplied }: { task: Task; onApplied?: () => voi
             leading={clock}
             label={t('timeline.fixes.cut', { time: format.duration(cut.changes.estimateMinutes) })}
             fix={cut}
-            trailing={
-              <IconButton
-                icon={IconPencil}
-                label={t('timeline.fixes.estimate')}
-                onPress={editEstimate}
-              />
-            }
+            trailing={pencil('estimate', t('timeline.fixes.estimate'))}
             onPress={() => apply(cut.changes)}
           />
         ) : (
+          !isLate && (
+            <FixRow
+              leading={clock}
+              label={t('timeline.fixes.estimate')}
+              remark={
+                task.estimateMinutes === null
+                  ? t('taskFields.noEstimate')
+                  : t('timeline.fixes.estimateNow', { time: format.duration(task.estimateMinutes) })
+              }
+              onPress={() => open('estimate')}
+            />
+          )
+        )}
+        {handOvers.length === 0 && workloads.size > 1 && (
           <FixRow
-            leading={clock}
-            label={t('timeline.fixes.estimate')}
-            remark={
-              task.estimateMinutes === null
-                ? t('taskFields.noEstimate')
-                : t('timeline.fixes.estimateNow', { time: format.duration(task.estimateMinutes) })
-            }
-            onPress={editEstimate}
+            leading={<Glyph icon={IconUser} color="textMuted" />}
+            label={t('timeline.fixes.chooseColleague')}
+            onPress={() => open('colleague')}
           />
         )}
         {task.assigneeId !== me.userId && (
@@ -126,20 +142,23 @@ export function WaysOut({ task, onApplied }: { task: Task; onApplied?: () => voi
             leading={<Glyph icon={IconMessageQuestion} color="textMuted" />}
             label={t('timeline.fixes.ask', { name: nameOf(task.assigneeId) })}
             remark={t('timeline.fixes.askHint')}
-            onPress={() => setOpened({ sheet: 'question', taskId: task.id })}
+            onPress={() => open('question')}
           />
         )}
       </Group>
-      {openSheet === 'estimate' && (
-        <EstimateSheet
-          value={task.estimateMinutes}
-          onSelect={(estimateMinutes) => apply({ estimateMinutes })}
-          onClose={() => setOpened(undefined)}
+      {openSheet === 'colleague' && (
+        <ColleagueSheet
+          task={task}
+          assignee={assignee}
+          workloads={workloads}
+          onSelect={(assigneeId) => apply({ assigneeId })}
+          onClose={close}
         />
       )}
-      {openSheet === 'question' && (
-        <RequestInputSheet task={task} onClose={() => setOpened(undefined)} />
+      {(openSheet === 'due' || openSheet === 'estimate') && (
+        <TaskFieldSheet field={openSheet} values={task} onChange={apply} onClose={close} />
       )}
+      {openSheet === 'question' && <RequestInputSheet task={task} onClose={close} />}
     </>
   );
 }
