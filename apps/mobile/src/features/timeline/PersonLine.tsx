@@ -33,7 +33,7 @@ export function PersonLine({ member: { userId, displayName }, children }: Props)
         </Tappable>
         {children}
       </View>
-      <CurrentTask userId={userId} style={!isNarrow && styles.underName} />
+      <CurrentTask userId={userId} style={[styles.current, !isNarrow && styles.underName]} />
     </>
   );
 }
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1, lineHeight: typography.detail.lineHeight },
   // It takes no taps, so it can reach up into the targets' margin and have the row's whole width.
-  underName: { marginTop: -spacing.sm, paddingLeft: NAME_INDENT, pointerEvents: 'none' },
+  current: { marginTop: -spacing.sm, pointerEvents: 'none' },
+  underName: { paddingLeft: NAME_INDENT },
 });

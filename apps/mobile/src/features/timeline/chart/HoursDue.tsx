@@ -41,7 +41,7 @@ export function HoursDue({ tasks, grid }: { tasks: readonly Task[]; grid: Grid }
       style={styles.row}
     >
       <Svg width={grid.dayWidth * grid.dayCount} height={HOURS_DUE_HEIGHT}>
-        {periods.map(({ minutes, index, hours }, place) => (
+        {periods.map(({ minutes, index }, place) => (
           <SvgText
             key={place}
             x={(index + 0.5) * width}
@@ -51,9 +51,10 @@ export function HoursDue({ tasks, grid }: { tasks: readonly Task[]; grid: Grid }
             fontFamily={minutes > workingMinutes ? fonts.semibold : fonts.regular}
             fill={minutes > workingMinutes ? colors.text : colors.textMuted}
           >
-            {width >= FRACTION_FITS_FROM
-              ? hours
-              : t('timeline.hoursShort', { hours: Math.ceil(minutes / 60) })}
+            {t('timeline.hoursShort', {
+              hours:
+                width >= FRACTION_FITS_FROM ? format.number(minutes / 60) : Math.ceil(minutes / 60),
+            })}
           </SvgText>
         ))}
       </Svg>

@@ -16,6 +16,9 @@ import { HOURS_DUE_HEIGHT, HoursDue } from './HoursDue';
 import { type Bar, type Grid, LANES_TO_SHARE, lanesOf, lanesShownFolded } from './layout';
 import { TaskBar } from './TaskBar';
 
+/** Two past the deepest fold, to tell one hidden bar from several. */
+const LANES_PACKED = LANES_TO_SHARE + 2;
+
 interface Props {
   person: Workload;
   filters: Filters;
@@ -39,7 +42,7 @@ export function MemberLanes({
   const { colors } = useTheme();
   const { member } = person;
   const [isUnfolded, setIsUnfolded] = useRecyclingState(false, [member.userId]);
-  const { lanes, unplaced } = lanesOf(person, grid, isUnfolded ? Infinity : LANES_TO_SHARE + 1);
+  const { lanes, unplaced } = lanesOf(person, grid, isUnfolded ? Infinity : LANES_PACKED);
   const foldAt = lanesShownFolded(lanes, busyPeople);
   const shown = isUnfolded ? lanes : lanes.slice(0, foldAt);
   const folded = lanes.slice(foldAt).flat().length + unplaced;
