@@ -67,7 +67,7 @@ export function useBilling(): Billing {
     setBusy(true);
     await action().then(
       (outcome) => {
-        const tone = OUTCOME_TONES[outcome];
+        const tone = OUTCOME_TONES[outcome] ?? 'info';
         toast({ message: t(`subscription.outcome.${outcome}`), tone });
         // The new state is told at the top of the screen.
         if (tone !== 'danger' && outcome !== 'cancelled') scroll?.toTop();

@@ -1,5 +1,6 @@
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
+import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import IconX from '@tabler/icons-react-native/IconX';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,10 +13,12 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { type Toast } from './contexts';
 
+const ICONS = { success: IconCircleCheck, info: IconInfoCircle, danger: IconAlertCircle };
+
 export function ToastBar({
   message,
   detail,
-  tone,
+  tone = 'success',
   action,
   onDismiss,
 }: Toast & { onDismiss: () => void }): ReactNode {
@@ -29,7 +32,7 @@ export function ToastBar({
         testID="toast"
         style={[styles.toast, { backgroundColor: isFault ? colors.danger : colors.accent }]}
       >
-        <Glyph icon={isFault ? IconAlertCircle : IconCircleCheck} color="onAccent" />
+        <Glyph icon={ICONS[tone]} color="onAccent" />
         <View style={styles.texts}>
           <Text variant="chip" color="onAccent">
             {message}

@@ -5,7 +5,8 @@ import { type Action } from '../action';
 export interface Toast {
   message: string;
   detail?: string;
-  tone?: 'success' | 'danger';
+  /** A success, unless it says otherwise. */
+  tone?: 'success' | 'info' | 'danger';
   action?: Action;
 }
 
