@@ -50,7 +50,7 @@ test('completing, postponing and delegating are each undone, and leave no succes
   await undo(page);
 
   await act(page, 'Payroll', 'Delegate');
-  await button(page, /Eva.*This week: 0 min/).click();
+  await button(page, /Eva.*0 min due by .* available/).click();
   await expect.poll(stored, { intervals: [50] }).toMatchObject([{ assigneeId: eva.id }]);
   await undo(page);
   await expect.poll(stored).toMatchObject([{ assigneeId: petr.id, status: 'open', due }]);

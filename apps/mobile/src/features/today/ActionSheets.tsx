@@ -104,7 +104,8 @@ function Colleagues(props: ColleaguesProps): ReactNode {
     const week = loads.get(userId);
     return (
       week &&
-      t('today.actions.load', {
+      t('timeline.load.due', {
+        day: format.day(week.lastDay),
         load: format.duration(week.loadMinutes),
         capacity: format.duration(week.capacityMinutes),
       })

@@ -65,7 +65,6 @@ export const today: Catalogue['today'] = {
     menu: 'Akce: %{title}',
     postpone: 'Odložit',
     delegate: 'Předat',
-    load: 'Tento týden: %{load} z %{capacity}',
     remind: 'Připomenout',
     reminded: '%{name} dostane připomínku',
     start: 'Začít',

@@ -64,7 +64,6 @@ export const today: Catalogue['today'] = {
     menu: 'Aktionen für %{title}',
     postpone: 'Verschieben',
     delegate: 'Delegieren',
-    load: 'Diese Woche: %{load} von %{capacity}',
     remind: 'Erinnern',
     reminded: 'Erinnerung für %{name}',
     start: 'Starten',

@@ -54,7 +54,6 @@ export const today = {
     menu: 'Actions for %{title}',
     postpone: 'Postpone',
     delegate: 'Delegate',
-    load: 'This week: %{load} of %{capacity}',
     remind: 'Remind',
     reminded: 'Reminder for %{name}',
     start: 'Start',

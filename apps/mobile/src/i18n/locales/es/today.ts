@@ -69,7 +69,6 @@ export const today: Catalogue['today'] = {
     menu: 'Acciones para %{title}',
     postpone: 'Posponer',
     delegate: 'Delegar',
-    load: 'Esta semana: %{load} de %{capacity}',
     remind: 'Recordar',
     reminded: 'Recordatorio para %{name}',
     start: 'Empezar',

@@ -69,7 +69,6 @@ export const today: Catalogue['today'] = {
     menu: 'Actions pour %{title}',
     postpone: 'Reporter',
     delegate: 'Déléguer',
-    load: 'Cette semaine : %{load} sur %{capacity}',
     remind: 'Relancer',
     reminded: 'Relance pour %{name}',
     start: 'Commencer',

@@ -69,7 +69,6 @@ export const today: Catalogue['today'] = {
     menu: 'Azioni per %{title}',
     postpone: 'Rimanda',
     delegate: 'Delega',
-    load: 'Questa settimana: %{load} su %{capacity}',
     remind: 'Sollecita',
     reminded: 'Promemoria per %{name}',
     start: 'Inizia',

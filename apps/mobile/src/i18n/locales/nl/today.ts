@@ -59,7 +59,6 @@ export const today: Catalogue['today'] = {
     menu: 'Acties voor %{title}',
     postpone: 'Uitstellen',
     delegate: 'Delegeren',
-    load: 'Deze week: %{load} van %{capacity}',
     remind: 'Herinneren',
     reminded: 'Herinnering voor %{name}',
     start: 'Starten',

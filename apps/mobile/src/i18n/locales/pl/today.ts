@@ -66,7 +66,6 @@ export const today: Catalogue['today'] = {
     menu: 'Działania: %{title}',
     postpone: 'Przełóż',
     delegate: 'Deleguj',
-    load: 'Ten tydzień: %{load} z %{capacity}',
     remind: 'Przypomnij',
     reminded: 'Przypomnienie: %{name}',
     start: 'Zacznij',

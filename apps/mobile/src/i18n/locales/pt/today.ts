@@ -65,7 +65,6 @@ export const today: Catalogue['today'] = {
     menu: 'Ações para %{title}',
     postpone: 'Adiar',
     delegate: 'Delegar',
-    load: 'Esta semana: %{load} de %{capacity}',
     remind: 'Lembrar',
     reminded: 'Lembrete para %{name}',
     start: 'Começar',

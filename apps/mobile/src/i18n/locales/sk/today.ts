@@ -65,7 +65,6 @@ export const today: Catalogue['today'] = {
     menu: 'Akcie: %{title}',
     postpone: 'Odložiť',
     delegate: 'Odovzdať',
-    load: 'Tento týždeň: %{load} z %{capacity}',
     remind: 'Pripomenúť',
     reminded: '%{name} dostane pripomienku',
     start: 'Začať',
