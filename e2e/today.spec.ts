@@ -139,7 +139,8 @@ test('Can wait is split by how far off the deadline is', async ({ server, openAs
     'No date',
     'Archive',
   ]);
-  await expect(page.getByText('Tomorrow', { exact: true })).toBeVisible();
+  // The heading, and the deadline in Payroll's row.
+  await expect(page.getByText('Tomorrow', { exact: true })).toHaveCount(2);
 });
 
 test('Waiting for names who holds what, late first, and follows their progress', async ({
