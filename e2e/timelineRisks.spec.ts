@@ -68,6 +68,10 @@ test("a task's risk notice leads to its ways out", async ({ server, openAs }) =>
   await expect(page).toHaveURL('/timeline');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(button(page, /^Stocktake, On track/)).toBeVisible();
+
+  await page.goBack();
+  await expect(page).toHaveURL(`/task/${stocktake.id}`);
+  await expect(button(page, /^Assignee.*Eva/)).toBeVisible();
 });
 
 test('an overdue task can go to any colleague or date, and offers no estimate', async ({
@@ -111,6 +115,9 @@ test('Review keeps its place while a task is open', async ({ server, openAs }) =
   await button(page, REASON).click();
   await expect(page.getByRole('dialog', { name: 'At risk', exact: true })).toBeVisible();
   await button(page, 'Close').click();
+  await page.goBack();
+  await expect(page).toHaveURL(/\/task\//);
+  await page.goBack();
   await expect(second).toBeVisible();
 });
 

@@ -13,7 +13,7 @@ export function RiskNotice({ task, risk }: { task: Task; risk: Risk }): ReactNod
       icon={IconAlertTriangle}
       tone={isAtRisk(risk) ? 'danger' : 'warning'}
       message={message}
-      onPress={() => router.dismissTo({ pathname: '/timeline', params: { risk: task.id } })}
+      onPress={() => router.push({ pathname: '/timeline', params: { risk: task.id } })}
     />
   );
 }

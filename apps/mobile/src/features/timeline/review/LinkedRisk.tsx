@@ -3,14 +3,9 @@ import { type ReactNode } from 'react';
 
 import { RiskSheet } from './RiskSheet';
 
-/** The task that `/timeline?risk=` names. */
-export function useLinkedTaskId(): string | undefined {
-  return useLocalSearchParams<{ risk?: string }>().risk;
-}
-
-/** How another screen leads to a task's ways out. */
+/** How another screen leads to a task's ways out: `/timeline?risk=<task id>`. */
 export function LinkedRisk(): ReactNode {
-  const taskId = useLinkedTaskId();
+  const { risk: taskId } = useLocalSearchParams<{ risk?: string }>();
   if (!taskId) return null;
   return <RiskSheet taskId={taskId} onClose={() => router.setParams({ risk: undefined })} />;
 }

@@ -8,7 +8,6 @@ import { Button, IconButton, Meter, Sheet } from '@/components/ui';
 import { useT } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 
-import { useLinkedTaskId } from './LinkedRisk';
 import { ReviewOutcome } from './ReviewOutcome';
 import { RiskDetails } from './RiskSheet';
 import { useFlaggedTask } from './useFlaggedTask';
@@ -24,7 +23,6 @@ export function ReviewSheet({ taskIds, onClose }: Props): ReactNode {
   const t = useT();
   const [passed, setPassed] = useState(0);
   const isFocused = useIsFocused();
-  const linkedTaskId = useLinkedTaskId();
   const scroller = useRef<ScrollView>(null);
   const left = taskIds
     .map(useFlaggedTask())
@@ -36,7 +34,7 @@ export function ReviewSheet({ taskIds, onClose }: Props): ReactNode {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [position]);
   // It steps aside for an opened task, and keeps its place for the return.
-  if (!isFocused || linkedTaskId) return null;
+  if (!isFocused) return null;
 
   const title = current
     ? t('timeline.review.step', {
