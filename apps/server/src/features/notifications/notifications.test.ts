@@ -42,6 +42,20 @@ test.each([
   expect(await typesFor(petr)).toEqual(isRead ? [] : told);
 });
 
+test.each([
+  ['done', '10:00:05', []],
+  ['cancelled', '10:00:05', []],
+  ['done', '12:00:00', ['completed', 'edited']],
+])('a task marked %s and reopened at %s leaves the news %j', async (status, time, topics) => {
+  server.setNow('2027-01-06T10:00:00Z');
+  const { companyId, alena, petr } = await createTeam(server);
+  const { id } = await createTask(alena, companyId, { assigneeId: petr.id });
+  await petr.send('PATCH', `/tasks/${id}`, { status });
+  server.setNow(`2027-01-06T${time}Z`);
+  await petr.send('PATCH', `/tasks/${id}`, { status: 'open' });
+  expect((await inboxOf(alena, companyId)).map(({ topic }) => topic).sort()).toEqual(topics);
+});
+
 test('only its reader marks a notification read', async () => {
   const { companyId, alena, petr } = await createTeam(server);
   await createTask(alena, companyId, { assigneeId: petr.id });

@@ -6,6 +6,7 @@ import {
   isRunning,
   mayEditTask,
   MINUTE_MS,
+  type NotificationTopic,
   replacedValues,
   successorIdOf,
   type Task,
@@ -73,12 +74,28 @@ async function announceHandOver(
   }
 }
 
-async function announceEdit(write: Write, before: Task, after: Task): Promise<void> {
-  const involved = [before.assigneeId, before.creatorId];
-  const newStatus = after.status === before.status ? null : after.status;
-  const topic =
-    newStatus === 'done' ? 'completed' : newStatus === 'cancelled' ? 'cancelled' : 'edited';
-  return notifyAboutTask(write, after, involved, 'changed', topic);
+function statusNews({ status }: Task): NotificationTopic {
+  return status === 'done' ? 'completed' : status === 'cancelled' ? 'cancelled' : 'edited';
+}
+
+/** Nor does anyone hear of a completion or cancellation that is undone before they read of it. */
+async function announceEdit(
+  write: Write,
+  before: Task,
+  after: Task,
+  isUndo: boolean,
+): Promise<void> {
+  const isNewStatus = after.status !== before.status;
+  const undone = {
+    actorId: write.author.userId,
+    type: 'changed',
+    topic: statusNews(before),
+  } as const;
+  const told = [];
+  for (const userId of new Set([before.assigneeId, before.creatorId])) {
+    if (!isUndo || !(await recallNotice(write, after, { ...undone, userId }))) told.push(userId);
+  }
+  await notifyAboutTask(write, after, told, 'changed', isNewStatus ? statusNews(after) : 'edited');
 }
 
 export async function editTask(
@@ -102,14 +119,13 @@ export async function editTask(
   const [edited] = effects.tasks;
   await write.save(task.companyId, effects);
   if (edited !== task) {
-    if (edited.assigneeId === task.assigneeId) {
-      await announceEdit(write, task, edited);
-    } else {
-      // Later, it is a decision of its own, and the assignee may have started on the task.
-      const isAtOnce = write.now - Date.parse(task.updatedAt) < MINUTE_MS;
-      const isUndo = isAtOnce && (await undoesOwnEdit(db, member, task, changes));
-      await announceHandOver(write, task, edited, isUndo);
-    }
+    const isHandOver = edited.assigneeId !== task.assigneeId;
+    const isReopening = isClosed(task) && !isClosed(edited);
+    // Later, it is a decision of its own, and the assignee may have started on the task.
+    const isAtOnce = write.now - Date.parse(task.updatedAt) < MINUTE_MS;
+    const isUndo =
+      (isHandOver || isReopening) && isAtOnce && (await undoesOwnEdit(db, member, task, changes));
+    await (isHandOver ? announceHandOver : announceEdit)(write, task, edited, isUndo);
     await rememberUndo(db, edited, replacedValues(task, changes));
   }
   return edited;
