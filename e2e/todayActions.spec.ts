@@ -241,3 +241,15 @@ test('a task that needs a decision is cancelled, asked about or started', async 
   await button(page, 'Start').click();
   await expectCounts(page, [0, 1, 0, 0]);
 });
+
+test('on a Sunday, Tomorrow and Next week are different Mondays', async ({ server, openAs }) => {
+  const { companyId, alena } = await createTeam(server);
+  await createTask(alena, companyId, { title: 'Payroll' });
+  const page = await openAs(alena);
+  await row(page, 'Payroll').waitFor();
+  await page.clock.install({ time: '2027-01-10T10:00:00+01:00' });
+  await page.reload();
+  await act(page, 'Payroll', 'Postpone');
+  await expect(page.getByRole('radio', { name: 'Tomorrow' })).toContainText('11 Jan');
+  await expect(page.getByRole('radio', { name: 'Next week' })).toContainText('18 Jan');
+});

@@ -6,9 +6,11 @@ import { useT } from '@/i18n';
 export function useDayShortcuts(): { label: string; day: Day }[] {
   const t = useT();
   const today = useAppSelector(selectToday);
+  const tomorrow = plusDays(today, 1);
   return [
     { label: t('common.today'), day: today },
-    { label: t('common.tomorrow'), day: plusDays(today, 1) },
-    { label: t('taskFields.nextWeek'), day: plusDays(mondayOf(today), 7) },
+    { label: t('common.tomorrow'), day: tomorrow },
+    // Counted from tomorrow, or on a Sunday both would be the same Monday.
+    { label: t('taskFields.nextWeek'), day: plusDays(mondayOf(tomorrow), 7) },
   ];
 }
