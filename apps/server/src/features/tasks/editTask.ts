@@ -6,7 +6,6 @@ import {
   isRunning,
   mayEditTask,
   MINUTE_MS,
-  type NotificationTopic,
   replacedValues,
   successorIdOf,
   type Task,
@@ -54,12 +53,20 @@ async function withPresentAssignee({ db, author }: Write, task: Task): Promise<T
   return editedTask(task, { assigneeId: ownerId }, author);
 }
 
-function handOverNews(userId: string, { assigneeId }: Task): Pick<Notice, 'type' | 'topic'> {
-  return userId === assigneeId ? { type: 'assigned' } : { type: 'changed', topic: 'reassigned' };
+/** What that person is told when a task goes from one state to the other. */
+function newsFor(userId: string, from: Task, to: Task): Pick<Notice, 'type' | 'topic'> {
+  if (to.assigneeId !== from.assigneeId)
+    return userId === to.assigneeId
+      ? { type: 'assigned' }
+      : { type: 'changed', topic: 'reassigned' };
+  const newStatus = to.status === from.status ? null : to.status;
+  const topic =
+    newStatus === 'done' ? 'completed' : newStatus === 'cancelled' ? 'cancelled' : 'edited';
+  return { type: 'changed', topic };
 }
 
-/** Whoever has not yet read of a hand-over that is undone hears of neither move. */
-async function announceHandOver(
+/** Whoever has not yet read of a change that is undone hears of neither move. */
+async function announceEdit(
   write: Write,
   before: Task,
   after: Task,
@@ -67,35 +74,11 @@ async function announceHandOver(
 ): Promise<void> {
   const actorId = write.author.userId;
   for (const userId of new Set([after.assigneeId, before.assigneeId, before.creatorId])) {
-    const undone = { userId, actorId, ...handOverNews(userId, before) };
+    const undone = { userId, actorId, ...newsFor(userId, after, before) };
     if (isUndo && (await recallNotice(write, after, undone))) continue;
-    const { type, topic } = handOverNews(userId, after);
+    const { type, topic } = newsFor(userId, before, after);
     await notifyAboutTask(write, after, [userId], type, topic);
   }
-}
-
-function statusNews({ status }: Task): NotificationTopic {
-  return status === 'done' ? 'completed' : status === 'cancelled' ? 'cancelled' : 'edited';
-}
-
-/** Nor does anyone hear of a completion or cancellation that is undone before they read of it. */
-async function announceEdit(
-  write: Write,
-  before: Task,
-  after: Task,
-  isUndo: boolean,
-): Promise<void> {
-  const isNewStatus = after.status !== before.status;
-  const undone = {
-    actorId: write.author.userId,
-    type: 'changed',
-    topic: statusNews(before),
-  } as const;
-  const told = [];
-  for (const userId of new Set([before.assigneeId, before.creatorId])) {
-    if (!isUndo || !(await recallNotice(write, after, { ...undone, userId }))) told.push(userId);
-  }
-  await notifyAboutTask(write, after, told, 'changed', isNewStatus ? statusNews(after) : 'edited');
 }
 
 export async function editTask(
@@ -125,7 +108,7 @@ export async function editTask(
     const isAtOnce = write.now - Date.parse(task.updatedAt) < MINUTE_MS;
     const isUndo =
       (isHandOver || isReopening) && isAtOnce && (await undoesOwnEdit(db, member, task, changes));
-    await (isHandOver ? announceHandOver : announceEdit)(write, task, edited, isUndo);
+    await announceEdit(write, task, edited, isUndo);
     await rememberUndo(db, edited, replacedValues(task, changes));
   }
   return edited;
