@@ -9,6 +9,7 @@ export * from './EmptyState';
 export { useConfirm, useFeedbackActions, useToast } from './feedback/contexts';
 export { FeedbackOutlet } from './feedback/FeedbackOutlet';
 export * from './feedback/FeedbackProvider';
+export * from './feedback/useCopyToast';
 export * from './feedback/useErrorToast';
 export * from './Glyph';
 export * from './Group';

@@ -1,9 +1,9 @@
 import { type ReactNode } from 'react';
 
-import { Button, Card, Text, useToast } from '@/components/ui';
+import { Button, Card, Text, useCopyToast } from '@/components/ui';
 import { useT } from '@/i18n';
 import { groupCode } from '@/lib/groupCode';
-import { type ShareOutcome, shareText, writeClipboard } from '@/native/share';
+import { shareText, writeClipboard } from '@/native/share';
 
 interface Props {
   code: string;
@@ -14,12 +14,7 @@ interface Props {
 
 export function SecretCode({ code, url, explanation }: Props): ReactNode {
   const t = useT();
-  const toast = useToast();
-
-  function report(outcome: ShareOutcome): void {
-    if (outcome === 'copied') toast({ message: t('settings.copied'), tone: 'success' });
-    if (outcome === 'failed') toast({ message: t('settings.copyFailed'), tone: 'danger' });
-  }
+  const report = useCopyToast();
 
   return (
     <>

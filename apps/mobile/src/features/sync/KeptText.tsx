@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Text, useConfirm, useToast } from '@/components/ui';
+import { Button, Card, Text, useConfirm, useCopyToast } from '@/components/ui';
 import { useT } from '@/i18n';
 import { writeClipboard } from '@/native/share';
 import { spacing } from '@/theme';
@@ -15,17 +15,10 @@ interface Props {
 /** Text that only this device still holds, to copy or to discard. */
 export function KeptText({ caption, text, onDiscard }: Props): ReactNode {
   const t = useT();
-  const toast = useToast();
+  const report = useCopyToast();
   const confirm = useConfirm();
 
-  async function copy(): Promise<void> {
-    const isCopied = (await writeClipboard(text)) === 'copied';
-    toast(
-      isCopied
-        ? { message: t('settings.copied'), tone: 'success' }
-        : { message: t('settings.copyFailed'), tone: 'danger' },
-    );
-  }
+  const copy = (): Promise<void> => writeClipboard(text).then(report);
 
   async function discard(): Promise<void> {
     const question = { title: t('sync.discardTextTitle'), confirmLabel: t('common.discard') };
